@@ -1,0 +1,1 @@
+export const ADMIN_RECORD_ERROR_STATUSES = {} as const;

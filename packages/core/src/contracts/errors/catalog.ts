@@ -1,0 +1,1 @@
+export const CATALOG_ERROR_STATUSES = {} as const;

@@ -1,0 +1,1 @@
+export const MALL_SERVICE_ERROR_STATUSES = {} as const;

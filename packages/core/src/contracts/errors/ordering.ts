@@ -1,0 +1,1 @@
+export const ORDERING_ERROR_STATUSES = {} as const;

@@ -1,0 +1,14 @@
+export const LIVE_EVENTS_PATH = '/live';
+/** The WebSocket close code for a missing, expired or revoked token. Clients do not reconnect. */
+export const UNAUTHENTICATED_CLOSE_CODE = 4401;
+
+/**
+ * A message from the server. The client opens a WebSocket at LIVE_EVENTS_PATH and sends its bearer
+ * token as the first message. Events are not replayed, so a client refetches on `connected`.
+ */
+export type LiveEvent =
+  | { type: 'connected' }
+  | { type: 'orderUpdated'; orderId: string }
+  | { type: 'queueUpdated' }
+  | { type: 'parkingUpdated' }
+  | { type: 'notificationCreated'; title: string; link: string };
