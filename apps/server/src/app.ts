@@ -1,0 +1,39 @@
+import compression from 'compression';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import type { AppContext } from './context';
+import { ApiError } from './errors';
+import { createRouter } from './http/createRouter';
+import { createErrorHandler } from './http/errorHandler';
+import { createOpenApiDocument } from './http/openApi';
+import { createRequestLogger } from './http/requestLogger';
+import { routes } from './routes';
+
+export function createApp(context: AppContext): Express {
+  const app = express();
+  app.set('trust proxy', context.trustedProxyCount);
+  app.set('etag', false);
+  app.use(createRequestLogger(context.logger));
+  // helmet's default resource policy blocks media on pages of another origin.
+  app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
+  app.use(compression());
+
+  app.use(createRouter(context, routes));
+  app.use(
+    '/media',
+    express.static(context.mediaStorage.directory, { immutable: true, maxAge: '1y' }),
+  );
+  app.get('/health', (_request, response) => response.json({ status: 'ok' }));
+
+  let openApiDocument: object | undefined;
+  app.get('/openapi.json', (_request, response) => {
+    openApiDocument ??= createOpenApiDocument(routes.map(route => route.endpoint));
+    response.json(openApiDocument);
+  });
+
+  app.use(request => {
+    throw new ApiError('NOT_FOUND', `no route for ${request.method} ${request.path}`);
+  });
+  app.use(createErrorHandler(context.logger));
+  return app;
+}

@@ -1,0 +1,30 @@
+import { expect, it } from 'vitest';
+import { parseConfig } from './config';
+
+const ENVIRONMENT = {
+  DATABASE_URL: 'postgres://localhost/pasyal',
+  PUBLIC_URL: 'https://api.pasyal.example/',
+  TRUSTED_PROXY_COUNT: '1',
+  AUTH_SECRET: '3f9c1e7ab2d84650c7e19a4b8d2f6053',
+  MEDIA_DIRECTORY: 'media',
+};
+
+it('removes the trailing slash of PUBLIC_URL', () => {
+  expect(parseConfig(ENVIRONMENT).PUBLIC_URL).toBe('https://api.pasyal.example');
+});
+
+it.each(Object.keys(ENVIRONMENT))('names %s when it is missing', name => {
+  expect(() => parseConfig({ ...ENVIRONMENT, [name]: undefined })).toThrow(name);
+});
+
+it('refuses a short AUTH_SECRET', () => {
+  expect(() => parseConfig({ ...ENVIRONMENT, AUTH_SECRET: 'secret' })).toThrow(
+    'AUTH_SECRET: expected at least 32 characters',
+  );
+});
+
+it('refuses a provider that is half configured', () => {
+  expect(() => parseConfig({ ...ENVIRONMENT, PAYMENT_GATEWAY_URL: 'https://pay.example' })).toThrow(
+    'PAYMENT_GATEWAY_SECRET',
+  );
+});

@@ -1,0 +1,43 @@
+import { sql } from 'drizzle-orm';
+import { check, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { variants } from './catalog';
+import { createCentavosColumn, createIdColumn, createTimestampColumn } from './columns';
+import { malls } from './malls';
+import { orderModeEnum } from './orders';
+import { userCoupons, vouchers } from './promotions';
+import { addresses, users } from './users';
+
+export const carts = pgTable('carts', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id),
+  mallId: uuid().references(() => malls.id, { onDelete: 'set null' }),
+  mode: orderModeEnum().notNull().default('delivery'),
+  /** Null selects the user's default address. */
+  addressId: uuid().references(() => addresses.id, { onDelete: 'set null' }),
+  userCouponId: uuid().references(() => userCoupons.id, { onDelete: 'set null' }),
+  voucherId: uuid().references(() => vouchers.id, { onDelete: 'set null' }),
+});
+
+export const cartLines = pgTable(
+  'cart_lines',
+  {
+    id: createIdColumn(),
+    userId: uuid()
+      .notNull()
+      .references(() => carts.userId, { onDelete: 'cascade' }),
+    variantId: uuid()
+      .notNull()
+      .references(() => variants.id, { onDelete: 'cascade' }),
+    qty: integer().notNull(),
+    note: text().notNull().default(''),
+    /** The unit price when the line was last edited, for detecting a price change. */
+    seenPriceCentavos: createCentavosColumn().notNull(),
+    createdAt: createTimestampColumn().notNull(),
+  },
+  table => [
+    uniqueIndex('cart_lines_user_variant_key').on(table.userId, table.variantId),
+    index('cart_lines_variant_idx').on(table.variantId),
+    check('cart_lines_qty_check', sql`qty > 0`),
+  ],
+);
