@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles } from '../theme';
+import { radius, shadows, spacing } from '../tokens/layout';
+import { Column } from './Stack';
+
+/** Holds a screen's main action below its scroll view, clear of the home indicator. */
+export function BottomBar({ children }: { children: ReactNode }): ReactNode {
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
+  return (
+    <Column gap="sm" style={[useStyles().bar, { paddingBottom }]}>
+      {children}
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  bar: {
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    borderTopLeftRadius: radius.banner,
+    borderTopRightRadius: radius.banner,
+    backgroundColor: colors.card,
+    boxShadow: shadows.floating,
+  },
+}));

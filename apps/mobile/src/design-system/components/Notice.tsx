@@ -1,0 +1,49 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useColors } from '../theme';
+import type { Tone } from '../tokens/colors';
+import { radius, spacing } from '../tokens/layout';
+import { Icon } from './Icon';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+interface NoticeProps {
+  tone: Tone;
+  title: string;
+  message?: string;
+  icon?: LucideIcon;
+  /** Further lines or an action, below the message. */
+  children?: ReactNode;
+}
+
+export function Notice({
+  tone,
+  title,
+  message,
+  icon = CircleAlert,
+  children,
+}: NoticeProps): ReactNode {
+  const backgroundColor = useColors().tone[tone];
+  return (
+    <Row gap="md" aria-live="polite" style={[styles.notice, { backgroundColor }]}>
+      <Icon icon={icon} color={tone} />
+      <Column fill align="flex-start">
+        <Text variant="label" color={tone} role={tone === 'error' ? 'alert' : undefined}>
+          {title}
+        </Text>
+        {message !== undefined && (
+          <Text variant="caption" color={tone}>
+            {message}
+          </Text>
+        )}
+        {children}
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: 14, paddingVertical: spacing.md, borderRadius: radius.field },
+});
