@@ -1,1 +1,1 @@
-export const ACCOUNT_ERROR_STATUSES = {} as const;
+export const ACCOUNT_ERROR_STATUSES = { ADDRESS_LIMIT_REACHED: 409 } as const;
