@@ -5,8 +5,10 @@ import type { AppContext } from './context';
 import { ApiError } from './errors';
 import { createRouter } from './http/createRouter';
 import { createErrorHandler } from './http/errorHandler';
+import { createHealthRouter } from './http/healthRouter';
 import { createOpenApiDocument } from './http/openApi';
 import { createRequestLogger } from './http/requestLogger';
+import { PUBLIC_DIRECTORY } from './paths';
 import { routes } from './routes';
 
 export function createApp(context: AppContext): Express {
@@ -23,7 +25,9 @@ export function createApp(context: AppContext): Express {
     '/media',
     express.static(context.mediaStorage.directory, { immutable: true, maxAge: '1y' }),
   );
-  app.get('/health', (_request, response) => response.json({ status: 'ok' }));
+  app.use(createHealthRouter(context.db));
+  app.use(express.static(PUBLIC_DIRECTORY));
+  if (context.adminDirectory) app.use('/admin', express.static(context.adminDirectory));
 
   let openApiDocument: object | undefined;
   app.get('/openapi.json', (_request, response) => {

@@ -1,7 +1,11 @@
 import { z } from 'zod';
 import { StartupError } from './errors';
 
-const secretSchema = z.string().min(32, 'expected at least 32 characters');
+const secretSchema = z
+  .string()
+  .min(32, 'expected at least 32 characters')
+  .refine(secret => new Set(secret).size >= 8, 'expected a random value');
+const portSchema = z.coerce.number().int().min(0).max(65_535);
 const httpUrlSchema = z.url({ protocol: /^https?$/ }).transform(url => url.replace(/\/$/, ''));
 
 /** Each optional provider is configured by both variables of a pair, or by neither. */
@@ -17,7 +21,9 @@ const configSchema = z
     DATABASE_POOL_SIZE: z.coerce.number().int().min(4).default(12),
     PUBLIC_URL: httpUrlSchema,
     HOST: z.string().default('0.0.0.0'),
-    PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+    PORT: portSchema.default(3000),
+    METRICS_HOST: z.string().default('127.0.0.1'),
+    METRICS_PORT: portSchema.optional(),
     TRUSTED_PROXY_COUNT: z.string().regex(/^\d$/, 'expected a digit').transform(Number),
     AUTH_SECRET: secretSchema,
     MEDIA_DIRECTORY: z.string().min(1),

@@ -18,6 +18,8 @@ export interface AppContext {
   publicUrl: string;
   authSecret: string;
   trustedProxyCount: number;
+  /** The built admin console, served at `/admin`. In development, Vite serves it instead. */
+  adminDirectory?: string;
   mediaStorage: MediaStorage;
   emailSender?: EmailSender;
   smsSender?: SmsSender;

@@ -1,4 +1,6 @@
-import { fileURLToPath } from 'node:url';
+import { join } from 'node:path';
 
-// The build output has the same layout: the bundle's directory is a sibling of this one.
-export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
+// In the build output, the bundle's directory is a sibling of each of these.
+export const MIGRATIONS_DIRECTORY = join(import.meta.dirname, '../migrations');
+export const PUBLIC_DIRECTORY = join(import.meta.dirname, '../public');
+export const ADMIN_DIRECTORY = join(import.meta.dirname, '../admin');

@@ -1,5 +1,6 @@
-import type { Page } from '@pasyal/core/contracts/fields';
-import type { z } from 'zod';
+import { idSchema, timestampSchema, type Page } from '@pasyal/core/contracts/fields';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { z } from 'zod';
 import { ApiError } from '../errors';
 
 /** Returns the sort key that `createPage` encoded in `cursor`, or undefined for the first page. */
@@ -30,4 +31,16 @@ export function createPage<Row>(
     items,
     nextCursor: Buffer.from(JSON.stringify(getSortKey(lastRow))).toString('base64url'),
   };
+}
+
+const timeSortKeySchema = z.tuple([timestampSchema, idSchema]);
+
+/** Matches the rows after `cursor` in a list sorted by `timeColumn` and `idColumn`, both descending. */
+export function matchOlderThanCursor(
+  cursor: string | undefined,
+  timeColumn: SQLWrapper,
+  idColumn: SQLWrapper,
+): SQL | undefined {
+  const sortKey = decodeCursor(cursor, timeSortKeySchema);
+  return sortKey && sql`(${timeColumn}, ${idColumn}) < (${new Date(sortKey[0])}, ${sortKey[1]})`;
 }

@@ -6,11 +6,13 @@ import { normalizeMobileNumber } from '../rules/mobileNumber';
 const MAX_AMOUNT_CENTAVOS = 1_000_000_000;
 const MAX_PAGE_SIZE = 50;
 
+const yearCheck = z.refine<string>(text => text.startsWith('2'), 'Enter a year from 2000 to 2999');
+
 export const idSchema = z.uuid();
 export const emptySchema = z.object({});
-export const timestampSchema = z.iso.datetime({ offset: true });
+export const timestampSchema = z.iso.datetime({ offset: true }).check(yearCheck);
 /** A calendar date in Manila, `yyyy-MM-dd`. */
-export const localDateSchema = z.iso.date();
+export const localDateSchema = z.iso.date().check(yearCheck);
 /** A time of day in Manila, `HH:mm`. */
 export const localTimeSchema = z.iso.time({ precision: -1 });
 export const centavosSchema = z.int().min(0);

@@ -17,6 +17,7 @@ export const COMMON_ERROR_MESSAGES: Partial<ErrorMessages<RequestErrorCode>> = {
   FORBIDDEN: 'Your account can’t do that.',
   NOT_FOUND: 'This is no longer available.',
   RATE_LIMITED: details => `Too many tries. Try again in ${formatRetryDelay(details)}.`,
+  ACCOUNT_HAS_ROLE: 'Ask a mall admin to remove your staff or admin access first.',
   CODE_INVALID: 'Wrong or expired code',
   CODE_LOCKED: details => `Too many wrong codes. Try again in ${formatRetryDelay(details)}.`,
   CODE_RESEND_TOO_SOON: details =>
