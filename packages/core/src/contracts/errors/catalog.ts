@@ -1,1 +1,1 @@
-export const CATALOG_ERROR_STATUSES = {} as const;
+export const CATALOG_ERROR_STATUSES = { FAVORITES_FULL: 409 } as const;

@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { productSummarySchema, storeSummarySchema } from './catalog';
+import { defineEndpoint } from './endpoint';
+import { idSchema } from './fields';
+import { mallSchema } from './malls';
+import { promoSummarySchema } from './promos';
+
+const homeSchema = z.object({
+  mall: mallSchema,
+  storeCount: z.int(),
+  unreadNotificationCount: z.int(),
+  banners: z.array(promoSummarySchema),
+  saleEvents: z.array(promoSummarySchema),
+  popularProducts: z.array(productSummarySchema),
+  openRestaurants: z.array(storeSummarySchema),
+});
+export type Home = z.infer<typeof homeSchema>;
+
+export const homeEndpoints = {
+  getHome: defineEndpoint({
+    method: 'get',
+    path: '/home',
+    access: 'signedIn',
+    summary: 'Get all the content of the Home screen for a mall',
+    request: z.object({ mallId: idSchema }),
+    response: homeSchema,
+  }),
+};
