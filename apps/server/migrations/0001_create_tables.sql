@@ -558,6 +558,7 @@ CREATE INDEX "variants_product_idx" ON "variants" USING btree ("product_id");-->
 CREATE UNIQUE INDEX "variants_store_sku_key" ON "variants" USING btree ("store_id","sku") WHERE archived_at is null;--> statement-breakpoint
 CREATE INDEX "memberships_community_idx" ON "memberships" USING btree ("community_id");--> statement-breakpoint
 CREATE INDEX "posts_community_idx" ON "posts" USING btree ("community_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "posts_created_idx" ON "posts" USING btree ("created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "event_registrations_event_user_key" ON "event_registrations" USING btree ("event_id","user_id");--> statement-breakpoint
 CREATE INDEX "event_registrations_user_idx" ON "event_registrations" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "events_mall_idx" ON "events" USING btree ("mall_id","starts_at","id");--> statement-breakpoint
@@ -578,7 +579,7 @@ CREATE INDEX "sub_orders_order_idx" ON "sub_orders" USING btree ("order_id");-->
 CREATE INDEX "sub_orders_store_idx" ON "sub_orders" USING btree ("store_id","status");--> statement-breakpoint
 CREATE INDEX "parking_sessions_user_idx" ON "parking_sessions" USING btree ("user_id","quoted_at");--> statement-breakpoint
 CREATE INDEX "parking_sessions_ticket_idx" ON "parking_sessions" USING btree ("ticket_id");--> statement-breakpoint
-CREATE UNIQUE INDEX "parking_tickets_number_key" ON "parking_tickets" USING btree ("ticket_no","mall_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "parking_tickets_number_key" ON "parking_tickets" USING btree ("ticket_no","mall_id","entry_at");--> statement-breakpoint
 CREATE INDEX "payments_user_idx" ON "payments" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "payments_order_idx" ON "payments" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "payments_parking_session_idx" ON "payments" USING btree ("parking_session_id") WHERE parking_session_id is not null;--> statement-breakpoint

@@ -44,6 +44,9 @@ export const posts = pgTable(
     eventId: uuid().references(() => events.id, { onDelete: 'set null' }),
     createdAt: createTimestampColumn().notNull(),
   },
-  table => [index('posts_community_idx').on(table.communityId, table.createdAt, table.id)],
+  table => [
+    index('posts_community_idx').on(table.communityId, table.createdAt, table.id),
+    index('posts_created_idx').on(table.createdAt, table.id),
+  ],
 );
 export type PostRow = typeof posts.$inferSelect;

@@ -6,7 +6,10 @@ import { users } from './users';
 
 export const parkingStatusEnum = pgEnum('parking_status', PARKING_STATUSES);
 
-/** A ticket that the mall's gate system or an admin has reported. */
+/**
+ * A ticket that the mall's gate system or an admin has reported. Gates reuse numbers, so a number
+ * refers to its ticket with the latest `entryAt`.
+ */
 export const parkingTickets = pgTable(
   'parking_tickets',
   {
@@ -19,11 +22,13 @@ export const parkingTickets = pgTable(
     entryAt: createTimestampColumn().notNull(),
     exitAt: createTimestampColumn(),
   },
-  table => [uniqueIndex('parking_tickets_number_key').on(table.ticketNo, table.mallId)],
+  table => [
+    uniqueIndex('parking_tickets_number_key').on(table.ticketNo, table.mallId, table.entryAt),
+  ],
 );
 export type ParkingTicketRow = typeof parkingTickets.$inferSelect;
 
-/** One user's quote for a ticket. Once paid, it is the receipt. */
+/** One user's quote for a ticket, with one payment attempt. Once paid, it is the receipt. */
 export const parkingSessions = pgTable(
   'parking_sessions',
   {
@@ -37,6 +42,7 @@ export const parkingSessions = pgTable(
     ticketId: uuid()
       .notNull()
       .references(() => parkingTickets.id),
+    /** The quoted amount. Once paid, the part of the payment that was not refunded. */
     feeCentavos: createCentavosColumn().notNull(),
     status: parkingStatusEnum().notNull().default('unpaid'),
     quotedAt: createTimestampColumn().notNull(),

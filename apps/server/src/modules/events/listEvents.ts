@@ -1,0 +1,78 @@
+import type { EventSummary } from '@pasyal/core/contracts/events';
+import type { Page, PageRequest } from '@pasyal/core/contracts/fields';
+import { and, eq, gt, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import type { AppContext } from '../../context';
+import { definePreparedQuery, type Queryable } from '../../db/database';
+import { createPage } from '../../db/pagination';
+import { events } from '../../db/schema/events';
+import { malls } from '../../db/schema/malls';
+import { buildTimeCursorFilter } from '../../db/timeCursor';
+import { eventSummaryColumns, serializeEventSummary } from './eventSummary';
+
+const UPCOMING_EVENT_COUNT = 3;
+
+const selectUpcomingEvents = definePreparedQuery(db =>
+  db
+    .select(eventSummaryColumns)
+    .from(events)
+    .innerJoin(malls, eq(malls.id, events.mallId))
+    .where(
+      and(
+        eq(events.mallId, sql.placeholder('mallId')),
+        gt(events.startsAt, sql.placeholder('now')),
+        isNull(events.cancelledAt),
+      ),
+    )
+    .orderBy(events.startsAt, events.id)
+    .limit(UPCOMING_EVENT_COUNT)
+    .prepare('select_upcoming_events'),
+);
+
+/** Returns the next UPCOMING_EVENT_COUNT events of `mallId`. */
+export async function listUpcomingEvents(
+  db: Queryable,
+  { mallId, now }: { mallId: string; now: Date },
+): Promise<EventSummary[]> {
+  const rows = await selectUpcomingEvents(db).execute({ mallId, now });
+  return rows.map(serializeEventSummary);
+}
+
+/** Pages the events that match `filter` and are neither started nor cancelled, soonest first. */
+export async function listEventPage(
+  { db, clock }: AppContext,
+  filter: SQL,
+  { cursor, limit }: PageRequest,
+): Promise<Page<EventSummary>> {
+  const rows = await db
+    .select(eventSummaryColumns)
+    .from(events)
+    .innerJoin(malls, eq(malls.id, events.mallId))
+    .where(
+      and(
+        filter,
+        gt(events.startsAt, clock.now()),
+        isNull(events.cancelledAt),
+        isNull(malls.archivedAt),
+        buildTimeCursorFilter(cursor, [events.startsAt, events.id], 'ascending'),
+      ),
+    )
+    .orderBy(events.startsAt, events.id)
+    .limit(limit + 1);
+  return createPage(rows.map(serializeEventSummary), limit, event => [event.startsAt, event.id]);
+}
+
+export function listMallEvents(
+  context: AppContext,
+  { mallId, ...pageRequest }: PageRequest & { mallId: string },
+): Promise<Page<EventSummary>> {
+  return listEventPage(context, eq(events.mallId, mallId), pageRequest);
+}
+
+export async function listEventsByIds(db: Queryable, eventIds: string[]): Promise<EventSummary[]> {
+  const rows = await db
+    .select(eventSummaryColumns)
+    .from(events)
+    .innerJoin(malls, eq(malls.id, events.mallId))
+    .where(inArray(events.id, eventIds));
+  return rows.map(serializeEventSummary);
+}
