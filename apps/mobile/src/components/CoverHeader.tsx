@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../design-system/components/Card';
+import { Gradient } from '../design-system/components/Gradient';
+import { Illustration } from '../design-system/components/Illustration';
+import { SkeletonBlock } from '../design-system/components/Skeleton';
+import { palette } from '../design-system/tokens/colors';
+import type { IllustrationName } from '../design-system/tokens/illustrations';
+import { spacing } from '../design-system/tokens/layout';
+import { RemoteImage } from './RemoteImage';
+import { useCoverInset } from './Screen';
+import { Scrim } from './Scrim';
+
+/** Below the status bar. */
+const COVER_HEIGHT = 164;
+const CARD_OVERLAP = 32;
+
+interface CoverHeaderProps {
+  imageUrl: string | null;
+  /** Drawn on `color` when there is no image or it fails to load. */
+  illustration: IllustrationName;
+  color?: string;
+  /** The content of the card. */
+  children: ReactNode;
+}
+
+/** A full-width cover image with a card over its bottom edge: the first child of a CoverScreen's list. */
+export function CoverHeader({
+  imageUrl,
+  illustration,
+  color = palette.royalBlue,
+  children,
+}: CoverHeaderProps): ReactNode {
+  const coverInset = useCoverInset();
+  const fallback = (
+    <>
+      <Gradient colors={[color, color]} glow={{ color: palette.gold, x: 0.5, y: 0.6 }} />
+      <Illustration name={illustration} size={104} style={{ marginTop: coverInset - spacing.xl }} />
+    </>
+  );
+  return (
+    <View>
+      <View style={styles.cover}>
+        <RemoteImage
+          url={imageUrl}
+          rendition="detail"
+          fallback={fallback}
+          style={{ height: coverInset + COVER_HEIGHT, backgroundColor: color }}
+        />
+        <Scrim edge="top" length={coverInset * 2} color={palette.ink} opacity={0.45} />
+      </View>
+      <Card>{children}</Card>
+    </View>
+  );
+}
+
+/** The loading shape of CoverHeader, for the `skeleton` of a query. */
+export function CoverHeaderSkeleton({ cardHeight }: { cardHeight: number }): ReactNode {
+  return (
+    <View>
+      <View style={styles.cover}>
+        <SkeletonBlock height={useCoverInset() + COVER_HEIGHT} borderRadius={0} />
+      </View>
+      <Card style={{ height: cardHeight }}>
+        <SkeletonBlock width="60%" height={20} />
+        <SkeletonBlock width="40%" height={14} />
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { marginHorizontal: -spacing.gutter, marginBottom: -CARD_OVERLAP },
+});
