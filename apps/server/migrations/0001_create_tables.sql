@@ -588,6 +588,7 @@ CREATE INDEX "refunds_due_idx" ON "refunds" USING btree ("next_attempt_at") WHER
 CREATE INDEX "promos_end_idx" ON "promos" USING btree ("ends_at");--> statement-breakpoint
 CREATE INDEX "coupons_brand_idx" ON "coupons" USING btree ("brand_id");--> statement-breakpoint
 CREATE INDEX "coupons_expiry_idx" ON "coupons" USING btree ("valid_to","id");--> statement-breakpoint
+CREATE INDEX "coupons_discount_idx" ON "coupons" USING btree ("discount_pct","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "user_coupons_user_coupon_key" ON "user_coupons" USING btree ("user_id","coupon_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "vouchers_code_key" ON "vouchers" USING btree ("code") WHERE archived_at is null;--> statement-breakpoint
 CREATE INDEX "addresses_user_idx" ON "addresses" USING btree ("user_id");--> statement-breakpoint

@@ -45,6 +45,7 @@ export const coupons = pgTable(
   table => [
     index('coupons_brand_idx').on(table.brandId),
     index('coupons_expiry_idx').on(table.validTo, table.id),
+    index('coupons_discount_idx').on(table.discountPct, table.id),
     check('coupons_discount_pct_check', sql`discount_pct between 1 and 50`),
     check('coupons_claimed_qty_check', sql`claimed_qty between 0 and total_qty`),
   ],
