@@ -11,7 +11,7 @@ import { Column } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface ListRowProps extends AccessibilityProps {
+export interface ListRowProps extends AccessibilityProps {
   title: string;
   subtitle?: string;
   icon?: LucideIcon;

@@ -1,11 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Download from 'lucide-react-native/icons/download';
+import FileText from 'lucide-react-native/icons/file-text';
+import Heart from 'lucide-react-native/icons/heart';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import TicketPercent from 'lucide-react-native/icons/ticket-percent';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { SignOutButton } from '../../components/SignOutButton';
+import { ThemeSelector } from '../../components/ThemeSelector';
+import { Button } from '../../design-system/components/Button';
+import { Card } from '../../design-system/components/Card';
+import { ListRow } from '../../design-system/components/ListRow';
+import { SectionHeader } from '../../design-system/components/SectionHeader';
+import { IdentityCard } from './IdentityCard';
 
 export function ProfileScreen(): ReactNode {
+  const navigation = useNavigation();
   return (
     <Screen>
-      <Header title="Profile" />
+      <Header kind="root" title="Profile" />
+      <ScreenScrollView>
+        <IdentityCard />
+        <Card>
+          <ListRow
+            icon={MapPin}
+            title="Addresses"
+            onPress={() => navigation.navigate('Addresses')}
+          />
+          <ListRow
+            icon={Heart}
+            title="Favorites"
+            onPress={() => navigation.navigate('Favorites')}
+          />
+          <ListRow
+            icon={TicketPercent}
+            title="My coupons & vouchers"
+            onPress={() => navigation.navigate('MyCoupons')}
+          />
+          <ListRow
+            icon={CalendarDays}
+            title="My registrations"
+            onPress={() => navigation.navigate('MyRegistrations')}
+          />
+          <ListRow
+            icon={CreditCard}
+            title="Payment history"
+            onPress={() => navigation.navigate('PaymentHistory')}
+          />
+          <ListRow
+            icon={Bell}
+            title="Notifications"
+            onPress={() => navigation.navigate('Notifications')}
+          />
+        </Card>
+
+        <SectionHeader title="Appearance" />
+        <ThemeSelector />
+
+        <SectionHeader title="Help and privacy" />
+        <Card>
+          <ListRow icon={LifeBuoy} title="Help" onPress={() => navigation.navigate('Help')} />
+          <ListRow
+            icon={FileText}
+            title="Terms"
+            onPress={() => navigation.navigate('Legal', { document: 'terms' })}
+          />
+          <ListRow
+            icon={ShieldCheck}
+            title="Privacy Notice"
+            onPress={() => navigation.navigate('Legal', { document: 'privacy' })}
+          />
+          <ListRow
+            icon={Download}
+            title="Download my data"
+            onPress={() => navigation.navigate('DataExport')}
+          />
+        </Card>
+
+        <SignOutButton message="Your saved orders and pickup codes will be removed from this phone until you sign in again." />
+        <Button
+          variant="danger"
+          icon={Trash}
+          label="Delete account"
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </ScreenScrollView>
     </Screen>
   );
 }
