@@ -144,7 +144,13 @@ const styles = StyleSheet.create({
     backgroundColor: palette.ink,
     overflow: 'hidden',
   },
-  frame: { flexGrow: 1, alignSelf: 'stretch', minHeight: 96, maxHeight: 232 },
+  frame: {
+    flexGrow: 1,
+    alignSelf: 'stretch',
+    minHeight: 96,
+    maxHeight: 232,
+    pointerEvents: 'none',
+  },
   hint: {
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
