@@ -39,7 +39,6 @@ import { MemberOffersScreen } from '../screens/loyalty/MemberOffersScreen';
 import { MallPickerScreen } from '../screens/mallPicker/MallPickerScreen';
 import { NotificationSettingsScreen } from '../screens/notifications/NotificationSettingsScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
-import { OrderPlacedScreen } from '../screens/orders/OrderPlacedScreen';
 import { OrderStatusScreen } from '../screens/orders/OrderStatusScreen';
 import { ReceiptScreen } from '../screens/orders/ReceiptScreen';
 import { ParkingScreen } from '../screens/parking/ParkingScreen';
@@ -105,7 +104,6 @@ const SCREENS_BY_STAGE = {
       <Stack.Screen name="Promo" component={PromoScreen} />
       <Stack.Screen name="Cart" component={CartScreen} />
       <Stack.Screen name="Checkout" component={CheckoutScreen} />
-      <Stack.Screen name="OrderPlaced" component={OrderPlacedScreen} />
       <Stack.Screen name="OrderStatus" component={OrderStatusScreen} />
       <Stack.Screen name="Receipt" component={ReceiptScreen} />
       <Stack.Screen name="MyCoupons" component={MyCouponsScreen} />

@@ -31,7 +31,6 @@ export type StackParams = {
   CartNote: { variantId: string };
   CartDiscounts: undefined;
   Checkout: undefined;
-  OrderPlaced: { orderId: string };
   OrderStatus: { orderId: string; isNew?: boolean };
   Receipt: { orderId: string };
   MyCoupons: undefined;

@@ -42,7 +42,7 @@ export function createStore(services: Services) {
       whitelist: ['clockOffsetMs', 'lastResponseTime'],
     }),
     settings: persistSlice(storage, settingsSlice),
-    cart: persistSlice(storage, cartSlice),
+    cart: persistSlice(storage, cartSlice, { whitelist: ['unconfirmedOrder'] }),
     search: persistSlice(storage, searchSlice),
     deals: persistSlice(storage, dealsSlice),
     api: persistSlice(storage, api, {

@@ -44,3 +44,13 @@ export function matchOlderThanCursor(
   const sortKey = decodeCursor(cursor, timeSortKeySchema);
   return sortKey && sql`(${timeColumn}, ${idColumn}) < (${new Date(sortKey[0])}, ${sortKey[1]})`;
 }
+
+/** Matches the rows after `cursor` in a list sorted by `timeColumn` and `idColumn`, both ascending. */
+export function matchLaterThanCursor(
+  cursor: string | undefined,
+  timeColumn: SQLWrapper,
+  idColumn: SQLWrapper,
+): SQL | undefined {
+  const sortKey = decodeCursor(cursor, timeSortKeySchema);
+  return sortKey && sql`(${timeColumn}, ${idColumn}) > (${new Date(sortKey[0])}, ${sortKey[1]})`;
+}
