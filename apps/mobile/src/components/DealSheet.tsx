@@ -1,0 +1,101 @@
+import type { Deal, UserCoupon } from '@pasyal/core/contracts/promotions';
+import { isFullyClaimed } from '@pasyal/core/rules/coupons';
+import { formatDayAndTime } from '@pasyal/core/rules/manilaTime';
+import { formatPrice } from '@pasyal/core/rules/money';
+import { formatCode } from '@pasyal/core/rules/text';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { useClaimCouponMutation, useListMyCouponsQuery } from '../api/promotions';
+import { getRequestError } from '../api/RequestError';
+import { Notice } from '../design-system/components/Notice';
+import { QrCode } from '../design-system/components/QrCode';
+import { Sheet } from '../design-system/components/Sheet';
+import { Column } from '../design-system/components/Stack';
+import { useToast } from '../design-system/components/Toast';
+import { useNow } from '../hooks/useNow';
+import { CopyCodeButton } from './CopyCodeButton';
+import { CouponCard } from './CouponCard';
+import { CouponTerms } from './CouponTerms';
+import { ErrorNotice } from './ErrorNotice';
+import { SubmitButton } from './SubmitButton';
+
+function ClaimCode({ code }: { code: string }): ReactNode {
+  return (
+    <Column align="center">
+      <QrCode
+        value={code}
+        text={formatCode(code, 4)}
+        hint="Show this at the counter, or pick it in your cart."
+      />
+      <CopyCodeButton code={code} label="Copy code" />
+    </Column>
+  );
+}
+
+function ClaimStatus({ coupon }: { coupon: UserCoupon }): ReactNode {
+  const now = useNow();
+  if (coupon.status === 'used') {
+    const message = coupon.usedAt ? formatDayAndTime(coupon.usedAt, now) : undefined;
+    return (
+      <Notice tone="neutral" icon={CircleCheck} title="You’ve used this coupon" message={message} />
+    );
+  }
+  if (coupon.status === 'expired') return <Notice tone="neutral" title="This coupon has expired" />;
+  return <ClaimCode code={coupon.code} />;
+}
+
+/** The Claim button, or the code or status of the shopper's claim on `deal`. */
+function ClaimSection({ deal }: { deal: Deal }): ReactNode {
+  const showToast = useToast();
+  const myCouponsQuery = useListMyCouponsQuery({});
+  const [claimCoupon, { data: claim, error }] = useClaimCouponMutation();
+  const coupon = myCouponsQuery.data?.coupons.find(candidate => candidate.deal.id === deal.id);
+
+  async function submitClaim(): Promise<void> {
+    const result = await claimCoupon({ couponId: deal.id });
+    if (!result.error) showToast('Saved to My coupons');
+  }
+
+  if (coupon) return <ClaimStatus coupon={coupon} />;
+  if (claim) return <ClaimCode code={claim.code} />;
+  if (isFullyClaimed(deal) || getRequestError(error)?.code === 'COUPON_FULLY_CLAIMED') {
+    return (
+      <Notice
+        tone="warning"
+        title="Fully claimed"
+        message="Other shoppers got the last of these."
+      />
+    );
+  }
+  return (
+    <>
+      <ErrorNotice error={error} />
+      <SubmitButton
+        label="Claim coupon"
+        isLoading={myCouponsQuery.isLoading}
+        onPress={submitClaim}
+      />
+    </>
+  );
+}
+
+interface DealSheetProps {
+  deal: Deal;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function DealSheet({ deal, isOpen, onClose }: DealSheetProps): ReactNode {
+  return (
+    <Sheet isOpen={isOpen} title={deal.brand.name} onClose={onClose}>
+      <CouponCard
+        amount={`${deal.discountPct}%`}
+        color={deal.brand.color}
+        title={`${deal.discountPct}% off ${deal.subject}`}
+        subtitle={`Save up to ${formatPrice(deal.maxDiscountCentavos)}`}
+      />
+      <ClaimSection key={deal.id} deal={deal} />
+      <CouponTerms promotion={deal} usage="One use, in the app or in store" />
+    </Sheet>
+  );
+}

@@ -1,0 +1,3 @@
+export function isFullyClaimed(coupon: { claimedQty: number; totalQty: number }): boolean {
+  return coupon.claimedQty >= coupon.totalQty;
+}
