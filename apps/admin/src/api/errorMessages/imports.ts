@@ -1,0 +1,3 @@
+import type { ErrorMessages } from '../RequestError';
+
+export const IMPORT_ERROR_MESSAGES: ErrorMessages = {};

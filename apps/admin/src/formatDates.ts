@@ -1,0 +1,11 @@
+import { formatInManila, type Instant } from '@pasyal/core/rules/manilaTime';
+
+/** Returns, for example, "Jan 8, 2027". */
+export function formatDate(instant: Instant): string {
+  return formatInManila(instant, 'MMM d, yyyy');
+}
+
+/** Returns, for example, "Jan 8, 2027, 5:42 PM". */
+export function formatDateTime(instant: Instant): string {
+  return formatInManila(instant, 'MMM d, yyyy, h:mm a');
+}

@@ -1,0 +1,85 @@
+import {
+  Button,
+  Dialog,
+  DialogActions,
+  DialogContent,
+  DialogTitle,
+  Stack,
+  Typography,
+  type ButtonProps,
+} from '@mui/material';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import type { z } from 'zod';
+import { FormError, SchemaForm, SubmitButton, type SchemaFormProps } from './SchemaForm';
+
+interface Props<Schema extends z.ZodType> extends SchemaFormProps<Schema> {
+  title: string;
+  text?: ReactNode;
+  submitLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+/**
+ * A dialog that is open while it is mounted, and calls `onClose` once `onSubmit` has resolved. For
+ * a confirmation without inputs, pass `emptySchema`.
+ */
+export function FormDialog<Schema extends z.ZodType>({
+  title,
+  text,
+  submitLabel,
+  cancelLabel = 'Cancel',
+  isDestructive,
+  onSubmit,
+  onClose,
+  children,
+  ...formProps
+}: Props<Schema> & { onClose: () => void }): ReactElement {
+  async function submitValues(values: z.output<Schema>): Promise<void> {
+    await onSubmit(values);
+    onClose();
+  }
+
+  return (
+    <Dialog open fullWidth maxWidth="xs" onClose={onClose}>
+      <SchemaForm {...formProps} onSubmit={submitValues}>
+        <DialogTitle>{title}</DialogTitle>
+        <DialogContent>
+          <Stack spacing={2}>
+            {text && <Typography color="textSecondary">{text}</Typography>}
+            {children}
+            <FormError />
+          </Stack>
+        </DialogContent>
+        <DialogActions>
+          <Button variant="outlined" onClick={onClose}>
+            {cancelLabel}
+          </Button>
+          <SubmitButton color={isDestructive ? 'error' : 'primary'}>{submitLabel}</SubmitButton>
+        </DialogActions>
+      </SchemaForm>
+    </Dialog>
+  );
+}
+
+/** A button that opens a FormDialog. */
+export function FormDialogButton<Schema extends z.ZodType>({
+  label,
+  buttonProps,
+  ...dialogProps
+}: Props<Schema> & { label: string; buttonProps?: ButtonProps }): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button
+        variant="outlined"
+        color={dialogProps.isDestructive ? 'error' : 'primary'}
+        onClick={() => setIsOpen(true)}
+        {...buttonProps}
+      >
+        {label}
+      </Button>
+      {isOpen && <FormDialog {...dialogProps} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}

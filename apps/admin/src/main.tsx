@@ -1,0 +1,11 @@
+import '@fontsource-variable/dm-sans/index.css';
+import '@fontsource-variable/plus-jakarta-sans/index.css';
+import { StrictMode } from 'react';
+import { createRoot } from 'react-dom/client';
+import { App } from './App';
+
+createRoot(document.getElementById('root') as HTMLElement).render(
+  <StrictMode>
+    <App />
+  </StrictMode>,
+);

@@ -1,0 +1,37 @@
+import { MAX_PAGE_NUMBER, type List, type ListRequest } from '@pasyal/core/contracts/admin/lists';
+import { and, asc, desc, eq, sql, type Column, type SQL, type SQLWrapper } from 'drizzle-orm';
+
+interface SortableQuery<Row> {
+  orderBy(...keys: SQL[]): { limit(count: number): { offset(count: number): PromiseLike<Row[]> } };
+}
+
+/** Returns the requested page of `query`. The last of `sortKeys` must be unique, such as the ID. */
+export async function selectList<Row>(
+  query: SortableQuery<Row>,
+  { page, perPage, order }: ListRequest,
+  sortKeys: SQLWrapper[],
+): Promise<List<Row>> {
+  const rows = await query
+    .orderBy(...sortKeys.map(order === 'ASC' ? asc : desc))
+    .limit(perPage + 1)
+    .offset((page - 1) * perPage);
+  return {
+    items: rows.slice(0, perPage),
+    hasNextPage: rows.length > perPage && page < MAX_PAGE_NUMBER,
+  };
+}
+
+/** Returns `column = value`, or no condition if the request omits that filter. */
+export function matchFilter(column: Column, value: string | boolean | undefined): SQL | undefined {
+  return value === undefined ? undefined : eq(column, value);
+}
+
+/**
+ * Matches rows in which `columns` contain every word of `q`, ignoring case and accents. It uses no
+ * index, so it suits tables of up to some thousands of rows.
+ */
+export function matchWords(q: string, columns: SQLWrapper[]): SQL | undefined {
+  const text = sql`lower(unaccent(concat_ws(' ', ${sql.join(columns, sql`, `)})))`;
+  const words = q.split(/\s+/).filter(word => word !== '');
+  return and(...words.map(word => sql`strpos(${text}, lower(unaccent(${word}))) > 0`));
+}
