@@ -1,15 +1,22 @@
 import type { EventSummary } from '@pasyal/core/contracts/events';
-import type { Page, PageRequest } from '@pasyal/core/contracts/fields';
+import {
+  idSchema,
+  timestampSchema,
+  type Page,
+  type PageRequest,
+} from '@pasyal/core/contracts/fields';
 import { and, eq, gt, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
 import type { AppContext } from '../../context';
 import { definePreparedQuery, type Queryable } from '../../db/database';
-import { createPage } from '../../db/pagination';
+import { createPage, decodeCursor } from '../../db/pagination';
 import { events } from '../../db/schema/events';
 import { malls } from '../../db/schema/malls';
-import { buildTimeCursorFilter } from '../../db/timeCursor';
 import { eventSummaryColumns, serializeEventSummary } from './eventSummary';
 
 const UPCOMING_EVENT_COUNT = 3;
+
+const sortKeySchema = z.tuple([timestampSchema, idSchema]);
 
 const selectUpcomingEvents = definePreparedQuery(db =>
   db
@@ -37,6 +44,13 @@ export async function listUpcomingEvents(
   return rows.map(serializeEventSummary);
 }
 
+function matchLaterThanCursor(cursor: string | undefined): SQL | undefined {
+  const sortKey = decodeCursor(cursor, sortKeySchema);
+  return (
+    sortKey && sql`(${events.startsAt}, ${events.id}) > (${new Date(sortKey[0])}, ${sortKey[1]})`
+  );
+}
+
 /** Pages the events that match `filter` and are neither started nor cancelled, soonest first. */
 export async function listEventPage(
   { db, clock }: AppContext,
@@ -53,7 +67,7 @@ export async function listEventPage(
         gt(events.startsAt, clock.now()),
         isNull(events.cancelledAt),
         isNull(malls.archivedAt),
-        buildTimeCursorFilter(cursor, [events.startsAt, events.id], 'ascending'),
+        matchLaterThanCursor(cursor),
       ),
     )
     .orderBy(events.startsAt, events.id)
