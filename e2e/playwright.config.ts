@@ -28,9 +28,10 @@ export default defineConfig({
   ],
   webServer: [
     {
-      command: 'npm run preview --workspace @pasyal/mobile',
+      command:
+        'npm run build -w @pasyal/admin -- --outDir ../../e2e/dist/admin && npm run preview -w @pasyal/mobile',
       cwd: '..',
-      // A development build, so that React reports its warnings.
+      // Development builds, so that React reports its warnings. Each test server serves the console.
       env: { NODE_ENV: 'development', PREVIEW_PORT: String(PREVIEW_PORT) },
       port: PREVIEW_PORT,
       timeout: 300_000,

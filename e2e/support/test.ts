@@ -5,8 +5,9 @@ import { Phone } from './Phone';
 
 export const REPOSITORY_ROOT = join(import.meta.dirname, '../..');
 
-/** Chromium itself logs refused requests and sockets, which tests cause on purpose. */
-const NETWORK_LOG = /^(Failed to load resource|WebSocket connection to)/;
+/** Chromium and react-admin log refused requests and sockets, which tests cause on purpose. */
+const NETWORK_LOG =
+  /^(Failed to load resource|WebSocket connection to)|API request failed with [A-Z_]+/;
 /** react-native-web's notices about props that React Navigation and the bottom sheet pass. */
 const RENDERER_NOTICE =
   /props\.pointerEvents is deprecated|"shadow\*" style props are deprecated|`useNativeDriver` is not supported/;

@@ -592,4 +592,6 @@ CREATE INDEX "coupons_discount_idx" ON "coupons" USING btree ("discount_pct","id
 CREATE UNIQUE INDEX "user_coupons_user_coupon_key" ON "user_coupons" USING btree ("user_id","coupon_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "vouchers_code_key" ON "vouchers" USING btree ("code") WHERE archived_at is null;--> statement-breakpoint
 CREATE INDEX "addresses_user_idx" ON "addresses" USING btree ("user_id");--> statement-breakpoint
-CREATE UNIQUE INDEX "addresses_default_key" ON "addresses" USING btree ("user_id") WHERE is_default;
+CREATE UNIQUE INDEX "addresses_default_key" ON "addresses" USING btree ("user_id") WHERE is_default;--> statement-breakpoint
+CREATE INDEX "users_staff_idx" ON "users" USING btree ("role","store_id") WHERE role <> 'shopper';--> statement-breakpoint
+CREATE INDEX "users_deletion_idx" ON "users" USING btree ("deletion_requested_at") WHERE deletion_requested_at is not null and anonymized_at is null;

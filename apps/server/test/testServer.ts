@@ -68,7 +68,7 @@ export async function startTestServer() {
     publicUrl,
     authSecret: 'test-auth-secret',
     trustedProxyCount: 0,
-    adminDirectory: join(import.meta.dirname, '../../../dist/admin'),
+    adminDirectory: join(import.meta.dirname, '../../../e2e/dist/admin'),
     mediaStorage: createDirectoryMediaStorage(mediaDirectory),
     ...createFakes(publicUrl),
   };

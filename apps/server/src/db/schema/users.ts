@@ -36,7 +36,15 @@ export const users = pgTable(
     deletionRequestedAt: createTimestampColumn(),
     anonymizedAt: createTimestampColumn(),
   },
-  () => [check('users_store_check', sql`(role = 'staff') = (store_id is not null)`)],
+  table => [
+    index('users_staff_idx')
+      .on(table.role, table.storeId)
+      .where(sql`role <> 'shopper'`),
+    index('users_deletion_idx')
+      .on(table.deletionRequestedAt)
+      .where(sql`deletion_requested_at is not null and anonymized_at is null`),
+    check('users_store_check', sql`(role = 'staff') = (store_id is not null)`),
+  ],
 );
 export type UserRow = typeof users.$inferSelect;
 
