@@ -190,6 +190,24 @@ CREATE TABLE "favorites" (
 	CONSTRAINT "favorites_user_id_product_id_pk" PRIMARY KEY("user_id","product_id")
 );
 --> statement-breakpoint
+CREATE TABLE "product_listings" (
+	"product_id" uuid PRIMARY KEY NOT NULL,
+	"mall_id" uuid NOT NULL,
+	"store_id" uuid NOT NULL,
+	"category" "store_category" NOT NULL,
+	"popularity" integer NOT NULL,
+	"lowest_price_centavos" bigint NOT NULL,
+	"on_sale" boolean NOT NULL,
+	"same_day_eligible" boolean NOT NULL,
+	"section" text NOT NULL,
+	"search_vector" "tsvector" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "search_words" (
+	"word" text PRIMARY KEY NOT NULL,
+	"frequency" integer DEFAULT 1 NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "loyalty_cards" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"card_number" text NOT NULL,
@@ -391,6 +409,7 @@ CREATE TABLE "promos" (
 	"title" text NOT NULL,
 	"body" text NOT NULL,
 	"image_url" text,
+	"color" text DEFAULT '#1E3A8A' NOT NULL,
 	"brand_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"terms" text DEFAULT '' NOT NULL,
 	"permit_number" text,
@@ -507,6 +526,7 @@ ALTER TABLE "event_registrations" ADD CONSTRAINT "event_registrations_user_id_us
 ALTER TABLE "events" ADD CONSTRAINT "events_mall_id_malls_id_fk" FOREIGN KEY ("mall_id") REFERENCES "public"."malls"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favorites" ADD CONSTRAINT "favorites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favorites" ADD CONSTRAINT "favorites_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "product_listings" ADD CONSTRAINT "product_listings_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "loyalty_entries" ADD CONSTRAINT "loyalty_entries_card_id_loyalty_cards_id_fk" FOREIGN KEY ("card_id") REFERENCES "public"."loyalty_cards"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "loyalty_entries" ADD CONSTRAINT "loyalty_entries_sub_order_id_sub_orders_id_fk" FOREIGN KEY ("sub_order_id") REFERENCES "public"."sub_orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "loyalty_links" ADD CONSTRAINT "loyalty_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -551,11 +571,17 @@ CREATE INDEX "auth_tokens_expiry_idx" ON "auth_tokens" USING btree ("expires_at"
 CREATE UNIQUE INDEX "cart_lines_user_variant_key" ON "cart_lines" USING btree ("user_id","variant_id");--> statement-breakpoint
 CREATE INDEX "cart_lines_variant_idx" ON "cart_lines" USING btree ("variant_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "brands_name_key" ON "brands" USING btree (lower("name")) WHERE archived_at is null;--> statement-breakpoint
+CREATE INDEX "brands_archived_idx" ON "brands" USING btree ("id") WHERE archived_at is not null;--> statement-breakpoint
+CREATE INDEX "brands_search_idx" ON "brands" USING gin (build_brand_vector("name", "tagline")) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "products_store_idx" ON "products" USING btree ("store_id");--> statement-breakpoint
+CREATE INDEX "products_name_idx" ON "products" USING btree ("name","id") WHERE archived_at is null;--> statement-breakpoint
+CREATE INDEX "products_name_search_idx" ON "products" USING gin (array_to_tsvector(split_search_words("name"))) WHERE archived_at is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "stores_mall_brand_key" ON "stores" USING btree ("mall_id","brand_id") WHERE archived_at is null;--> statement-breakpoint
 CREATE INDEX "stores_brand_idx" ON "stores" USING btree ("brand_id");--> statement-breakpoint
 CREATE INDEX "variants_product_idx" ON "variants" USING btree ("product_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "variants_store_sku_key" ON "variants" USING btree ("store_id","sku") WHERE archived_at is null;--> statement-breakpoint
+CREATE INDEX "variants_sku_idx" ON "variants" USING btree (upper("sku")) WHERE archived_at is null;--> statement-breakpoint
+CREATE INDEX "variants_sold_out_idx" ON "variants" USING btree ("product_id") WHERE sold_out and archived_at is null;--> statement-breakpoint
 CREATE INDEX "memberships_community_idx" ON "memberships" USING btree ("community_id");--> statement-breakpoint
 CREATE INDEX "posts_community_idx" ON "posts" USING btree ("community_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "posts_created_idx" ON "posts" USING btree ("created_at","id");--> statement-breakpoint
@@ -563,6 +589,14 @@ CREATE UNIQUE INDEX "event_registrations_event_user_key" ON "event_registrations
 CREATE INDEX "event_registrations_user_idx" ON "event_registrations" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "events_mall_idx" ON "events" USING btree ("mall_id","starts_at","id");--> statement-breakpoint
 CREATE INDEX "favorites_product_idx" ON "favorites" USING btree ("product_id");--> statement-breakpoint
+CREATE INDEX "product_listings_mall_idx" ON "product_listings" USING btree ("mall_id","popularity","product_id");--> statement-breakpoint
+CREATE INDEX "product_listings_category_idx" ON "product_listings" USING btree ("mall_id","category","popularity","product_id");--> statement-breakpoint
+CREATE INDEX "product_listings_price_idx" ON "product_listings" USING btree ("mall_id","lowest_price_centavos","product_id");--> statement-breakpoint
+CREATE INDEX "product_listings_store_idx" ON "product_listings" USING btree ("store_id","popularity","product_id");--> statement-breakpoint
+CREATE INDEX "product_listings_section_idx" ON "product_listings" USING btree ("store_id","section","popularity","product_id");--> statement-breakpoint
+CREATE INDEX "product_listings_search_idx" ON "product_listings" USING gin ("search_vector") WITH (gin_pending_list_limit=256);--> statement-breakpoint
+CREATE INDEX "search_words_prefix_idx" ON "search_words" USING btree ("word" text_pattern_ops);--> statement-breakpoint
+CREATE INDEX "search_words_trigram_idx" ON "search_words" USING gin ("word" gin_trgm_ops) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "loyalty_entries_card_idx" ON "loyalty_entries" USING btree ("card_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "malls_name_key" ON "malls" USING btree (lower("name")) WHERE archived_at is null;--> statement-breakpoint
 CREATE INDEX "notifications_user_idx" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint

@@ -12,6 +12,7 @@ import {
   type StoreRow,
   type VariantRow,
 } from '../../src/db/schema/catalog';
+import { favorites } from '../../src/db/schema/favorites';
 import { malls, type MallRow } from '../../src/db/schema/malls';
 import { getNextSequenceNumber, insertRow } from '../insertRow';
 import { getTestContext } from '../testServer';
@@ -86,6 +87,22 @@ export function createInstallmentPlan(overrides: Partial<InstallmentPlanRow> = {
     minAmountCentavos: 0,
     ...overrides,
   });
+}
+
+export function createFavorite(userId: string, productId: string) {
+  return insertRow(favorites, { userId, productId, createdAt: getTestContext().clock.now() });
+}
+
+export async function updateMall(mallId: string, changes: Partial<MallRow>) {
+  await getTestContext().db.update(malls).set(changes).where(eq(malls.id, mallId));
+}
+
+export async function updateBrand(brandId: string, changes: Partial<BrandRow>) {
+  await getTestContext().db.update(brands).set(changes).where(eq(brands.id, brandId));
+}
+
+export async function updateProduct(productId: string, changes: Partial<ProductRow>) {
+  await getTestContext().db.update(products).set(changes).where(eq(products.id, productId));
 }
 
 export async function updateStore(storeId: string, changes: Partial<StoreRow>) {

@@ -6,13 +6,14 @@ import {
   centavosSchema,
   createPageSchema,
   createTextSchema,
+  emptySchema,
   idSchema,
   imageUrlSchema,
   localTimeSchema,
-  emptySchema,
   pageRequestFields,
   queryBooleanSchema,
 } from './fields';
+import { dealSchema } from './promotions';
 
 const categorySchema = z.enum(STORE_CATEGORIES);
 const storeStateSchema = z.enum(['open', 'closed', 'paused']);
@@ -47,6 +48,7 @@ const storeDetailSchema = storeSummarySchema.extend({
   mallName: z.string(),
   fullService: z.boolean(),
   sections: z.array(storeSectionSchema),
+  deals: z.array(dealSchema),
 });
 export type StoreDetail = z.infer<typeof storeDetailSchema>;
 
@@ -152,7 +154,7 @@ export const catalogEndpoints = {
     method: 'get',
     path: '/stores/:storeId',
     access: 'public',
-    summary: 'Get a store with its sections',
+    summary: 'Get a store with its sections and deals',
     request: z.object({ storeId: idSchema }),
     response: storeDetailSchema,
   }),

@@ -1,9 +1,12 @@
 import { z } from 'zod';
 import { productSummarySchema, storeSummarySchema } from './catalog';
 import { defineEndpoint } from './endpoint';
+import { eventSummarySchema } from './events';
 import { idSchema } from './fields';
 import { mallSchema } from './malls';
+import { activeOrderSchema } from './orders';
 import { promoSummarySchema } from './promos';
+import { dealSchema } from './promotions';
 
 const homeSchema = z.object({
   mall: mallSchema,
@@ -13,6 +16,10 @@ const homeSchema = z.object({
   saleEvents: z.array(promoSummarySchema),
   popularProducts: z.array(productSummarySchema),
   openRestaurants: z.array(storeSummarySchema),
+  deals: z.array(dealSchema),
+  events: z.array(eventSummarySchema),
+  activeOrder: activeOrderSchema.nullable(),
+  favoriteProductIds: z.array(idSchema),
 });
 export type Home = z.infer<typeof homeSchema>;
 

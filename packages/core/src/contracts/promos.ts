@@ -19,6 +19,7 @@ export const promoSummarySchema = z.object({
   /** The first 160 characters of the body. */
   excerpt: z.string(),
   imageUrl: imageUrlSchema.nullable(),
+  color: z.string(),
   startsAt: timestampSchema,
   endsAt: timestampSchema,
 });

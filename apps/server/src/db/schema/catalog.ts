@@ -33,6 +33,12 @@ export const brands = pgTable(
     uniqueIndex('brands_name_key')
       .on(sql`lower(${table.name})`)
       .where(sql`archived_at is null`),
+    index('brands_archived_idx')
+      .on(table.id)
+      .where(sql`archived_at is not null`),
+    index('brands_search_idx')
+      .using('gin', sql`build_brand_vector(${table.name}, ${table.tagline})`)
+      .with({ fastupdate: 'off' }),
   ],
 );
 export type BrandRow = typeof brands.$inferSelect;
@@ -108,10 +114,19 @@ export const products = pgTable(
     installmentPlanIds: uuid().array().notNull().default([]),
     /** The Gadget Zone perk. */
     perk: text(),
+    /** The units sold in the last 30 days, updated daily. */
     popularity: integer().notNull().default(0),
     archivedAt: createTimestampColumn(),
   },
-  table => [index('products_store_idx').on(table.storeId)],
+  table => [
+    index('products_store_idx').on(table.storeId),
+    index('products_name_idx')
+      .on(table.name, table.id)
+      .where(sql`archived_at is null`),
+    index('products_name_search_idx')
+      .using('gin', sql`array_to_tsvector(split_search_words(${table.name}))`)
+      .where(sql`archived_at is null`),
+  ],
 );
 export type ProductRow = typeof products.$inferSelect;
 
@@ -141,6 +156,12 @@ export const variants = pgTable(
     uniqueIndex('variants_store_sku_key')
       .on(table.storeId, table.sku)
       .where(sql`archived_at is null`),
+    index('variants_sku_idx')
+      .on(sql`upper(${table.sku})`)
+      .where(sql`archived_at is null`),
+    index('variants_sold_out_idx')
+      .on(table.productId)
+      .where(sql`sold_out and archived_at is null`),
     check('variants_stock_check', sql`stock >= 0`),
     check('variants_price_check', sql`price_centavos >= 0`),
     check(

@@ -15,6 +15,8 @@ export const promos = pgTable(
     title: text().notNull(),
     body: text().notNull(),
     imageUrl: text(),
+    /** A hex color that is dark enough for white text. */
+    color: text().notNull().default('#1E3A8A'),
     /** The participating brands. The promo's page leads to their stores and products. */
     brandIds: uuid().array().notNull().default([]),
     terms: text().notNull().default(''),

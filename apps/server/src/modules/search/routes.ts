@@ -1,3 +1,7 @@
-import type { Route } from '../../http/defineRoute';
+import { searchEndpoints } from '@pasyal/core/contracts/search';
+import { defineRoute, type Route } from '../../http/defineRoute';
+import { searchCatalog } from './searchCatalog';
 
-export const searchRoutes: Route[] = [];
+export const searchRoutes: Route[] = [
+  defineRoute(searchEndpoints.searchCatalog, ({ context, input }) => searchCatalog(context, input)),
+];

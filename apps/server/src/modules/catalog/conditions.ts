@@ -1,0 +1,30 @@
+import { sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { brands, stores } from '../../db/schema/catalog';
+import { malls } from '../../db/schema/malls';
+import { promos } from '../../db/schema/promos';
+
+/** Requires joins on `brands` and `malls`. */
+export const isStoreVisible = sql`(${stores.active} and ${stores.archivedAt} is null
+  and ${brands.archivedAt} is null and ${malls.archivedAt} is null)`;
+
+const localTime = sql.placeholder('localTime');
+
+/** The SQL form of `getStoreState(store, now) === 'open'`, with the placeholder `localTime`. */
+export const isStoreOpen = sql<boolean>`(not ${stores.paused} and case
+  when ${stores.openTime} < ${stores.closeTime}
+  then ${localTime} >= ${stores.openTime} and ${localTime} < ${stores.closeTime}
+  else ${localTime} >= ${stores.openTime} or ${localTime} < ${stores.closeTime} end)`;
+
+/**
+ * An optional filter of a prepared query: it matches every row when the placeholder `name` is
+ * undefined. PostgreSQL plans such a query for each set of values and drops the unused filters.
+ */
+export function matchIfSet(name: string, buildCondition: (value: Placeholder) => SQL): SQL {
+  const value = sql.placeholder(name);
+  return sql`(${value}::text is null or ${buildCondition(value)})`;
+}
+
+export function matchPromoBrands(promoId: Placeholder | string): SQL {
+  return sql`${stores.brandId} in (
+    select unnest(${promos.brandIds}) from ${promos} where ${promos.id} = ${promoId})`;
+}

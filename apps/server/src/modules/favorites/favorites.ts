@@ -1,0 +1,78 @@
+import type { ProductSummary } from '@pasyal/core/contracts/catalog';
+import { MAX_FAVORITE_COUNT } from '@pasyal/core/contracts/favorites';
+import type { Page, PageRequest } from '@pasyal/core/contracts/fields';
+import { and, desc, eq, sql } from 'drizzle-orm';
+import type { AppContext } from '../../context';
+import { definePreparedQuery, type Queryable } from '../../db/database';
+import { createPage, matchOlderThanCursor } from '../../db/pagination';
+import { favorites } from '../../db/schema/favorites';
+import { productListings } from '../../db/schema/listings';
+import { ApiError, requireFound } from '../../errors';
+import { getProductSummaries } from '../catalog/productSummaries';
+
+// The join on listings omits hidden products. Their favorites return when they are visible again.
+const isListingOfFavorite = eq(productListings.productId, favorites.productId);
+
+const selectFavoriteIds = definePreparedQuery(db =>
+  db
+    .select({ productId: favorites.productId })
+    .from(favorites)
+    .innerJoin(productListings, isListingOfFavorite)
+    .where(eq(favorites.userId, sql.placeholder('userId')))
+    .prepare('select_favorite_ids'),
+);
+
+export async function listFavoriteIds(db: Queryable, userId: string): Promise<string[]> {
+  const rows = await selectFavoriteIds(db).execute({ userId });
+  return rows.map(row => row.productId);
+}
+
+export async function listFavorites(
+  context: AppContext,
+  userId: string,
+  { cursor, limit }: PageRequest,
+): Promise<Page<ProductSummary>> {
+  const { productId, createdAt } = favorites;
+  const rows = await context.db
+    .select({ productId, createdAt })
+    .from(favorites)
+    .innerJoin(productListings, isListingOfFavorite)
+    .where(and(eq(favorites.userId, userId), matchOlderThanCursor(cursor, createdAt, productId)))
+    .orderBy(desc(createdAt), desc(productId))
+    .limit(limit + 1);
+  const { items, nextCursor } = createPage(rows, limit, row => [row.createdAt, row.productId]);
+  const productIds = items.map(item => item.productId);
+  return { items: await getProductSummaries(context, productIds), nextCursor };
+}
+
+export async function addFavorite(
+  { db, clock }: AppContext,
+  userId: string,
+  productId: string,
+): Promise<void> {
+  const [row] = await db
+    .select({ productId: productListings.productId })
+    .from(productListings)
+    .where(eq(productListings.productId, productId));
+  const listing = requireFound(row, `productId ${productId}`);
+
+  const favoriteIds = await listFavoriteIds(db, userId);
+  if (favoriteIds.includes(listing.productId)) return;
+  if (favoriteIds.length >= MAX_FAVORITE_COUNT) {
+    throw new ApiError('FAVORITES_FULL', `userId ${userId} has ${MAX_FAVORITE_COUNT} favorites`);
+  }
+  await db
+    .insert(favorites)
+    .values({ userId, productId, createdAt: clock.now() })
+    .onConflictDoNothing();
+}
+
+export async function removeFavorite(
+  db: Queryable,
+  userId: string,
+  productId: string,
+): Promise<void> {
+  await db
+    .delete(favorites)
+    .where(and(eq(favorites.userId, userId), eq(favorites.productId, productId)));
+}
