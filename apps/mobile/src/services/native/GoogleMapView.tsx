@@ -59,8 +59,7 @@ export function GoogleMapView({
     >
       {markers.map(marker => (
         <Marker
-          // Android applies pinColor only when it creates the marker.
-          key={`${marker.id}:${marker.isSelected}`}
+          key={marker.id}
           accessibilityLabel={marker.title}
           coordinate={{ latitude: marker.lat, longitude: marker.lng }}
           pinColor={marker.isSelected ? palette.red : palette.royalBlue}
