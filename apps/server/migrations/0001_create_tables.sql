@@ -53,6 +53,7 @@ CREATE TABLE "cart_lines" (
 	"qty" integer NOT NULL,
 	"note" text DEFAULT '' NOT NULL,
 	"seen_price_centavos" bigint NOT NULL,
+	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "cart_lines_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "cart_lines_qty_check" CHECK (qty > 0)
 );
@@ -314,11 +315,13 @@ CREATE TABLE "orders" (
 	"cancelled_amount" bigint DEFAULT 0 NOT NULL,
 	"user_coupon_id" uuid,
 	"voucher_id" uuid,
+	"voucher_min_spend" bigint DEFAULT 0 NOT NULL,
 	"payment_method" "payment_method" NOT NULL,
 	"payment_status" "payment_status" DEFAULT 'pending' NOT NULL,
 	"installment_plan_id" uuid,
 	"installment_months" integer,
 	"installment_interest_pct" numeric(5, 2),
+	"installment_min_amount" bigint DEFAULT 0 NOT NULL,
 	"same_day" boolean NOT NULL,
 	"fulfillment_date" date NOT NULL,
 	"distance_km" numeric(6, 1),
@@ -337,6 +340,7 @@ CREATE TABLE "status_events" (
 	"mall_id" uuid NOT NULL,
 	"status" "order_status" NOT NULL,
 	"reason" text,
+	"note" text,
 	"actor_id" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
@@ -383,6 +387,7 @@ CREATE TABLE "payments" (
 	"refunded_centavos" bigint DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"paid_at" timestamp (3) with time zone,
+	"next_check_at" timestamp (3) with time zone,
 	CONSTRAINT "payments_subject_check" CHECK (num_nonnulls(order_id, parking_session_id) = 1),
 	CONSTRAINT "payments_refunded_check" CHECK (refunded_centavos between 0 and captured_centavos)
 );
@@ -607,16 +612,21 @@ CREATE UNIQUE INDEX "orders_idempotency_key" ON "orders" USING btree ("user_id",
 CREATE INDEX "orders_user_idx" ON "orders" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "orders_mall_idx" ON "orders" USING btree ("mall_id","created_at");--> statement-breakpoint
 CREATE INDEX "orders_created_idx" ON "orders" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_active_idx" ON "orders" USING btree ("status","created_at") WHERE status in ('pending', 'accepted', 'ready', 'out_for_delivery');--> statement-breakpoint
+CREATE INDEX "orders_user_active_idx" ON "orders" USING btree ("user_id","created_at") WHERE status in ('pending', 'accepted', 'ready', 'out_for_delivery');--> statement-breakpoint
 CREATE INDEX "orders_contact_phone_idx" ON "orders" USING btree ("contact_phone");--> statement-breakpoint
 CREATE UNIQUE INDEX "status_events_sub_order_status_key" ON "status_events" USING btree ("sub_order_id","status");--> statement-breakpoint
 CREATE INDEX "sub_orders_order_idx" ON "sub_orders" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "sub_orders_store_idx" ON "sub_orders" USING btree ("store_id","status");--> statement-breakpoint
+CREATE INDEX "sub_orders_pending_idx" ON "sub_orders" USING btree ("queued_at") WHERE status = 'pending';--> statement-breakpoint
+CREATE INDEX "sub_orders_pickup_code_idx" ON "sub_orders" USING btree ("pickup_code") WHERE pickup_code is not null;--> statement-breakpoint
 CREATE INDEX "parking_sessions_user_idx" ON "parking_sessions" USING btree ("user_id","quoted_at");--> statement-breakpoint
 CREATE INDEX "parking_sessions_ticket_idx" ON "parking_sessions" USING btree ("ticket_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "parking_tickets_number_key" ON "parking_tickets" USING btree ("ticket_no","mall_id","entry_at");--> statement-breakpoint
 CREATE INDEX "payments_user_idx" ON "payments" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "payments_order_idx" ON "payments" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "payments_parking_session_idx" ON "payments" USING btree ("parking_session_id") WHERE parking_session_id is not null;--> statement-breakpoint
+CREATE INDEX "payments_next_check_idx" ON "payments" USING btree ("next_check_at") WHERE next_check_at is not null;--> statement-breakpoint
 CREATE INDEX "refunds_payment_idx" ON "refunds" USING btree ("payment_id");--> statement-breakpoint
 CREATE INDEX "refunds_due_idx" ON "refunds" USING btree ("next_attempt_at") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "promos_end_idx" ON "promos" USING btree ("ends_at");--> statement-breakpoint

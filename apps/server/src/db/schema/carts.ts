@@ -1,5 +1,14 @@
 import { sql } from 'drizzle-orm';
-import { check, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  check,
+  index,
+  integer,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { variants } from './catalog';
 import { createCentavosColumn, createIdColumn, createTimestampColumn } from './columns';
 import { malls } from './malls';
@@ -33,6 +42,8 @@ export const cartLines = pgTable(
     note: text().notNull().default(''),
     /** The unit price when the line was last edited, for detecting a price change. */
     seenPriceCentavos: createCentavosColumn().notNull(),
+    /** Orders the lines as they were added, including lines added at the same instant. */
+    sequenceNumber: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
     createdAt: createTimestampColumn().notNull(),
   },
   table => [

@@ -4,6 +4,7 @@ import {
   PAYMENT_METHODS,
   PAYMENT_STATUSES,
 } from '@pasyal/core/contracts/enums';
+import type { StatusReason } from '@pasyal/core/contracts/orders';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -31,6 +32,9 @@ export const paymentMethodEnum = pgEnum('payment_method', PAYMENT_METHODS);
 export const paymentStatusEnum = pgEnum('payment_status', PAYMENT_STATUSES);
 
 type AddressSnapshot = Omit<AddressRow, 'id' | 'userId' | 'isDefault'>;
+
+/** Literal, because a prepared query uses a partial index only if it repeats the index's values. */
+export const ACTIVE_STATUSES_SQL = sql`('pending', 'accepted', 'ready', 'out_for_delivery')`;
 
 /** Amounts are in centavos. Only `cancelledAmount` changes after the order is placed. */
 export const orders = pgTable(
@@ -61,11 +65,13 @@ export const orders = pgTable(
     cancelledAmount: createCentavosColumn().notNull().default(0),
     userCouponId: uuid().references(() => userCoupons.id),
     voucherId: uuid().references(() => vouchers.id),
+    voucherMinSpend: createCentavosColumn().notNull().default(0),
     paymentMethod: paymentMethodEnum().notNull(),
     paymentStatus: paymentStatusEnum().notNull().default('pending'),
     installmentPlanId: uuid().references(() => installmentPlans.id),
     installmentMonths: integer(),
     installmentInterestPct: numeric({ precision: 5, scale: 2, mode: 'number' }),
+    installmentMinAmount: createCentavosColumn().notNull().default(0),
     sameDay: boolean().notNull(),
     fulfillmentDate: date().notNull(),
     distanceKm: numeric({ precision: 6, scale: 1, mode: 'number' }),
@@ -80,6 +86,12 @@ export const orders = pgTable(
     index('orders_user_idx').on(table.userId, table.createdAt, table.id),
     index('orders_mall_idx').on(table.mallId, table.createdAt),
     index('orders_created_idx').on(table.createdAt, table.id),
+    index('orders_active_idx')
+      .on(table.status, table.createdAt)
+      .where(sql`status in ${ACTIVE_STATUSES_SQL}`),
+    index('orders_user_active_idx')
+      .on(table.userId, table.createdAt)
+      .where(sql`status in ${ACTIVE_STATUSES_SQL}`),
     index('orders_contact_phone_idx').on(table.contactPhone),
     check('orders_total_check', sql`total = subtotal + delivery_fee - discount`),
     check('orders_cancelled_amount_check', sql`cancelled_amount between 0 and total`),
@@ -106,6 +118,12 @@ export const subOrders = pgTable(
   table => [
     index('sub_orders_order_idx').on(table.orderId),
     index('sub_orders_store_idx').on(table.storeId, table.status),
+    index('sub_orders_pending_idx')
+      .on(table.queuedAt)
+      .where(sql`status = 'pending'`),
+    index('sub_orders_pickup_code_idx')
+      .on(table.pickupCode)
+      .where(sql`pickup_code is not null`),
   ],
 );
 export type SubOrderRow = typeof subOrders.$inferSelect;
@@ -153,7 +171,9 @@ export const statusEvents = pgTable(
       .references(() => subOrders.id),
     mallId: uuid().notNull(),
     status: orderStatusEnum().notNull(),
-    reason: text(),
+    reason: text().$type<StatusReason>(),
+    /** An admin's explanation. Shoppers and staff do not see it. */
+    note: text(),
     /** Null when a job made the transition. */
     actorId: uuid(),
     createdAt: createTimestampColumn().notNull(),

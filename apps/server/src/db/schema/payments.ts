@@ -1,4 +1,5 @@
 import { PAYMENT_ATTEMPT_STATUSES, REFUND_STATUSES } from '@pasyal/core/contracts/enums';
+import type { RefundReason } from '@pasyal/core/contracts/payments';
 import { sql } from 'drizzle-orm';
 import { check, index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { createCentavosColumn, createIdColumn, createTimestampColumn } from './columns';
@@ -29,6 +30,8 @@ export const payments = pgTable(
     refundedCentavos: createCentavosColumn().notNull().default(0),
     createdAt: createTimestampColumn().notNull(),
     paidAt: createTimestampColumn(),
+    /** When to ask the gateway for the status. Null once paid, or too old to be paid. */
+    nextCheckAt: createTimestampColumn(),
   },
   table => [
     index('payments_user_idx').on(table.userId, table.createdAt),
@@ -36,6 +39,9 @@ export const payments = pgTable(
     index('payments_parking_session_idx')
       .on(table.parkingSessionId)
       .where(sql`parking_session_id is not null`),
+    index('payments_next_check_idx')
+      .on(table.nextCheckAt)
+      .where(sql`next_check_at is not null`),
     check('payments_subject_check', sql`num_nonnulls(order_id, parking_session_id) = 1`),
     check('payments_refunded_check', sql`refunded_centavos between 0 and captured_centavos`),
   ],
@@ -51,7 +57,7 @@ export const refunds = pgTable(
       .references(() => payments.id),
     subOrderId: uuid().references(() => subOrders.id),
     amountCentavos: createCentavosColumn().notNull(),
-    reason: text().notNull(),
+    reason: text().$type<RefundReason>().notNull(),
     status: refundStatusEnum().notNull().default('pending'),
     failedAttemptCount: integer().notNull().default(0),
     nextAttemptAt: createTimestampColumn().notNull(),
