@@ -1,0 +1,48 @@
+import type { Cart } from '@pasyal/core/contracts/carts';
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import TicketPercent from 'lucide-react-native/icons/ticket-percent';
+import type { ReactNode } from 'react';
+import { describeDiscountIssue } from '../../components/describeDiscountIssue';
+import { Card } from '../../design-system/components/Card';
+import { Icon } from '../../design-system/components/Icon';
+import { Column, Row } from '../../design-system/components/Stack';
+import { Text } from '../../design-system/components/Text';
+
+function DiscountStatus({ name, issue }: { name: string; issue: string | undefined }): ReactNode {
+  return (
+    <Column>
+      <Text variant="bodyBold">{`${name} ${issue ? 'doesn’t apply' : 'applied'}`}</Text>
+      {issue !== undefined && (
+        <Text variant="caption" color="warning">
+          {issue}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+export function DiscountCard({ cart }: { cart: Cart }): ReactNode {
+  const { coupon, voucher } = cart;
+  const navigation = useNavigation();
+  const hasSavings = cart.couponDiscount + cart.voucherDiscount > 0;
+
+  return (
+    <Card onPress={() => navigation.navigate('CartDiscounts')}>
+      <Row gap="md">
+        <Icon icon={TicketPercent} color={hasSavings ? 'success' : 'accent'} />
+        <Column fill gap="xs">
+          {coupon && (
+            <DiscountStatus
+              name={`${coupon.discountPct}% off ${coupon.brand.name}`}
+              issue={describeDiscountIssue(coupon)}
+            />
+          )}
+          {voucher && <DiscountStatus name={voucher.code} issue={describeDiscountIssue(voucher)} />}
+          {!coupon && !voucher && <Text variant="bodyBold">Add a voucher or coupon</Text>}
+        </Column>
+        <Icon icon={ChevronRight} color="tertiary" />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,60 @@
+import type { Order, SubOrder } from '@pasyal/core/contracts/orders';
+import { formatPesos } from '@pasyal/core/rules/money';
+import { useState, type ReactNode } from 'react';
+import { useCancelOrderMutation } from '../../api/orders';
+import { Button } from '../../design-system/components/Button';
+import { ConfirmSheet } from '../../design-system/components/ConfirmSheet';
+import { useErrorToast } from '../../hooks/useErrorToast';
+import { useIsOffline } from '../../store/hooks';
+import { wasCharged } from './orderState';
+
+interface CancelOrderButtonProps {
+  order: Order;
+  /** Cancels only this part of the order. */
+  subOrder?: SubOrder;
+}
+
+function describeConsequence({ order, subOrder }: CancelOrderButtonProps): string {
+  if (subOrder) {
+    const charge = wasCharged(order) ? 'We’ll refund' : 'You won’t be charged for';
+    return `${charge} the items from ${subOrder.store.brand.name}. The rest of your order continues.`;
+  }
+  const charge = wasCharged(order)
+    ? `We’ll refund ${formatPesos(order.netTotal)}.`
+    : 'You won’t be charged.';
+  return `Every item goes back to its store. ${charge}`;
+}
+
+export function CancelOrderButton({ order, subOrder }: CancelOrderButtonProps): ReactNode {
+  const showError = useErrorToast();
+  const isOffline = useIsOffline();
+  const [cancelOrder] = useCancelOrderMutation();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  async function confirmCancellation(): Promise<void> {
+    await cancelOrder({ orderId: order.id, subOrderId: subOrder?.id }).unwrap().catch(showError);
+    setIsConfirming(false);
+  }
+
+  return (
+    <>
+      <Button
+        variant="secondary"
+        size="small"
+        label={subOrder ? 'Cancel these items' : 'Cancel order'}
+        accessibilityLabel={subOrder && `Cancel these items from ${subOrder.store.brand.name}`}
+        disabled={isOffline}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        isOpen={isConfirming}
+        title={subOrder ? 'Cancel these items?' : 'Cancel this order?'}
+        message={describeConsequence({ order, subOrder })}
+        confirmLabel="Yes, cancel"
+        cancelLabel="Keep my order"
+        onConfirm={confirmCancellation}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import type { Order } from '@pasyal/core/contracts/orders';
+import { formatDayAndTime } from '@pasyal/core/rules/manilaTime';
+import { formatPesos } from '@pasyal/core/rules/money';
+import {
+  formatOrderNumber,
+  formatOrderStatus,
+  ORDER_MODE_LABELS,
+} from '@pasyal/core/rules/orderLabels';
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { LineImage } from '../../components/LineImage';
+import { getOrderAppearance } from '../../components/orderAppearance';
+import { Badge } from '../../design-system/components/Badge';
+import { Card } from '../../design-system/components/Card';
+import { NotchedDivider } from '../../design-system/components/Divider';
+import { Icon } from '../../design-system/components/Icon';
+import { Column, Row } from '../../design-system/components/Stack';
+import { Text } from '../../design-system/components/Text';
+import { useNow } from '../../hooks/useNow';
+import { isActive, isCancelled } from './orderState';
+
+const MAX_THUMBNAIL_COUNT = 3;
+
+function getActionLabel(order: Order): string {
+  if (order.paymentDueAt) return order.paymentStatus === 'failed' ? 'Retry payment' : 'Pay now';
+  if (!isActive(order)) return 'View order';
+  return order.mode === 'pickup' ? 'Show pickup code' : 'Track order';
+}
+
+export function OrderCard({ order }: { order: Order }): ReactNode {
+  const navigation = useNavigation();
+  const now = useNow();
+  const lines = order.subOrders.flatMap(subOrder => subOrder.lines);
+  const otherStoreCount = order.subOrders.length - 1;
+
+  return (
+    <Card onPress={() => navigation.navigate('OrderStatus', { orderId: order.id })}>
+      <Column>
+        <Row wrap justify="space-between">
+          <Text variant="bodyBold">{`Order ${formatOrderNumber(order.number)}`}</Text>
+          <Badge label={formatOrderStatus(order)} tone={getOrderAppearance(order).tone} />
+        </Row>
+        <Text variant="caption" color="tertiary">
+          {formatDayAndTime(order.createdAt, now)} · {ORDER_MODE_LABELS[order.mode]}
+        </Text>
+      </Column>
+      <Row>
+        {lines.slice(0, MAX_THUMBNAIL_COUNT).map(line => (
+          <LineImage key={line.id} url={line.imageUrl} size={44} />
+        ))}
+        <Text variant="small" color="secondary" numberOfLines={2} style={styles.brandNames}>
+          {order.subOrders[0]?.store.brand.name}
+          {otherStoreCount > 0 && ` and ${otherStoreCount} more`}
+        </Text>
+      </Row>
+      <NotchedDivider />
+      <Row wrap justify="space-between">
+        <Text variant="price" color={isCancelled(order) ? 'tertiary' : 'primary'}>
+          {formatPesos(isCancelled(order) ? order.total : order.netTotal)}
+        </Text>
+        <Row gap="xs">
+          <Text variant="label" color="accent">
+            {getActionLabel(order)}
+          </Text>
+          <Icon icon={ChevronRight} color="accent" size={16} />
+        </Row>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ brandNames: { flex: 1 } });

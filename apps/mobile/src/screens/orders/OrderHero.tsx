@@ -1,0 +1,80 @@
+import type { Order } from '@pasyal/core/contracts/orders';
+import { formatTime } from '@pasyal/core/rules/manilaTime';
+import { formatOrderStatus, STATUS_REASON_LABELS } from '@pasyal/core/rules/orderLabels';
+import { formatCode } from '@pasyal/core/rules/text';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { getOrderAppearance } from '../../components/orderAppearance';
+import { Badge } from '../../design-system/components/Badge';
+import { Gradient } from '../../design-system/components/Gradient';
+import { Illustration } from '../../design-system/components/Illustration';
+import { Column, Row } from '../../design-system/components/Stack';
+import { Text } from '../../design-system/components/Text';
+import { palette } from '../../design-system/tokens/colors';
+import { radius, spacing } from '../../design-system/tokens/layout';
+import { useNow } from '../../hooks/useNow';
+import { describeArrival, isActive, wasCharged } from './orderState';
+
+function describeCancellation(order: Order): string {
+  const [reason, ...otherReasons] = new Set(order.subOrders.map(subOrder => subOrder.reason));
+  const cause =
+    reason && otherReasons.length === 0 ? STATUS_REASON_LABELS[reason] : 'No items are left';
+  return `${cause}. ${wasCharged(order) ? 'See your refund below.' : 'You weren’t charged.'}`;
+}
+
+function describeProgress(order: Order): string {
+  switch (order.status) {
+    case 'pending':
+      return `Waiting for ${order.subOrders.length > 1 ? 'every' : 'the'} store to accept.`;
+    case 'accepted':
+      return 'Your items are being prepared.';
+    case 'ready':
+      return 'Packed and waiting for a rider.';
+    case 'out_for_delivery':
+      return `Left the mall at ${formatTime(order.dispatchedAt ?? order.createdAt)}.`;
+    case 'completed':
+      return `Thanks for shopping at ${order.mall.name}.`;
+    case 'cancelled':
+    case 'rejected':
+      return describeCancellation(order);
+  }
+}
+
+export function OrderHero({ order }: { order: Order }): ReactNode {
+  const now = useNow();
+  return (
+    <Row style={styles.hero}>
+      <Gradient
+        colors={palette.brandGradient}
+        glow={{ color: palette.skyGlow, x: 0.85, y: 0.3 }}
+        borderRadius={radius.banner}
+      />
+      <Column fill gap="xs" align="flex-start">
+        {isActive(order) && <Badge tone="gold" label={describeArrival(order, now).toUpperCase()} />}
+        <Text variant="title" color="white" role="heading" aria-live="polite">
+          {formatOrderStatus(order)}
+        </Text>
+        <Text variant="small" color="whiteMuted">
+          {describeProgress(order)}
+        </Text>
+        {order.deliveryCode && (
+          <Text variant="small" color="whiteMuted">
+            Delivery code:{' '}
+            <Text variant="bodyBold" color="white">
+              {formatCode(order.deliveryCode, 1, '\u00a0')}
+            </Text>
+          </Text>
+        )}
+      </Column>
+      <Illustration name={getOrderAppearance(order).illustration} size={92} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    padding: spacing.lg,
+    borderRadius: radius.banner,
+    backgroundColor: palette.royalBlue,
+  },
+});
