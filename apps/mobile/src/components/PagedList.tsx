@@ -1,6 +1,7 @@
 import type { Page } from '@pasyal/core/contracts/fields';
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo, type ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { LinkButton } from '../design-system/components/LinkButton';
 import { useColors } from '../design-system/theme';
@@ -24,6 +25,8 @@ export interface PagedListProps<Item> extends ScrollOptions, Pick<ScrollViewProp
   /** Scrolls with the items, and stays while they load. */
   header?: ReactNode;
   columnCount?: number;
+  /** The list returns to its top when this changes, as it should for a new search or filter. */
+  resetKey?: string;
 }
 
 function NextPageIndicator({ query }: { query: PagedQueryResult<unknown> }): ReactNode {
@@ -49,6 +52,7 @@ export function PagedList<Item extends { id: string }>({
   emptyState,
   header,
   columnCount = 1,
+  resetKey,
   onRefresh = query.refetch,
   hasFloatingBar,
   onScroll,
@@ -65,13 +69,19 @@ export function PagedList<Item extends { id: string }>({
     [renderItem],
   );
 
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [resetKey]);
+
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
   }
 
   return (
     <FlashList
+      ref={listRef}
       {...scrollProps}
+      keyboardDismissMode="on-drag"
       contentContainerStyle={{
         ...contentContainerStyle,
         paddingHorizontal: spacing.gutter - CELL_MARGIN,

@@ -12,6 +12,7 @@ interface RemoteImageProps {
   /** Lists use the thumbnail, which is 25 kB at most. */
   rendition?: 'thumbnail' | 'detail';
   resizeMode?: 'cover' | 'contain';
+  blurRadius?: number;
   /** Shown when there is no image or it fails to load. */
   fallback?: ReactNode;
   style: StyleProp<ViewStyle>;
@@ -21,6 +22,7 @@ export function RemoteImage({
   url,
   rendition = 'thumbnail',
   resizeMode = 'cover',
+  blurRadius,
   fallback,
   style,
 }: RemoteImageProps): ReactNode {
@@ -37,6 +39,7 @@ export function RemoteImage({
         <Image
           source={{ uri: apiUrl + (rendition === 'thumbnail' ? getThumbnailUrl(url) : url) }}
           resizeMode={resizeMode}
+          blurRadius={blurRadius}
           onError={() => setFailedAttemptKey(attemptKey)}
           style={StyleSheet.absoluteFill}
         />

@@ -12,7 +12,10 @@ export interface ScrollOptions {
   hasFloatingBar?: boolean;
 }
 
-type ScrollProps = Pick<ScrollViewProps, 'refreshControl' | 'keyboardShouldPersistTaps'> & {
+type ScrollProps = Pick<
+  ScrollViewProps,
+  'refreshControl' | 'keyboardShouldPersistTaps' | 'scrollEventThrottle'
+> & {
   contentContainerStyle: ViewStyle;
 };
 
@@ -32,6 +35,7 @@ export function useScrollProps({ onRefresh, hasFloatingBar = false }: ScrollOpti
 
   return {
     keyboardShouldPersistTaps: 'handled',
+    scrollEventThrottle: 16,
     contentContainerStyle: {
       paddingHorizontal: spacing.gutter,
       paddingBottom: insets.bottom + barHeight + spacing.lg,

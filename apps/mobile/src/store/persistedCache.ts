@@ -40,6 +40,8 @@ function compareEntries(first: CacheEntry, second: CacheEntry): number {
 export function selectPersistedQueries(queries: CachedQueries): CachedQueries {
   const entries = Object.entries(queries)
     .filter((pair): pair is [string, CacheEntry] => pair[1]?.data !== undefined)
+    // Each typed letter has its own response, and together they would displace visited pages.
+    .filter(([, entry]) => entry.endpointName !== 'searchCatalog')
     .sort(([, first], [, second]) => compareEntries(first, second));
 
   const persistedQueries: CachedQueries = {};
