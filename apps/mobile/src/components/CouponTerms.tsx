@@ -49,7 +49,7 @@ export function CouponTerms({ promotion, usage }: CouponTermsProps): ReactNode {
       ) : null}
       {permitNumber ? (
         <Text variant="footnote" color="tertiary">
-          Promo permit: {permitNumber}
+          Promo permit no. {permitNumber}
         </Text>
       ) : null}
     </Column>

@@ -1,11 +1,130 @@
-import type { ReactNode } from 'react';
+import type { UserCouponStatus } from '@pasyal/core/contracts/enums';
+import type { Deal, MyCoupons, UserCoupon, UserVoucher } from '@pasyal/core/contracts/promotions';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useListMyCouponsQuery } from '../../api/promotions';
+import { DealSheet } from '../../components/DealSheet';
 import { Header } from '../../components/Header';
+import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { EmptyState, type EmptyStateProps } from '../../design-system/components/EmptyState';
+import { SegmentedControl } from '../../design-system/components/SegmentedControl';
+import { SkeletonBlock } from '../../design-system/components/Skeleton';
+import { useToast } from '../../design-system/components/Toast';
+import { spacing } from '../../design-system/tokens/layout';
+import { useNow } from '../../hooks/useNow';
+import { useScrollProps } from '../../hooks/useScrollProps';
+import type { ScreenProps } from '../../navigation/params';
+import { MyCouponCard, MyVoucherCard } from './MyCouponCards';
+import { VoucherCodeForm } from './VoucherCodeForm';
 
-export function MyCouponsScreen(): ReactNode {
+type ListItem = UserCoupon | UserVoucher;
+
+const EMPTY_STATES: Record<UserCouponStatus, EmptyStateProps> = {
+  claimed: {
+    illustration: 'ticket',
+    tint: 'red',
+    title: 'No coupons yet',
+    message: 'Claim a deal or enter a voucher code, and it will wait for you here.',
+  },
+  used: {
+    illustration: 'receipt',
+    title: 'Nothing used yet',
+    message: 'Use a coupon in your cart, or show its QR code at the counter.',
+  },
+  expired: {
+    illustration: 'hourglass',
+    tint: 'amber',
+    title: 'Nothing has expired',
+    message: 'Coupons and vouchers you don’t use in time move here.',
+  },
+};
+
+function getValidTo(item: ListItem): number {
+  return Date.parse('deal' in item ? item.deal.validTo : item.validTo);
+}
+
+/** Returns the coupons and vouchers by expiry. A cached one may have expired since it was fetched. */
+function listItems({ coupons, vouchers }: MyCoupons, now: Date): ListItem[] {
+  return [...coupons, ...vouchers]
+    .map((item): ListItem =>
+      item.status === 'claimed' && getValidTo(item) < now.getTime()
+        ? { ...item, status: 'expired' }
+        : item,
+    )
+    .sort((first, second) => getValidTo(first) - getValidTo(second));
+}
+
+export function MyCouponsScreen({ navigation }: ScreenProps<'MyCoupons'>): ReactNode {
+  const now = useNow();
+  const showToast = useToast();
+  const query = useListMyCouponsQuery({});
+  const scrollProps = useScrollProps({ onRefresh: query.refetch });
+  const [status, setStatus] = useState<UserCouponStatus>('claimed');
+  // The sheet is outside the list, so that it stays open when a redemption removes its row.
+  const [sheet, setSheet] = useState<{ deal: Deal; isOpen: boolean }>();
+
+  const allItems = query.currentData ? listItems(query.currentData, now) : [];
+  const items = allItems.filter(item => item.status === status);
+  const claimedCount = allItems.filter(item => item.status === 'claimed').length;
+  const tabs = [
+    { value: 'claimed', label: claimedCount > 0 ? `Claimed ${claimedCount}` : 'Claimed' },
+    { value: 'used', label: 'Used' },
+    { value: 'expired', label: 'Expired' },
+  ] as const;
+
+  function handleVoucherAdded(voucher: UserVoucher): void {
+    setStatus('claimed');
+    showToast(`${voucher.title} added`);
+  }
+
+  function renderItem({ item }: { item: ListItem }): ReactElement {
+    return (
+      <View style={styles.item}>
+        {'deal' in item ? (
+          <MyCouponCard coupon={item} onOpen={() => setSheet({ deal: item.deal, isOpen: true })} />
+        ) : (
+          <MyVoucherCard key={item.id} voucher={item} />
+        )}
+      </View>
+    );
+  }
+
   return (
     <Screen>
-      <Header title="MyCoupons" />
+      <Header title="My coupons & vouchers">
+        <SegmentedControl options={tabs} value={status} onChange={setStatus} />
+        <VoucherCodeForm onAdded={handleVoucherAdded} />
+      </Header>
+      <QueryView query={query} skeleton={<SkeletonBlock height={114} count={4} />}>
+        {() =>
+          items.length > 0 ? (
+            <FlashList
+              key={status}
+              {...scrollProps}
+              data={status === 'claimed' ? items : [...items].reverse()}
+              keyExtractor={item => item.id}
+              renderItem={renderItem}
+              maintainVisibleContentPosition={{ disabled: true }}
+            />
+          ) : (
+            <ScreenScrollView onRefresh={query.refetch}>
+              <EmptyState
+                {...EMPTY_STATES[status]}
+                action={{
+                  label: 'Browse deals',
+                  onPress: () => navigation.popTo('Main', { screen: 'Deals' }),
+                }}
+              />
+            </ScreenScrollView>
+          )
+        }
+      </QueryView>
+      {sheet && <DealSheet {...sheet} onClose={() => setSheet({ ...sheet, isOpen: false })} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ item: { paddingBottom: spacing.md } });

@@ -1,10 +1,5 @@
 import type { DealCategory } from '@pasyal/core/contracts/enums';
-import {
-  idSchema,
-  timestampSchema,
-  type Page,
-  type PageRequest,
-} from '@pasyal/core/contracts/fields';
+import type { Page, PageRequest } from '@pasyal/core/contracts/fields';
 import type { Deal } from '@pasyal/core/contracts/promotions';
 import {
   and,
@@ -19,10 +14,9 @@ import {
   type Placeholder,
   type SQL,
 } from 'drizzle-orm';
-import { z } from 'zod';
 import type { AppContext } from '../../context';
 import { definePreparedQuery, type Queryable } from '../../db/database';
-import { createPage, decodeCursor } from '../../db/pagination';
+import { createPage, matchLaterThanCursor } from '../../db/pagination';
 import { brandColumns, brands } from '../../db/schema/catalog';
 import { malls } from '../../db/schema/malls';
 import { coupons, userCoupons } from '../../db/schema/promotions';
@@ -114,7 +108,6 @@ export async function listUnclaimedDeals(
   userId: string,
   { mallId, category, cursor, limit }: PageRequest & { mallId: string; category?: DealCategory },
 ): Promise<Page<Deal>> {
-  const sortKey = decodeCursor(cursor, z.tuple([timestampSchema, idSchema]));
   const userClaim = db
     .select()
     .from(userCoupons)
@@ -122,7 +115,7 @@ export async function listUnclaimedDeals(
   const condition = and(
     notExists(userClaim),
     category && eq(coupons.category, category),
-    sortKey && sql`(${coupons.validTo}, ${coupons.id}) > ${sortKey}`,
+    matchLaterThanCursor(cursor, coupons.validTo, coupons.id),
   );
   const rows = await selectDeals(db, { mallId, now: clock.now() }, condition)
     .orderBy(coupons.validTo, coupons.id)

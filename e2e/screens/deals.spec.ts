@@ -1,0 +1,98 @@
+import { test } from '../support/demoTest';
+
+const NARROW_SIZE = { width: 320, height: 640 };
+
+/** Drags the top card horizontally and keeps the pointer down. */
+async function dragCard({ mouse }, offsetX) {
+  await mouse.move(195, 380);
+  await mouse.down();
+  await mouse.move(195 + offsetX, 380, { steps: 8 });
+}
+
+test('deals', async ({ phone, shopper }) => {
+  await phone.captureStates('deals', { user: shopper, link: 'deals', text: 'off your meal' });
+  await phone.pressButton('Terms');
+  await phone.waitForText('Claim coupon');
+  await phone.captureScreen('deals-terms');
+});
+
+test('deal swipes', async ({ phone, server, mall }) => {
+  await phone.openApp({
+    user: await server.createUser({ preferredMallId: mall.id }),
+    link: 'deals',
+  });
+  await phone.waitForText('off your meal');
+  await dragCard(phone.page, 80);
+  await phone.captureScreen('deals-claiming');
+  await phone.page.mouse.move(380, 380);
+  await phone.page.mouse.up();
+  await phone.waitForText('30% off at Kusina Luntian is yours');
+  await phone.captureScreen('deals-claimed');
+  await dragCard(phone.page, -80);
+  await phone.captureScreen('deals-skipping');
+  await phone.page.mouse.move(10, 380);
+  await phone.page.mouse.up();
+  await phone.getByRole('group', /new kicks/).waitFor();
+
+  await phone.pressControl('radio', 'Wellness');
+  await phone.getByRole('group', /aromatherapy/).waitFor();
+  await phone.pressButton('Skip');
+  await phone.waitForText('You’ve seen them all');
+  await phone.captureScreen('deals-end');
+});
+
+test('a failed claim with long names', async ({ phone, server }) => {
+  const mall = await server.getMallByName('Pasyal Baguio');
+  const coupon = await server.createCoupon({
+    brandName: 'Lola Remedios Heritage Kitchen and Merienda Café of Intramuros',
+    subject: 'a celebration feast for the whole extended family',
+    maxDiscountCentavos: 123_456_789,
+    validTo: new Date('2027-01-09'),
+    mallId: mall.id,
+  });
+  await phone.openApp({
+    user: await server.createUser({ preferredMallId: mall.id }),
+    link: 'deals',
+  });
+  await phone.waitForText('Lola Remedios');
+  await phone.captureAtSize('deals-long', NARROW_SIZE);
+  await server.updateCoupon(coupon.id, { claimedQty: coupon.totalQty });
+  await phone.pressButton('Claim');
+  await phone.waitForText('Fully claimed');
+  await phone.captureScreen('deals-disabled');
+});
+
+test('no deals', async ({ phone, server, mall }) => {
+  await server.setClock('2027-06-01T12:00:00+08:00');
+  await phone.openApp({
+    user: await server.createUser({ preferredMallId: mall.id }),
+    link: 'deals',
+  });
+  await phone.waitForText('No new deals right now');
+  await phone.captureScreen('deals-empty');
+  await phone.pressButton('View my coupons');
+  await phone.waitForText('No coupons yet');
+  await phone.captureScreen('coupons-empty');
+  await phone.fillField('Voucher code', 'HELLO500');
+  await phone.pressButton('Add');
+  await phone.waitForText('We couldn’t find that voucher');
+  await phone.captureScreen('coupons-invalid');
+});
+
+test('my coupons', async ({ phone, shopper }) => {
+  await phone.captureStates('coupons', {
+    user: shopper,
+    link: 'coupons',
+    text: 'Expires tomorrow',
+  });
+  await phone.pressButton('Show QR code: Kusina Luntian');
+  await phone.captureScreen('coupons-qr');
+  await phone.pressButton('Close');
+  await phone.pressButton('Details: Welcome voucher');
+  await phone.captureScreen('coupons-voucher');
+  await phone.pressButton('Close');
+  await phone.pressControl('radio', 'Used');
+  await phone.captureScreen('coupons-used');
+  await phone.pressControl('radio', 'Expired');
+  await phone.captureScreen('coupons-expired');
+});
