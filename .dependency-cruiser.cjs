@@ -44,7 +44,7 @@ module.exports = {
   ].map(rule => ({ severity: 'error', ...rule })),
   options: {
     doNotFollow: { path: 'node_modules' },
-    exclude: { path: '^apps/[^/]+/(dist|android|ios|\\.data)/' },
+    exclude: { path: '^apps/[^/]+/(dist|build|vendor|android|ios|\\.data)/' },
     tsPreCompilationDeps: true,
     enhancedResolveOptions: {
       exportsFields: ['exports'],

@@ -7,7 +7,7 @@ import tseslint from 'typescript-eslint';
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.data/', 'apps/mobile/android/', 'apps/mobile/ios/']),
+  globalIgnores(['**/dist/', '**/.data/', 'apps/mobile/{android,ios,build,vendor}/']),
   js.configs.recommended,
   tseslint.configs.recommended,
   {

@@ -4,6 +4,7 @@ import { advanceLatestOrder } from './advanceLatestOrder';
 import type { DevContext } from './DevContext';
 import { issueParkingTicket } from './issueParkingTicket';
 import { runAllJobs } from './runAllJobs';
+import { TEST_CODES } from './testCodes';
 import { TEST_LOGINS } from './testLogins';
 
 /** The endpoints behind the preview's dev controls. Each action responds with a `message`. */
@@ -15,6 +16,7 @@ export function createControlRouter(context: DevContext): Router {
         now: context.clock.now(),
         latestCode: context.messageSender.getLatestCode(),
         logins: TEST_LOGINS,
+        codes: TEST_CODES,
       });
     })
     .post('/clock', async (request, response) => {

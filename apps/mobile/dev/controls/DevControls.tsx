@@ -12,6 +12,7 @@ interface ServerState {
   now: string;
   latestCode?: string;
   logins: { authId: string; name: string }[];
+  codes: { name: string; code: string }[];
 }
 
 /** Returns the dev server's state, or undefined while it does not respond. */
@@ -74,6 +75,12 @@ function ServerControls({ apiUrl, state }: { apiUrl: string; state: ServerState 
         <button onClick={() => runAction('parking-tickets')}>Issue parking ticket</button>
       </div>
       <output>{message}</output>
+      <h2>Test codes and cards</h2>
+      {state.codes.map(({ name, code }) => (
+        <p key={code}>
+          {name} <code>{code}</code>
+        </p>
+      ))}
     </>
   );
 }

@@ -11,6 +11,7 @@ const STALE_TAGS: Record<LiveEvent['type'], Tag[]> = {
   connected: ['Orders', 'StaffQueue', 'Parking', 'Notifications'],
   orderUpdated: ['Home', 'Orders', 'Coupons', 'Loyalty'],
   queueUpdated: ['StaffQueue'],
+  couponsUpdated: ['Coupons', 'Cart'],
   parkingUpdated: ['Parking'],
   notificationCreated: ['Home', 'Notifications', 'Events'],
 };

@@ -60,7 +60,7 @@ export type StackParams = {
   Legal: { document: 'terms' | 'privacy' };
   StaffScanner: undefined;
   StaffInventory: undefined;
-  StaffStock: { productId: string };
+  StaffStock: { variantId: string };
   StaffAccount: undefined;
 };
 

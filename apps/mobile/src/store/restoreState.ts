@@ -7,7 +7,8 @@ import { signedOut, tokenRestored } from './sessionSlice';
 /** Loads the stored state and the token. It needs the network only if the user is not stored. */
 export async function restoreState(store: AppStore, tokenStorage: TokenStorage): Promise<void> {
   await new Promise<void>(resolve => persistStore(store, null, resolve));
-  const token = await tokenStorage.getToken();
+  // Android's Keystore can lose the key that encrypts the token. The user then signs in again.
+  const token = await tokenStorage.getToken().catch(() => null);
   if (!token) {
     store.dispatch(signedOut('requested'));
     return;

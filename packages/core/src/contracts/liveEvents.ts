@@ -10,5 +10,6 @@ export type LiveEvent =
   | { type: 'connected' }
   | { type: 'orderUpdated'; orderId: string }
   | { type: 'queueUpdated' }
+  | { type: 'couponsUpdated' }
   | { type: 'parkingUpdated' }
   | { type: 'notificationCreated'; title: string; link: string };
