@@ -1,11 +1,100 @@
+import type { PaymentHistoryEntry } from '@pasyal/core/contracts/paymentHistory';
+import { formatDay } from '@pasyal/core/rules/manilaTime';
+import { formatPesos } from '@pasyal/core/rules/money';
+import { formatOrderNumber, PAYMENT_METHOD_LABELS } from '@pasyal/core/rules/orderLabels';
+import { useNavigation } from '@react-navigation/native';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import SquareParking from 'lucide-react-native/icons/square-parking';
+import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
+import { useListPaymentHistoryInfiniteQuery } from '../../api/account';
 import { Header } from '../../components/Header';
+import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
+import { Badge } from '../../design-system/components/Badge';
+import { Card } from '../../design-system/components/Card';
+import { EmptyState } from '../../design-system/components/EmptyState';
+import { IconTile } from '../../design-system/components/IconTile';
+import { SkeletonBlock } from '../../design-system/components/Skeleton';
+import { Column, Row } from '../../design-system/components/Stack';
+import { Text } from '../../design-system/components/Text';
+import { useNow } from '../../hooks/useNow';
+import type { ScreenProps } from '../../navigation/params';
 
-export function PaymentHistoryScreen(): ReactNode {
+const BADGES = {
+  payment: { label: 'Paid', tone: 'neutral' },
+  refund: { label: 'Refunded', tone: 'success' },
+  pendingRefund: { label: 'Refund pending', tone: 'warning' },
+} as const;
+
+function EntryCard({ entry }: { entry: PaymentHistoryEntry }): ReactNode {
+  const navigation = useNavigation();
+  const now = useNow();
+  const { kind, method, amountCentavos, orderId, orderNumber, parkingSessionId, occurredAt } =
+    entry;
+  const isRefund = kind !== 'payment';
+
+  function openReceipt(): void {
+    if (orderId) navigation.navigate('Receipt', { orderId });
+    if (parkingSessionId) navigation.navigate('ParkingReceipt', { sessionId: parkingSessionId });
+  }
+
+  return (
+    <Card onPress={openReceipt}>
+      <Row gap="md">
+        {isRefund ? (
+          <IconTile icon={Undo} tone="success" />
+        ) : (
+          <IconTile icon={orderId ? ShoppingBag : SquareParking} />
+        )}
+        <Column fill gap="xs">
+          <Row wrap justify="space-between" gap="xs">
+            <Text variant="bodyBold">
+              {orderNumber ? `Order ${formatOrderNumber(orderNumber)}` : 'Parking'}
+            </Text>
+            <Text
+              variant="price"
+              color={isRefund ? 'success' : 'primary'}
+            >{`${isRefund ? '+' : ''}${formatPesos(amountCentavos)}`}</Text>
+          </Row>
+          <Row wrap justify="space-between" gap="xs">
+            <Text
+              variant="caption"
+              color="tertiary"
+            >{`${formatDay(occurredAt, now)} · ${PAYMENT_METHOD_LABELS[method]}`}</Text>
+            <Badge {...BADGES[kind]} />
+          </Row>
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+function renderEntry(entry: PaymentHistoryEntry): ReactNode {
+  return <EntryCard entry={entry} />;
+}
+
+export function PaymentHistoryScreen({ navigation }: ScreenProps<'PaymentHistory'>): ReactNode {
+  const query = useListPaymentHistoryInfiniteQuery({});
   return (
     <Screen>
-      <Header title="PaymentHistory" />
+      <Header title="Payment history" subtitle="Orders, parking and refunds" />
+      <PagedList
+        query={query}
+        renderItem={renderEntry}
+        skeleton={<SkeletonBlock height={78} count={7} />}
+        emptyState={
+          <EmptyState
+            illustration="card"
+            title="No payments yet"
+            message="What you pay for orders and parking, and any refunds, will be listed here."
+            action={{
+              label: 'Browse the mall',
+              onPress: () => navigation.popTo('Main', { screen: 'Home' }),
+            }}
+          />
+        }
+      />
     </Screen>
   );
 }

@@ -1,3 +1,48 @@
-import type { Job } from '../../jobs/Job';
+import { DELETION_GRACE_DAYS } from '@pasyal/core/contracts/privacy';
+import { ACTIVE_STATUSES } from '@pasyal/core/rules/orderStatus';
+import { subDays } from 'date-fns/subDays';
+import { and, eq, inArray, isNull, lte, notExists, or } from 'drizzle-orm';
+import type { AppContext } from '../../context';
+import { runTransaction, type Transaction } from '../../db/database';
+import { orders } from '../../db/schema/orders';
+import { users } from '../../db/schema/users';
+import { EVERY_HOUR, type Job } from '../../jobs/Job';
+import { removePersonalData } from './removePersonalData';
 
-export const privacyJobs: Job[] = [];
+/** A day short of the promised 30, so that a missed run does not break the promise. */
+const DELETION_DEADLINE_DAYS = 29;
+
+/** Returns false if no account is due. */
+async function removeNextAccount(tx: Transaction, now: Date): Promise<boolean> {
+  const activeOrders = tx
+    .select({ id: orders.id })
+    .from(orders)
+    .where(and(eq(orders.userId, users.id), inArray(orders.status, ACTIVE_STATUSES)));
+  const [user] = await tx
+    .select()
+    .from(users)
+    .where(
+      and(
+        isNull(users.anonymizedAt),
+        lte(users.deletionRequestedAt, subDays(now, DELETION_GRACE_DAYS)),
+        or(
+          notExists(activeOrders),
+          lte(users.deletionRequestedAt, subDays(now, DELETION_DEADLINE_DAYS)),
+        ),
+      ),
+    )
+    .limit(1)
+    .for('update', { skipLocked: true });
+  if (user) await removePersonalData(tx, user, now);
+  return user !== undefined;
+}
+
+async function removeDeletedAccounts({ db }: AppContext, now: Date): Promise<void> {
+  let hasMoreAccounts = true;
+  while (hasMoreAccounts)
+    hasMoreAccounts = await runTransaction(db, tx => removeNextAccount(tx, now));
+}
+
+export const privacyJobs: Job[] = [
+  { name: 'removeDeletedAccounts', schedule: EVERY_HOUR, run: removeDeletedAccounts },
+];
