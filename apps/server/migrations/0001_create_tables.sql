@@ -623,6 +623,8 @@ CREATE INDEX "sub_orders_pickup_code_idx" ON "sub_orders" USING btree ("pickup_c
 CREATE INDEX "parking_sessions_user_idx" ON "parking_sessions" USING btree ("user_id","quoted_at");--> statement-breakpoint
 CREATE INDEX "parking_sessions_ticket_idx" ON "parking_sessions" USING btree ("ticket_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "parking_tickets_number_key" ON "parking_tickets" USING btree ("ticket_no","mall_id","entry_at");--> statement-breakpoint
+CREATE INDEX "parking_tickets_entry_idx" ON "parking_tickets" USING btree ("entry_at","id");--> statement-breakpoint
+CREATE INDEX "parking_tickets_mall_idx" ON "parking_tickets" USING btree ("mall_id","entry_at","id");--> statement-breakpoint
 CREATE INDEX "payments_user_idx" ON "payments" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "payments_order_idx" ON "payments" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "payments_parking_session_idx" ON "payments" USING btree ("parking_session_id") WHERE parking_session_id is not null;--> statement-breakpoint

@@ -1,11 +1,12 @@
 import type { EventSummary } from '@pasyal/core/contracts/events';
-import { getEventState, getRemainingCount } from '@pasyal/core/rules/eventState';
-import { formatInManila, getLocalDate } from '@pasyal/core/rules/manilaTime';
-import { formatCount } from '@pasyal/core/rules/text';
+import { formatAvailability, getEventState, type EventState } from '@pasyal/core/rules/eventState';
+import { formatInManila } from '@pasyal/core/rules/manilaTime';
 import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsRegistered } from '../api/events';
 import { Badge, type BadgeProps } from '../design-system/components/Badge';
 import { Card } from '../design-system/components/Card';
 import { Icon } from '../design-system/components/Icon';
@@ -19,61 +20,81 @@ import { RemoteImage } from './RemoteImage';
 
 const IMAGE_SIZE = 72;
 
+const REGISTERED_BADGE: BadgeProps = { tone: 'success', icon: Check, label: 'You’re going' };
+const STATE_BADGES: Record<EventState, BadgeProps | undefined> = {
+  open: undefined,
+  full: { tone: 'warning', label: 'Full' },
+  started: { tone: 'info', label: 'Started' },
+  ended: { tone: 'neutral', label: 'Ended' },
+  cancelled: { tone: 'error', label: 'Cancelled' },
+};
+
+interface EventRowProps {
+  event: EventSummary;
+  caption?: string;
+  badge?: BadgeProps;
+  trailing?: ReactNode;
+}
+
+/** An event's image beside its time, title and `caption`, which defaults to its location. */
+export function EventRow({
+  event,
+  caption = `${event.venue}, ${event.mallName}`,
+  badge,
+  trailing,
+}: EventRowProps): ReactNode {
+  return (
+    <Row gap="md">
+      <RemoteImage
+        url={event.imageUrl}
+        fallback={<IllustrationTile name="ticket" tint="purple" size={IMAGE_SIZE} />}
+        style={styles.image}
+      />
+      <Column fill>
+        <Text variant="footnoteBold" color="error" style={styles.date}>
+          {formatInManila(event.startsAt, 'EEE, MMM d · h:mm a')}
+        </Text>
+        <Text variant="bodyBold" numberOfLines={3}>
+          {event.title}
+        </Text>
+        <Text variant="caption" color="tertiary">
+          {caption}
+        </Text>
+        {badge && (
+          <Row style={styles.badgeRow}>
+            <Badge {...badge} />
+          </Row>
+        )}
+      </Column>
+      {trailing}
+    </Row>
+  );
+}
+
 interface EventCardProps {
   event: EventSummary;
-  /** Replaces the event's availability, for a shopper who is registered. */
-  badge?: BadgeProps;
-  /** Defaults to opening the event. */
-  onPress?: () => void;
+  destination?: 'Event' | 'EventTicket';
 }
 
-/** Returns nothing while registration is open. */
-function getStateBadge(event: EventSummary, now: Date): BadgeProps | undefined {
-  const state = getEventState(event, now);
-  if (state === 'open') return undefined;
-  if (state === 'full') return { tone: 'warning', label: 'Full' };
-  if (state === 'cancelled') return { tone: 'error', label: 'Cancelled' };
-  const isToday = getLocalDate(event.startsAt) === getLocalDate(now);
-  return { tone: 'neutral', label: isToday ? 'Started' : 'Ended' };
-}
-
-export function EventCard({ event, badge, onPress }: EventCardProps): ReactNode {
+export function EventCard({ event, destination = 'Event' }: EventCardProps): ReactNode {
   const navigation = useNavigation();
   const mall = useMall();
-  const now = useNow();
-  const visibleBadge = badge ?? getStateBadge(event, now);
+  const state = getEventState(event, useNow());
+  const isAttending = useIsRegistered(event.id) && (state === 'open' || state === 'full');
+  const badge = isAttending ? REGISTERED_BADGE : STATE_BADGES[state];
   const location = event.mallId === mall.id ? event.venue : `${event.venue}, ${event.mallName}`;
-  const availability = `${formatCount(getRemainingCount(event), 'spot')} left`;
 
   return (
     <Card
-      onPress={onPress ?? (() => navigation.navigate('Event', { eventId: event.id }))}
+      onPress={() => navigation.navigate(destination, { eventId: event.id })}
       style={styles.card}
     >
-      <Row gap="md">
-        <RemoteImage
-          url={event.imageUrl}
-          fallback={<IllustrationTile name="ticket" tint="purple" size={IMAGE_SIZE} />}
-          style={styles.image}
-        />
-        <Column fill>
-          <Text variant="footnoteBold" color="error" style={styles.date}>
-            {formatInManila(event.startsAt, 'EEE, MMM d · h:mm a')}
-          </Text>
-          <Text variant="bodyBold" numberOfLines={2}>
-            {event.title}
-          </Text>
-          <Text variant="caption" color="tertiary">
-            {visibleBadge ? location : `${location} · ${availability}`}
-          </Text>
-          {visibleBadge && (
-            <Row style={styles.badgeRow}>
-              <Badge {...visibleBadge} />
-            </Row>
-          )}
-        </Column>
-        <Icon icon={ChevronRight} color="tertiary" />
-      </Row>
+      <EventRow
+        event={event}
+        caption={badge ? location : `${location} · ${formatAvailability(event)}`}
+        badge={badge}
+        trailing={<Icon icon={ChevronRight} color="tertiary" />}
+      />
     </Card>
   );
 }

@@ -9,9 +9,9 @@ import {
   pageRequestFields,
   timestampSchema,
 } from './fields';
+import { DIRECT_PAYMENT_METHODS } from './payments';
 
-export const PARKING_PAYMENT_METHODS = ['wallet', 'card', 'banking'] as const;
-export type ParkingPaymentMethod = (typeof PARKING_PAYMENT_METHODS)[number];
+export type ParkingPaymentMethod = (typeof DIRECT_PAYMENT_METHODS)[number];
 
 const TICKET_NO_MESSAGE = 'Enter the 4 to 32 letters and digits on the ticket';
 
@@ -41,7 +41,7 @@ const parkingQuoteSchema = z.object({
   /** Set while an earlier payment covers the exit. */
   exitBy: timestampSchema.nullable(),
   /** Empty when the server has no payment gateway. */
-  paymentMethods: z.array(z.enum(PARKING_PAYMENT_METHODS)),
+  paymentMethods: z.array(z.enum(DIRECT_PAYMENT_METHODS)),
 });
 export type ParkingQuote = z.infer<typeof parkingQuoteSchema>;
 
@@ -89,7 +89,7 @@ export const parkingEndpoints = {
     request: z.object({
       mallId: idSchema,
       ticketNo: ticketNoSchema,
-      method: z.enum(PARKING_PAYMENT_METHODS),
+      method: z.enum(DIRECT_PAYMENT_METHODS),
       /** The amount that the shopper saw. Another amount due is refused as PARKING_FEE_CHANGED. */
       expectedAmountCentavos: centavosSchema,
     }),

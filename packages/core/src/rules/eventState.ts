@@ -1,6 +1,10 @@
 import type { EventSummary } from '../contracts/events';
+import { formatCount } from './text';
 
-export type EventState = 'open' | 'full' | 'started' | 'cancelled';
+/** Events have no end time. A ticket stays usable for this long, for guests who arrive late. */
+const EVENT_DURATION_MS = 12 * 3_600_000;
+
+export type EventState = 'open' | 'full' | 'started' | 'ended' | 'cancelled';
 
 type EventCounts = Pick<EventSummary, 'capacity' | 'registeredCount'>;
 
@@ -8,11 +12,23 @@ export function getRemainingCount({ capacity, registeredCount }: EventCounts): n
   return capacity - registeredCount;
 }
 
+/** Returns, for example, "12 spots left". */
+export function formatAvailability(event: EventCounts): string {
+  return `${formatCount(getRemainingCount(event), 'spot')} left`;
+}
+
 export function getEventState(
   event: EventCounts & Pick<EventSummary, 'startsAt' | 'isCancelled'>,
   now: Date,
 ): EventState {
   if (event.isCancelled) return 'cancelled';
-  if (new Date(event.startsAt) <= now) return 'started';
+  const elapsedMs = now.getTime() - Date.parse(event.startsAt);
+  if (elapsedMs >= EVENT_DURATION_MS) return 'ended';
+  if (elapsedMs >= 0) return 'started';
   return getRemainingCount(event) > 0 ? 'open' : 'full';
+}
+
+export function isTicketUsable(event: EventSummary, now: Date): boolean {
+  const state = getEventState(event, now);
+  return state !== 'ended' && state !== 'cancelled';
 }

@@ -1,11 +1,60 @@
+import type { Mall } from '@pasyal/core/contracts/malls';
+import { formatLocalTime } from '@pasyal/core/rules/manilaTime';
+import { formatOpeningHours, isOpenAt } from '@pasyal/core/rules/storeHours';
 import type { ReactNode } from 'react';
-import { Header } from '../../components/Header';
+import { api } from '../../api/api';
+import { useListJoinedCommunitiesQuery } from '../../api/communities';
+import { useListEventsInfiniteQuery } from '../../api/events';
+import { HeaderFrame } from '../../components/Header';
+import { LoyaltyCard } from '../../components/LoyaltyCard';
+import { MallSwitcher } from '../../components/MallSwitcher';
 import { Screen } from '../../components/Screen';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { Column } from '../../design-system/components/Stack';
+import { Text } from '../../design-system/components/Text';
+import { useNow } from '../../hooks/useNow';
+import { useAppDispatch, useMall } from '../../store/hooks';
+import { CommunitySection, EventSection } from './MallSections';
+import { ParkingReminder } from './ParkingReminder';
+import { ServiceTiles } from './ServiceTiles';
+import { VisitSection } from './VisitSection';
+
+function describeHours(mall: Mall, now: Date): string {
+  return isOpenAt(mall, now)
+    ? `Open today, ${formatOpeningHours(mall)}`
+    : `Closed now. Opens at ${formatLocalTime(mall.openTime)}`;
+}
 
 export function MallScreen(): ReactNode {
+  const dispatch = useAppDispatch();
+  const mall = useMall();
+  const now = useNow();
+  const eventsQuery = useListEventsInfiniteQuery({ mallId: mall.id });
+  const communitiesQuery = useListJoinedCommunitiesQuery({});
+
+  function refreshAll(): Promise<unknown> {
+    dispatch(api.util.invalidateTags(['Loyalty', 'Parking']));
+    return Promise.all([eventsQuery.refetch(), communitiesQuery.refetch()]);
+  }
+
   return (
     <Screen>
-      <Header title="Mall" />
+      <HeaderFrame>
+        <Column>
+          <MallSwitcher variant="title" />
+          <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.5}>
+            {describeHours(mall, now)}
+          </Text>
+        </Column>
+      </HeaderFrame>
+      <ScreenScrollView onRefresh={refreshAll}>
+        <ParkingReminder />
+        <LoyaltyCard />
+        <ServiceTiles hasCommunities={Boolean(communitiesQuery.currentData?.length)} />
+        <EventSection query={eventsQuery} />
+        <CommunitySection query={communitiesQuery} />
+        <VisitSection mall={mall} />
+      </ScreenScrollView>
     </Screen>
   );
 }

@@ -1,11 +1,36 @@
+import type { ParkingSession } from '@pasyal/core/contracts/parking';
 import type { ReactNode } from 'react';
+import { useListParkingReceiptsInfiniteQuery } from '../../api/parking';
 import { Header } from '../../components/Header';
+import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
+import { EmptyState } from '../../design-system/components/EmptyState';
+import { SkeletonBlock } from '../../design-system/components/Skeleton';
+import type { ScreenProps } from '../../navigation/params';
+import { ReceiptCard } from './ReceiptCard';
 
-export function ParkingReceiptsScreen(): ReactNode {
+function renderReceipt(receipt: ParkingSession): ReactNode {
+  return <ReceiptCard receipt={receipt} />;
+}
+
+export function ParkingReceiptsScreen({ navigation }: ScreenProps<'ParkingReceipts'>): ReactNode {
+  const query = useListParkingReceiptsInfiniteQuery({});
   return (
     <Screen>
-      <Header title="ParkingReceipts" />
+      <Header title="Parking receipts" />
+      <PagedList
+        query={query}
+        renderItem={renderReceipt}
+        skeleton={<SkeletonBlock height={79} count={5} />}
+        emptyState={
+          <EmptyState
+            illustration="receipt"
+            title="No receipts yet"
+            message="Pay for parking in the app and your receipts will be here."
+            action={{ label: 'Pay parking', onPress: () => navigation.popTo('Parking') }}
+          />
+        }
+      />
     </Screen>
   );
 }

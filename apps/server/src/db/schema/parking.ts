@@ -24,6 +24,8 @@ export const parkingTickets = pgTable(
   },
   table => [
     uniqueIndex('parking_tickets_number_key').on(table.ticketNo, table.mallId, table.entryAt),
+    index('parking_tickets_entry_idx').on(table.entryAt, table.id),
+    index('parking_tickets_mall_idx').on(table.mallId, table.entryAt, table.id),
   ],
 );
 export type ParkingTicketRow = typeof parkingTickets.$inferSelect;

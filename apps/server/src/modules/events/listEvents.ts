@@ -1,22 +1,14 @@
 import type { EventSummary } from '@pasyal/core/contracts/events';
-import {
-  idSchema,
-  timestampSchema,
-  type Page,
-  type PageRequest,
-} from '@pasyal/core/contracts/fields';
+import type { Page, PageRequest } from '@pasyal/core/contracts/fields';
 import { and, eq, gt, inArray, isNull, sql, type SQL } from 'drizzle-orm';
-import { z } from 'zod';
 import type { AppContext } from '../../context';
 import { definePreparedQuery, type Queryable } from '../../db/database';
-import { createPage, decodeCursor } from '../../db/pagination';
+import { createPage, matchLaterThanCursor } from '../../db/pagination';
 import { events } from '../../db/schema/events';
 import { malls } from '../../db/schema/malls';
 import { eventSummaryColumns, serializeEventSummary } from './eventSummary';
 
 const UPCOMING_EVENT_COUNT = 3;
-
-const sortKeySchema = z.tuple([timestampSchema, idSchema]);
 
 const selectUpcomingEvents = definePreparedQuery(db =>
   db
@@ -44,13 +36,6 @@ export async function listUpcomingEvents(
   return rows.map(serializeEventSummary);
 }
 
-function matchLaterThanCursor(cursor: string | undefined): SQL | undefined {
-  const sortKey = decodeCursor(cursor, sortKeySchema);
-  return (
-    sortKey && sql`(${events.startsAt}, ${events.id}) > (${new Date(sortKey[0])}, ${sortKey[1]})`
-  );
-}
-
 /** Pages the events that match `filter` and are neither started nor cancelled, soonest first. */
 export async function listEventPage(
   { db, clock }: AppContext,
@@ -67,7 +52,7 @@ export async function listEventPage(
         gt(events.startsAt, clock.now()),
         isNull(events.cancelledAt),
         isNull(malls.archivedAt),
-        matchLaterThanCursor(cursor),
+        matchLaterThanCursor(cursor, events.startsAt, events.id),
       ),
     )
     .orderBy(events.startsAt, events.id)

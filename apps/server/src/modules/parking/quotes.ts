@@ -1,8 +1,4 @@
-import {
-  PARKING_PAYMENT_METHODS,
-  type ParkingQuote,
-  type ParkingTariff,
-} from '@pasyal/core/contracts/parking';
+import type { ParkingQuote, ParkingTariff } from '@pasyal/core/contracts/parking';
 import type { ParkingBalance } from '@pasyal/core/rules/parkingFee';
 import { and, desc, eq, isNull, ne } from 'drizzle-orm';
 import type { AppContext } from '../../context';
@@ -101,7 +97,7 @@ export async function getParkingQuote(
     quotedAt: quotedAt.toISOString(),
     exitBy: balance.exitBy?.toISOString() ?? null,
     tariff: getTariff(mall),
-    paymentMethods: context.paymentGateway ? [...PARKING_PAYMENT_METHODS] : [],
+    paymentMethods: context.paymentGateway ? ['wallet', 'card', 'banking'] : [],
   };
 }
 
