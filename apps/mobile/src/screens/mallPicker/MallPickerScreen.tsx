@@ -2,6 +2,7 @@ import type { ListedMall } from '@pasyal/core/contracts/malls';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import { useState, type ReactNode } from 'react';
+import { ChooseMallButton } from '../../components/ChooseMallButton';
 import { Header } from '../../components/Header';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
@@ -11,9 +12,9 @@ import { EmptyState } from '../../design-system/components/EmptyState';
 import { SearchField } from '../../design-system/components/SearchField';
 import { SegmentedControl } from '../../design-system/components/SegmentedControl';
 import { SkeletonBlock } from '../../design-system/components/Skeleton';
+import type { ScreenProps } from '../../navigation/params';
 import { useServices } from '../../services/Services';
 import { useUser } from '../../store/hooks';
-import { ChooseMallButton } from './ChooseMallButton';
 import { LocationStatus } from './LocationStatus';
 import { MallCard } from './MallCard';
 import { MallMap } from './MallMap';
@@ -35,7 +36,7 @@ function filterMalls(malls: ListedMall[], searchText: string): ListedMall[] {
   );
 }
 
-export function MallPickerScreen(): ReactNode {
+export function MallPickerScreen({ navigation }: ScreenProps<'MallPicker'>): ReactNode {
   const { preferredMall } = useUser();
   const hasMap = useServices().MapView !== undefined;
   const { query, location } = useNearbyMalls();
@@ -44,6 +45,11 @@ export function MallPickerScreen(): ReactNode {
   const [selectedMallId, setSelectedMallId] = useState(preferredMall?.id);
   const malls = filterMalls(query.currentData ?? [], searchText);
   const selectedMall = malls.find(mall => mall.id === selectedMallId) ?? malls[0];
+
+  /** The first choice needs no navigation: it starts the shopper's stack. */
+  function closePicker(): void {
+    if (preferredMall && navigation.isFocused()) navigation.goBack();
+  }
 
   function renderMalls(): ReactNode {
     if (!selectedMall) {
@@ -111,7 +117,7 @@ export function MallPickerScreen(): ReactNode {
       </QueryView>
       {selectedMall && (
         <BottomBar>
-          <ChooseMallButton mall={selectedMall} />
+          <ChooseMallButton mall={selectedMall} onChosen={closePicker} />
         </BottomBar>
       )}
     </Screen>

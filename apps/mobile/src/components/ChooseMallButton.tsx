@@ -1,17 +1,21 @@
 import type { Cart } from '@pasyal/core/contracts/carts';
 import type { Mall } from '@pasyal/core/contracts/malls';
 import { formatCount } from '@pasyal/core/rules/text';
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useClearCartMutation, useLazyGetCartQuery } from '../../api/carts';
-import { useUpdateProfileMutation } from '../../api/users';
-import { SubmitButton } from '../../components/SubmitButton';
-import { ConfirmSheet } from '../../design-system/components/ConfirmSheet';
-import { useErrorToast } from '../../hooks/useErrorToast';
-import { useUser } from '../../store/hooks';
+import { useClearCartMutation, useLazyGetCartQuery } from '../api/carts';
+import { useUpdateProfileMutation } from '../api/users';
+import { SubmitButton } from './SubmitButton';
+import { ConfirmSheet } from '../design-system/components/ConfirmSheet';
+import { useErrorToast } from '../hooks/useErrorToast';
+import { useUser } from '../store/hooks';
 
-export function ChooseMallButton({ mall }: { mall: Mall }): ReactNode {
-  const navigation = useNavigation();
+interface ChooseMallButtonProps {
+  mall: Pick<Mall, 'id' | 'name' | 'fullService'>;
+  onChosen?: () => void;
+}
+
+/** Makes `mall` the chosen mall. It asks before clearing a cart from another mall. */
+export function ChooseMallButton({ mall, onChosen }: ChooseMallButtonProps): ReactNode {
   const showError = useErrorToast();
   const { preferredMall } = useUser();
   const [updateProfile] = useUpdateProfileMutation();
@@ -23,7 +27,7 @@ export function ChooseMallButton({ mall }: { mall: Mall }): ReactNode {
   async function saveMall(): Promise<void> {
     await updateProfile({ preferredMallId: mall.id }).unwrap();
     setIsConfirming(false);
-    if (preferredMall && navigation.isFocused()) navigation.goBack();
+    onChosen?.();
   }
 
   async function chooseMall(): Promise<void> {
