@@ -352,7 +352,8 @@ CREATE TABLE "sub_orders" (
 	"store_id" uuid NOT NULL,
 	"status" "order_status" DEFAULT 'pending' NOT NULL,
 	"pickup_code" text,
-	"queued_at" timestamp (3) with time zone
+	"queued_at" timestamp (3) with time zone,
+	"sort_index" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "parking_sessions" (
@@ -402,6 +403,7 @@ CREATE TABLE "refunds" (
 	"failed_attempt_count" integer DEFAULT 0 NOT NULL,
 	"next_attempt_at" timestamp (3) with time zone NOT NULL,
 	"last_error" text,
+	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "refunds_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"completed_at" timestamp (3) with time zone,
 	CONSTRAINT "refunds_amount_check" CHECK (amount_centavos > 0)

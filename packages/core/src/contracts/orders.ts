@@ -34,6 +34,7 @@ export type StatusReason = z.infer<typeof statusReasonSchema>;
 export const orderLineSchema = z.object({
   id: idSchema,
   productId: idSchema,
+  variantId: idSchema,
   productName: z.string(),
   variantName: z.string(),
   imageUrl: imageUrlSchema.nullable(),

@@ -43,6 +43,11 @@ const staffQueueSchema = z.object({
 export type StaffQueue = z.infer<typeof staffQueueSchema>;
 
 const subOrderRequestSchema = z.object({ subOrderId: idSchema });
+const pickupRequestSchema = z.object({
+  pickupCode: createTextSchema(64).overwrite(normalizeCode).min(1, 'Enter the pickup code'),
+  /** Refuses the code of any other sub-order. */
+  subOrderId: idSchema.optional(),
+});
 
 export const staffOrderEndpoints = {
   getQueue: defineEndpoint({
@@ -87,16 +92,20 @@ export const staffOrderEndpoints = {
     }),
     response: staffOrderSchema,
   }),
+  previewPickup: defineEndpoint({
+    method: 'post',
+    path: '/staff/pickup-previews',
+    access: 'staff',
+    summary: 'Get the sub-order that has pickupCode, in any status, without changing it',
+    request: pickupRequestSchema,
+    response: staffOrderSchema,
+  }),
   completePickup: defineEndpoint({
     method: 'post',
     path: '/staff/pickups',
     access: 'staff',
     summary: 'Complete the ready sub-order that has pickupCode',
-    request: z.object({
-      pickupCode: createTextSchema(64).overwrite(normalizeCode).min(1, 'Enter the pickup code'),
-      /** Refuses the code of any other sub-order. */
-      subOrderId: idSchema.optional(),
-    }),
+    request: pickupRequestSchema,
     response: staffOrderSchema,
   }),
 };

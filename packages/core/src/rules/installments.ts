@@ -2,7 +2,7 @@ import { Decimal } from 'decimal.js';
 import type { StoreCategory } from '../contracts/enums';
 import type { Installment } from '../contracts/payments';
 
-interface InstallmentTerms {
+export interface InstallmentTerms {
   months: number;
   /** Flat interest over the whole term. */
   interestPct: number;

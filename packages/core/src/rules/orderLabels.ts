@@ -50,7 +50,7 @@ export const REFUND_REASON_LABELS: Record<RefundReason, string> = {
   cancelled: 'Cancelled',
   rejected: 'Declined by the store',
   outOfStock: 'Out of stock',
-  latePayment: 'Paid after the order was cancelled',
+  latePayment: 'The payment arrived too late',
   duplicatePayment: 'Paid twice',
   amountMismatch: 'Wrong amount charged',
   overpayment: 'Paid more than was due',

@@ -18,7 +18,7 @@ const TRANSITIONS: Record<OrderStatus, Partial<Record<OrderStatus, ActorRole[]>>
 };
 
 /** From the least advanced to the most. */
-export const ACTIVE_STATUSES: OrderStatus[] = ['pending', 'accepted', 'ready', 'out_for_delivery'];
+const ACTIVE_STATUSES: OrderStatus[] = ['pending', 'accepted', 'ready', 'out_for_delivery'];
 const STATUS_PRECEDENCE: OrderStatus[] = [...ACTIVE_STATUSES, 'completed', 'cancelled'];
 
 export function canTransition(from: OrderStatus, to: OrderStatus, actorRole: ActorRole): boolean {
@@ -30,7 +30,7 @@ export function isActiveStatus(status: OrderStatus): boolean {
 }
 
 /** A voided sub-order ended without being fulfilled, so nothing is owed for it. */
-export function isVoidedStatus(status: OrderStatus): status is 'cancelled' | 'rejected' {
+export function isVoidedStatus(status: OrderStatus): boolean {
   return status === 'cancelled' || status === 'rejected';
 }
 

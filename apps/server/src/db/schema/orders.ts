@@ -114,6 +114,7 @@ export const subOrders = pgTable(
     pickupCode: text(),
     /** When the store first saw it: at payment, or at placement for cash on delivery. */
     queuedAt: createTimestampColumn(),
+    sortIndex: integer().notNull().default(0),
   },
   table => [
     index('sub_orders_order_idx').on(table.orderId),

@@ -1,7 +1,7 @@
 import { PAYMENT_ATTEMPT_STATUSES, REFUND_STATUSES } from '@pasyal/core/contracts/enums';
 import type { RefundReason } from '@pasyal/core/contracts/payments';
 import { sql } from 'drizzle-orm';
-import { check, index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, check, index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { createCentavosColumn, createIdColumn, createTimestampColumn } from './columns';
 import { orders, paymentMethodEnum, subOrders } from './orders';
 import { parkingSessions } from './parking';
@@ -62,6 +62,8 @@ export const refunds = pgTable(
     failedAttemptCount: integer().notNull().default(0),
     nextAttemptAt: createTimestampColumn().notNull(),
     lastError: text(),
+    /** Orders the refunds as they were queued, including those queued at the same instant. */
+    sequenceNumber: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
     createdAt: createTimestampColumn().notNull(),
     completedAt: createTimestampColumn(),
   },

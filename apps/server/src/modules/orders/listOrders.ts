@@ -1,0 +1,69 @@
+import type { InputOf, ResponseOf } from '@pasyal/core/contracts/endpoint';
+import { ORDER_STATUSES, type OrderStatus } from '@pasyal/core/contracts/enums';
+import { idSchema, timestampSchema } from '@pasyal/core/contracts/fields';
+import type { Order, orderEndpoints, OrderFilter } from '@pasyal/core/contracts/orders';
+import { isActiveStatus, isVoidedStatus } from '@pasyal/core/rules/orderStatus';
+import { and, count, desc, eq, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import { definePreparedQuery, getOnlyRow, type Database, type Queryable } from '../../db/database';
+import { createPage, decodeCursor } from '../../db/pagination';
+import { malls } from '../../db/schema/malls';
+import { orders } from '../../db/schema/orders';
+import { activeOrdersCondition } from './findActiveOrder';
+import { loadOrder, orderRecordColumns, requireOwner } from './orderRecords';
+import { serializeOrder } from './serializeOrder';
+
+const STATUSES_BY_FILTER: Record<OrderFilter, readonly OrderStatus[]> = {
+  all: ORDER_STATUSES,
+  active: ORDER_STATUSES.filter(isActiveStatus),
+  completed: ['completed'],
+  cancelled: ORDER_STATUSES.filter(isVoidedStatus),
+};
+
+const sortKeySchema = z.tuple([timestampSchema.pipe(z.coerce.date()), idSchema]);
+/** Sorts after every order, so that one prepared query serves the first page too. */
+const FIRST_PAGE_SORT_KEY = ['infinity', '00000000-0000-0000-0000-000000000000'];
+
+const selectOrderPage = definePreparedQuery(db =>
+  db
+    .select(orderRecordColumns)
+    .from(orders)
+    .innerJoin(malls, eq(malls.id, orders.mallId))
+    .where(
+      and(
+        eq(orders.userId, sql.placeholder('userId')),
+        sql`${orders.status} = any(${sql.placeholder('statuses')})`,
+        sql`(${orders.createdAt}, ${orders.id}) < (${sql.placeholder('createdAt')}, ${sql.placeholder('id')})`,
+      ),
+    )
+    .orderBy(desc(orders.createdAt), desc(orders.id))
+    .limit(sql.placeholder('rowCount'))
+    .prepare('select_order_page'),
+);
+
+const countActiveOrders = definePreparedQuery(db =>
+  db
+    .select({ activeCount: count() })
+    .from(orders)
+    .where(activeOrdersCondition)
+    .prepare('count_active_orders'),
+);
+
+export async function listOrders(
+  db: Database,
+  userId: string,
+  { filter, cursor, limit }: InputOf<typeof orderEndpoints.listOrders>,
+): Promise<ResponseOf<typeof orderEndpoints.listOrders>> {
+  const [createdAt, id] = decodeCursor(cursor, sortKeySchema) ?? FIRST_PAGE_SORT_KEY;
+  const statuses = STATUSES_BY_FILTER[filter];
+  const [records, counts] = await Promise.all([
+    selectOrderPage(db).execute({ userId, statuses, createdAt, id, rowCount: limit + 1 }),
+    countActiveOrders(db).execute({ userId }),
+  ]);
+  const { items, nextCursor } = createPage(records, limit, order => [order.createdAt, order.id]);
+  return { items: items.map(serializeOrder), nextCursor, ...getOnlyRow(counts) };
+}
+
+export async function getOrder(db: Queryable, userId: string, orderId: string): Promise<Order> {
+  return serializeOrder(requireOwner(await loadOrder(db, orderId), userId));
+}

@@ -1,0 +1,55 @@
+import { sql } from 'drizzle-orm';
+import { definePreparedQuery, type Transaction } from '../../db/database';
+import { variants } from '../../db/schema/catalog';
+import { ApiError } from '../../errors';
+
+/** An order has at most one line of each variant. */
+interface StockLine {
+  variantId: string;
+  qty: number;
+}
+
+const selectVariantsForUpdate = definePreparedQuery(db =>
+  db
+    .select({ id: variants.id, stock: variants.stock, soldOut: variants.soldOut })
+    .from(variants)
+    .where(sql`${variants.id} = any(${sql.placeholder('variantIds')})`)
+    .orderBy(variants.id)
+    .for('no key update')
+    .prepare('select_variants_for_update'),
+);
+
+const addStock = definePreparedQuery(db =>
+  db
+    .update(variants)
+    .set({ stock: sql`${variants.stock} + change.delta` })
+    .from(
+      sql`unnest(${sql.placeholder('variantIds')}::uuid[], ${sql.placeholder('deltas')}::int[]) as change(id, delta)`,
+    )
+    .where(sql`${variants.id} = change.id`)
+    .prepare('add_stock'),
+);
+
+/** Throws CART_CHANGED if a concurrent checkout has left too little of any variant. */
+export async function decrementStock(tx: Transaction, lines: StockLine[]): Promise<void> {
+  const variantIds = lines.map(line => line.variantId);
+  const lockedVariants = await selectVariantsForUpdate(tx).execute({ variantIds });
+  const stockById = new Map(
+    lockedVariants.map(({ id, stock, soldOut }) => [id, soldOut ? 0 : stock]),
+  );
+  for (const { variantId, qty } of lines) {
+    const stock = stockById.get(variantId) ?? 0;
+    if (qty > stock)
+      throw new ApiError(
+        'CART_CHANGED',
+        `qty ${qty} exceeds stock ${stock} for variantId ${variantId}`,
+      );
+  }
+  await addStock(tx).execute({ variantIds, deltas: lines.map(line => -line.qty) });
+}
+
+export async function restoreStock(tx: Transaction, lines: StockLine[]): Promise<void> {
+  const variantIds = lines.map(line => line.variantId);
+  await selectVariantsForUpdate(tx).execute({ variantIds });
+  await addStock(tx).execute({ variantIds, deltas: lines.map(line => line.qty) });
+}
