@@ -1,5 +1,6 @@
+import type { Middleware } from '@reduxjs/toolkit';
 import { QueryStatus } from '@reduxjs/toolkit/query/react';
-import type { api } from '../api/api';
+import { api } from '../api/api';
 
 /** Android cannot read one AsyncStorage value above about 2 MB, and escaping enlarges the JSON. */
 const MAX_CACHE_LENGTH = 800_000;
@@ -59,3 +60,14 @@ export function selectPersistedQueries(queries: CachedQueries): CachedQueries {
   }
   return persistedQueries;
 }
+
+/**
+ * RTK Query deletes an invalidated entry that no screen shows, which would leave a pickup code or a
+ * ticket unavailable offline. A kept entry is still refetched when its screen next mounts.
+ */
+export const keepPriorityEntries: Middleware<object, { api: { queries: CachedQueries } }> =
+  store => next => action => {
+    if (!api.internalActions.removeQueryResult.match(action)) return next(action);
+    const entry = store.getState().api.queries[action.payload.queryCacheKey];
+    return entry && getPriority(entry) > 0 ? action : next(action);
+  };
