@@ -6,7 +6,7 @@ import { Illustration } from '../design-system/components/Illustration';
 import { SkeletonBlock } from '../design-system/components/Skeleton';
 import { palette } from '../design-system/tokens/colors';
 import type { IllustrationName } from '../design-system/tokens/illustrations';
-import { spacing } from '../design-system/tokens/layout';
+import { radius, spacing } from '../design-system/tokens/layout';
 import { RemoteImage } from './RemoteImage';
 import { useCoverInset } from './Screen';
 import { Scrim } from './Scrim';
@@ -20,6 +20,8 @@ interface CoverHeaderProps {
   /** Drawn on `color` when there is no image or it fails to load. */
   illustration: IllustrationName;
   color?: string;
+  /** A square image that replaces `illustration`. */
+  emblemUrl?: string | null;
   /** The content of the card. */
   children: ReactNode;
 }
@@ -29,13 +31,18 @@ export function CoverHeader({
   imageUrl,
   illustration,
   color = palette.royalBlue,
+  emblemUrl,
   children,
 }: CoverHeaderProps): ReactNode {
   const coverInset = useCoverInset();
   const fallback = (
     <>
       <Gradient colors={[color, color]} glow={{ color: palette.gold, x: 0.5, y: 0.6 }} />
-      <Illustration name={illustration} size={104} style={{ marginTop: coverInset - spacing.xl }} />
+      <RemoteImage
+        url={emblemUrl}
+        fallback={<Illustration name={illustration} size={104} />}
+        style={[styles.emblem, { marginTop: coverInset - CARD_OVERLAP }]}
+      />
     </>
   );
   return (
@@ -47,7 +54,7 @@ export function CoverHeader({
           fallback={fallback}
           style={{ height: coverInset + COVER_HEIGHT, backgroundColor: color }}
         />
-        <Scrim edge="top" length={coverInset * 2} color={palette.ink} opacity={0.45} />
+        <Scrim height={coverInset * 2} color={palette.ink} opacity={0.45} />
       </View>
       <Card>{children}</Card>
     </View>
@@ -71,4 +78,5 @@ export function CoverHeaderSkeleton({ cardHeight }: { cardHeight: number }): Rea
 
 const styles = StyleSheet.create({
   cover: { marginHorizontal: -spacing.gutter, marginBottom: -CARD_OVERLAP },
+  emblem: { width: 120, height: 120, borderRadius: radius.card, backgroundColor: 'transparent' },
 });

@@ -17,7 +17,7 @@ interface CoverScreenProps {
   title: string | undefined;
   actions?: ReactNode;
   /** The brightness of the cover under the status bar. */
-  brightness?: 'dark' | 'light';
+  brightness?: 'dark' | 'light' | 'themed';
   /** The scroll offset at which the top bar turns opaque. The default suits CoverHeader. */
   collapseOffset?: number;
   /** Pass `onScroll` to the screen's scroll view or list. */

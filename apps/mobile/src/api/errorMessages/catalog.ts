@@ -1,4 +1,7 @@
 import type { CATALOG_ERROR_STATUSES } from '@pasyal/core/contracts/errors/catalog';
+import { MAX_FAVORITE_COUNT } from '@pasyal/core/contracts/favorites';
 import type { ErrorMessages } from '../RequestError';
 
-export const CATALOG_ERROR_MESSAGES: ErrorMessages<keyof typeof CATALOG_ERROR_STATUSES> = {};
+export const CATALOG_ERROR_MESSAGES: ErrorMessages<keyof typeof CATALOG_ERROR_STATUSES> = {
+  FAVORITES_FULL: `You can keep ${MAX_FAVORITE_COUNT} favorites. Remove one to add another.`,
+};

@@ -1,11 +1,95 @@
-import type { ReactNode } from 'react';
-import { Header } from '../../components/Header';
-import { Screen } from '../../components/Screen';
+import type { StoreDetail } from '@pasyal/core/contracts/catalog';
+import { useState, type ReactNode } from 'react';
+import { useGetStoreQuery, useListProductsInfiniteQuery } from '../../api/catalog';
+import { CartBar } from '../../components/CartBar';
+import { CoverHeaderSkeleton } from '../../components/CoverHeader';
+import { CoverScreen } from '../../components/CoverScreen';
+import { DealStrip } from '../../components/DealStrip';
+import { ProductList } from '../../components/ProductList';
+import { QueryView } from '../../components/QueryView';
+import { StoreBlockerNotice } from '../../components/StoreBlockerNotice';
+import { Chip } from '../../design-system/components/Chip';
+import { EmptyState } from '../../design-system/components/EmptyState';
+import { HorizontalScroll } from '../../design-system/components/HorizontalScroll';
+import { SkeletonBlock } from '../../design-system/components/Skeleton';
+import { Row } from '../../design-system/components/Stack';
+import type { ScreenProps } from '../../navigation/params';
+import { getSectionOptions } from './getSectionOptions';
+import { SearchButton } from './SearchButton';
+import { StoreHeader } from './StoreHeader';
 
-export function StoreScreen(): ReactNode {
+function StoreSkeleton(): ReactNode {
   return (
-    <Screen>
-      <Header title="Store" />
-    </Screen>
+    <>
+      <CoverHeaderSkeleton cardHeight={130} />
+      <Row>
+        <SkeletonBlock flex={1} height={36} count={4} />
+      </Row>
+      <SkeletonBlock height={110} count={4} />
+    </>
+  );
+}
+
+export function StoreScreen({ navigation, route }: ScreenProps<'Store'>): ReactNode {
+  const { storeId } = route.params;
+  const [selectedSection, setSelectedSection] = useState<string>();
+  const storeQuery = useGetStoreQuery({ storeId });
+  const productsQuery = useListProductsInfiniteQuery({ storeId, section: selectedSection });
+
+  function renderHeader(store: StoreDetail): ReactNode {
+    const sectionOptions = getSectionOptions(store.sections);
+    return (
+      <>
+        <StoreHeader store={store} />
+        <StoreBlockerNotice store={store} />
+        <DealStrip deals={store.deals} />
+        {sectionOptions.length > 0 && (
+          <HorizontalScroll>
+            {sectionOptions.map(({ section, label }, index) => (
+              <Chip
+                key={index}
+                label={label}
+                isSelected={section === selectedSection}
+                onPress={() => setSelectedSection(section)}
+              />
+            ))}
+          </HorizontalScroll>
+        )}
+      </>
+    );
+  }
+
+  const emptyState = (
+    <EmptyState
+      illustration="bags"
+      title="Nothing listed yet"
+      message="Drop by the store to see what they have."
+      action={{ label: 'Browse other stores', onPress: () => navigation.popTo('StoreList') }}
+    />
+  );
+
+  return (
+    <CoverScreen
+      title={storeQuery.currentData?.brandName}
+      actions={storeQuery.currentData && <SearchButton storeId={storeId} />}
+    >
+      {onScroll => (
+        <>
+          <QueryView query={storeQuery} skeleton={<StoreSkeleton />}>
+            {store => (
+              <ProductList
+                layout={store.category === 'food' || store.category === 'services' ? 'row' : 'grid'}
+                query={productsQuery}
+                header={renderHeader(store)}
+                emptyState={emptyState}
+                onScroll={onScroll}
+                onRefresh={() => Promise.all([storeQuery.refetch(), productsQuery.refetch()])}
+              />
+            )}
+          </QueryView>
+          <CartBar />
+        </>
+      )}
+    </CoverScreen>
   );
 }

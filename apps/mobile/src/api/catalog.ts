@@ -1,0 +1,19 @@
+import { catalogEndpoints } from '@pasyal/core/contracts/catalog';
+import { api } from './api';
+import { buildPagedQuery, buildQuery } from './buildEndpoints';
+
+export const {
+  useListStoresInfiniteQuery,
+  useGetStoreQuery,
+  useListProductsInfiniteQuery,
+  useGetProductQuery,
+  useListInstallmentPlansQuery,
+} = api.injectEndpoints({
+  endpoints: builder => ({
+    listStores: buildPagedQuery(builder, catalogEndpoints.listStores),
+    getStore: buildQuery(builder, catalogEndpoints.getStore),
+    listProducts: buildPagedQuery(builder, catalogEndpoints.listProducts),
+    getProduct: buildQuery(builder, catalogEndpoints.getProduct),
+    listInstallmentPlans: buildQuery(builder, catalogEndpoints.listInstallmentPlans),
+  }),
+});

@@ -1,0 +1,59 @@
+import { formatPrice } from '@pasyal/core/rules/money';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useListInstallmentPlansQuery } from '../../api/catalog';
+import { Gradient } from '../../design-system/components/Gradient';
+import { Illustration } from '../../design-system/components/Illustration';
+import { Column, Row } from '../../design-system/components/Stack';
+import { Text } from '../../design-system/components/Text';
+import { palette } from '../../design-system/tokens/colors';
+import { radius, spacing } from '../../design-system/tokens/layout';
+
+export function InstallmentPlans(): ReactNode {
+  const { data: plans = [] } = useListInstallmentPlansQuery({});
+  if (plans.length === 0) return null;
+  return (
+    <Column gap="md" style={styles.panel}>
+      <Gradient
+        colors={palette.brandGradient}
+        glow={{ color: palette.skyGlow, x: 1, y: 0 }}
+        borderRadius={radius.banner}
+      />
+      <Row>
+        <Column fill>
+          <Text variant="heading" color="white" role="heading">
+            Pay monthly
+          </Text>
+          <Text variant="caption" color="whiteMuted">
+            Choose a plan at checkout when your cart has only gadgets.
+          </Text>
+        </Column>
+        <Illustration name="card" size={52} />
+      </Row>
+      <Row wrap align="stretch">
+        {plans.map(({ id, months, interestPct, minAmountCentavos }) => (
+          <View key={id} accessible style={styles.plan}>
+            <Text variant="bodyBold" color="white">{`${months} months`}</Text>
+            <Text variant="footnoteBold" color="gold">{`${interestPct}% interest`}</Text>
+            <Text variant="footnote" color="white">
+              {minAmountCentavos > 0 ? `From ${formatPrice(minAmountCentavos)}` : 'No minimum'}
+            </Text>
+          </View>
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { padding: 14, borderRadius: radius.banner, backgroundColor: palette.royalBlue },
+  plan: {
+    flexGrow: 1,
+    paddingHorizontal: 10,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.tile,
+    borderWidth: 1,
+    borderColor: palette.whiteOverlay,
+    backgroundColor: palette.royalBlue,
+  },
+});

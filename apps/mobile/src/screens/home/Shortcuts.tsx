@@ -1,0 +1,108 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CATEGORIES } from '../../components/categories';
+import { Illustration } from '../../design-system/components/Illustration';
+import { Text } from '../../design-system/components/Text';
+import { Touchable } from '../../design-system/components/Touchable';
+import { useColors } from '../../design-system/theme';
+import type { Tint } from '../../design-system/tokens/colors';
+import type { IllustrationName } from '../../design-system/tokens/illustrations';
+import { radius } from '../../design-system/tokens/layout';
+
+const HOME_CATEGORIES = ['food', 'grocery', 'gadgets', 'fashion', 'essentials'] as const;
+const TILE_MARGIN = 6;
+
+interface ShortcutProps {
+  label: string;
+  illustration: IllustrationName;
+  tint: Tint;
+  onPress: () => void;
+}
+
+function Shortcut({ label, illustration, tint, onPress }: ShortcutProps): ReactNode {
+  const backgroundColor = useColors().tint[tint];
+  return (
+    <Touchable onPress={onPress} style={styles.shortcut}>
+      <View style={[styles.tile, { backgroundColor }]}>
+        <Illustration name={illustration} size={40} />
+      </View>
+      <Text
+        variant="footnoteBold"
+        align="center"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.3}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function CategoryShortcuts(): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <View style={styles.row}>
+      {HOME_CATEGORIES.map(category => (
+        <Shortcut
+          key={category}
+          {...CATEGORIES[category]}
+          onPress={() => navigation.navigate('Category', { category })}
+        />
+      ))}
+    </View>
+  );
+}
+
+export function ServiceShortcuts({ hasParking }: { hasParking: boolean }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <View style={styles.row}>
+      <Shortcut
+        label="Coupons"
+        illustration="ticket"
+        tint="red"
+        onPress={() => navigation.navigate('MyCoupons')}
+      />
+      {hasParking && (
+        <Shortcut
+          label="Parking"
+          illustration="car"
+          tint="blue"
+          onPress={() => navigation.navigate('Parking')}
+        />
+      )}
+      <Shortcut
+        label="Events"
+        illustration="confetti"
+        tint="purple"
+        onPress={() => navigation.navigate('Events')}
+      />
+      <Shortcut
+        label="Rewards"
+        illustration="coin"
+        tint="amber"
+        onPress={() => navigation.navigate('Loyalty')}
+      />
+      <Shortcut
+        label="Stores"
+        illustration="mall"
+        tint="teal"
+        onPress={() => navigation.navigate('StoreList')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', marginHorizontal: -TILE_MARGIN },
+  shortcut: { flex: 1, gap: 6 },
+  tile: {
+    height: 62,
+    marginHorizontal: TILE_MARGIN,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.card,
+  },
+});

@@ -1,0 +1,105 @@
+import { MAX_NOTE_LENGTH } from '@pasyal/core/contracts/carts';
+import type { ProductDetail, ProductVariant } from '@pasyal/core/contracts/catalog';
+import { getPurchaseBlocker } from '@pasyal/core/rules/purchaseBlocker';
+import Gift from 'lucide-react-native/icons/gift';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import { useState, type ReactNode } from 'react';
+import type { ScrollHandler } from '../../components/CoverScreen';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { StoreBlockerNotice } from '../../components/StoreBlockerNotice';
+import { useCartLine } from '../../components/useCartLine';
+import { Notice } from '../../design-system/components/Notice';
+import { Column } from '../../design-system/components/Stack';
+import { TextField } from '../../design-system/components/TextField';
+import { createThemedStyles } from '../../design-system/theme';
+import { radius, spacing } from '../../design-system/tokens/layout';
+import { useMall } from '../../store/hooks';
+import { ProductDetails } from './ProductDetails';
+import { ProductGallery } from './ProductGallery';
+import { ProductOverview } from './ProductOverview';
+import { PurchaseBar } from './PurchaseBar';
+import { VariantSelector } from './VariantSelector';
+
+interface ProductContentProps {
+  product: ProductDetail;
+  onScroll: ScrollHandler;
+  onRefresh: () => unknown;
+}
+
+/** Returns the selected variant, or else the first one in stock, or else the first one. */
+function getCurrentVariant(
+  { id, variants }: ProductDetail,
+  selectedId: string | undefined,
+): ProductVariant {
+  const variant =
+    variants.find(candidate => candidate.id === selectedId) ??
+    variants.find(candidate => candidate.stock > 0) ??
+    variants[0];
+  if (!variant) throw new Error(`product ${id} has no variants`);
+  return variant;
+}
+
+export function ProductContent({ product, onScroll, onRefresh }: ProductContentProps): ReactNode {
+  const styles = useStyles();
+  const [selectedVariantId, setSelectedVariantId] = useState<string>();
+  const [editedNote, setEditedNote] = useState<string>();
+  const variant = getCurrentVariant(product, selectedVariantId);
+  const blocker = getPurchaseBlocker({ ...product, stock: variant.stock }, useMall().id);
+  const cartLine = useCartLine(variant.id);
+  const note = editedNote ?? cartLine.line?.note ?? '';
+  const { store, mallName, fullService } = product;
+
+  return (
+    <>
+      <ScreenScrollView
+        onScroll={onScroll}
+        onRefresh={onRefresh}
+        contentContainerStyle={styles.scrollContent}
+      >
+        <ProductGallery product={product} />
+        <Column gap="md" style={styles.panel}>
+          <ProductOverview product={product} variant={variant} />
+          <StoreBlockerNotice store={{ ...store, mallName, fullService }} />
+          {product.variants.length > 1 && (
+            <VariantSelector
+              variants={product.variants}
+              selectedId={variant.id}
+              onSelect={setSelectedVariantId}
+            />
+          )}
+          {product.perk ? (
+            <Notice tone="warning" icon={Gift} title="Gadget Zone perk" message={product.perk} />
+          ) : null}
+          {!blocker && (
+            <TextField
+              isLabelHidden
+              label="Note for the store"
+              placeholder="Note for the store (optional)"
+              icon={PencilLine}
+              value={note}
+              onChangeText={setEditedNote}
+              maxLength={MAX_NOTE_LENGTH}
+              returnKeyType="done"
+            />
+          )}
+          <ProductDetails product={product} variant={variant} />
+        </Column>
+      </ScreenScrollView>
+      <PurchaseBar variant={variant} blocker={blocker} note={note} cartLine={cartLine} />
+      {cartLine.replacementSheet}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  scrollContent: { gap: 0, paddingHorizontal: 0, paddingBottom: 0 },
+  panel: {
+    flexGrow: 1,
+    marginTop: -radius.banner,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: 20,
+    borderTopLeftRadius: radius.banner,
+    borderTopRightRadius: radius.banner,
+    backgroundColor: colors.card,
+  },
+}));

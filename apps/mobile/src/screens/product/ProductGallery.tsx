@@ -1,0 +1,92 @@
+import type { ProductDetail } from '@pasyal/core/contracts/catalog';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Carousel } from 'react-native-reanimated-carousel';
+import { CATEGORIES } from '../../components/categories';
+import { configureHorizontalPan } from '../../components/configureHorizontalPan';
+import { RemoteImage } from '../../components/RemoteImage';
+import { useCoverInset } from '../../components/Screen';
+import { Scrim } from '../../components/Scrim';
+import { Badge } from '../../design-system/components/Badge';
+import { Illustration } from '../../design-system/components/Illustration';
+import { Column } from '../../design-system/components/Stack';
+import { Text } from '../../design-system/components/Text';
+import { useColors } from '../../design-system/theme';
+import { palette } from '../../design-system/tokens/colors';
+import { radius, spacing } from '../../design-system/tokens/layout';
+import { ProductPhoto } from './ProductPhoto';
+
+/** Below the status bar, including the part that the product's panel overlaps. */
+export const GALLERY_HEIGHT = 320;
+
+interface SlideProps {
+  url: string;
+  label: string;
+  onPress: () => void;
+}
+
+/** A blurred copy fills the space beside a portrait or landscape photo, which is never cropped. */
+function Slide({ url, label, onPress }: SlideProps): ReactNode {
+  return (
+    <Pressable role="button" aria-label={label} onPress={onPress} style={styles.slide}>
+      <RemoteImage url={url} blurRadius={20} style={[StyleSheet.absoluteFill, styles.backdrop]} />
+      <ProductPhoto url={url} />
+    </Pressable>
+  );
+}
+
+export function ProductGallery({ product }: { product: ProductDetail }): ReactNode {
+  const navigation = useNavigation();
+  const coverInset = useCoverInset();
+  const backgroundColor = useColors().tint[CATEGORIES[product.category].tint];
+  const [currentIndex, setCurrentIndex] = useState(0);
+  const height = coverInset + GALLERY_HEIGHT;
+  const imageCount = product.imageUrls.length;
+
+  if (imageCount === 0) {
+    return (
+      <Column align="center" justify="center" gap="sm" style={{ height, backgroundColor }}>
+        <Illustration name="bags" size={112} style={styles.placeholder} />
+        <Text variant="caption" color="secondary">
+          No photo yet
+        </Text>
+      </Column>
+    );
+  }
+  return (
+    <View style={{ backgroundColor }}>
+      <Carousel
+        data={product.imageUrls}
+        renderItem={({ item, index }) => (
+          <Slide
+            url={item}
+            label={`Enlarge photo ${index + 1} of ${imageCount}`}
+            onPress={() =>
+              navigation.navigate('Gallery', { productId: product.id, initialIndex: index })
+            }
+          />
+        )}
+        scrollEnabled={imageCount > 1}
+        onConfigurePanGesture={configureHorizontalPan}
+        onSnapToItem={setCurrentIndex}
+        style={{ width: '100%', height }}
+      />
+      <Scrim height={coverInset * 2} color={palette.white} opacity={0.7} />
+      {imageCount > 1 && (
+        <Badge
+          tone="overlay"
+          label={`${currentIndex + 1} / ${imageCount}`}
+          style={styles.counter}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  slide: { flex: 1, overflow: 'hidden' },
+  backdrop: { transform: [{ scale: 1.2 }] },
+  placeholder: { opacity: 0.6 },
+  counter: { position: 'absolute', right: spacing.gutter, bottom: radius.banner + spacing.md },
+});

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { RemoteImage } from '../../components/RemoteImage';
+
+/**
+ * The whole photo, fitted to its parent. The thumbnail that a list has cached shows until the
+ * detail image covers it, and stays if that image cannot be loaded.
+ */
+export function ProductPhoto({ url }: { url: string }): ReactNode {
+  return (
+    <>
+      <RemoteImage url={url} resizeMode="contain" style={styles.layer} />
+      <RemoteImage
+        url={url}
+        rendition="detail"
+        resizeMode="contain"
+        fallback={false}
+        style={styles.layer}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', width: '100%', height: '100%', backgroundColor: 'transparent' },
+});
