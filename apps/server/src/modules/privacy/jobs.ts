@@ -1,10 +1,9 @@
 import { DELETION_GRACE_DAYS } from '@pasyal/core/contracts/privacy';
-import { ACTIVE_STATUSES } from '@pasyal/core/rules/orderStatus';
 import { subDays } from 'date-fns/subDays';
 import { and, eq, inArray, isNull, lte, notExists, or } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { runTransaction, type Transaction } from '../../db/database';
-import { orders } from '../../db/schema/orders';
+import { ACTIVE_STATUSES_SQL, orders } from '../../db/schema/orders';
 import { users } from '../../db/schema/users';
 import { EVERY_HOUR, type Job } from '../../jobs/Job';
 import { removePersonalData } from './removePersonalData';
@@ -17,7 +16,7 @@ async function removeNextAccount(tx: Transaction, now: Date): Promise<boolean> {
   const activeOrders = tx
     .select({ id: orders.id })
     .from(orders)
-    .where(and(eq(orders.userId, users.id), inArray(orders.status, ACTIVE_STATUSES)));
+    .where(and(eq(orders.userId, users.id), inArray(orders.status, ACTIVE_STATUSES_SQL)));
   const [user] = await tx
     .select()
     .from(users)
