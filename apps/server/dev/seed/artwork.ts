@@ -1,6 +1,6 @@
 import { getThumbnailUrl } from '@pasyal/core/contracts/media';
 import { existsSync } from 'node:fs';
-import { readFile } from 'node:fs/promises';
+import { copyFile, mkdir, readFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import sharp, { type OverlayOptions } from 'sharp';
@@ -12,6 +12,9 @@ import { renderEmoji } from './renderEmoji';
 const cache = createDirectoryMediaStorage(
   fileURLToPath(new URL('../../.data/artwork-cache', import.meta.url)),
 );
+
+/** By cache key, so that concurrent calls for equal artwork render it once. */
+const urlPromises = new Map<string, Promise<string>>();
 
 /** One emoji, centered at `x`, `y`. All values are in pixels except `rotation`, in degrees. */
 interface Layer {
@@ -88,16 +91,16 @@ async function renderLayer({ emoji, x, y, size, rotation = 0 }: Layer): Promise<
   };
 }
 
-/** Renders `artwork` through the real media code on first use, and returns its URL. */
-async function getCachedUrl(artwork: Artwork): Promise<string> {
-  const indexName = `${hashToken(JSON.stringify(artwork))}.txt`;
+/** Renders `artwork` through the real media code unless `cacheKey` is cached. Returns its URL. */
+async function renderToCache(artwork: Artwork, cacheKey: string): Promise<string> {
+  const indexName = `${cacheKey}.txt`;
   const indexPath = join(cache.directory, indexName);
   if (existsSync(indexPath)) return readFile(indexPath, 'utf8');
 
   const layers = await Promise.all(artwork.layers.map(renderLayer));
   const image = await sharp(renderBackground(artwork))
     .composite(layers)
-    .png({ compressionLevel: 0 })
+    .png({ compressionLevel: 1 })
     .toBuffer();
   const { url } = await saveImage(cache, image);
   await cache.saveFile(indexName, Buffer.from(url));
@@ -106,9 +109,14 @@ async function getCachedUrl(artwork: Artwork): Promise<string> {
 
 /** Stores `artwork` in `mediaStorage` and returns its URL. */
 export async function saveArtwork(mediaStorage: MediaStorage, artwork: Artwork): Promise<string> {
-  const url = await getCachedUrl(artwork);
+  const cacheKey = hashToken(JSON.stringify(artwork));
+  const urlPromise = urlPromises.get(cacheKey) ?? renderToCache(artwork, cacheKey);
+  urlPromises.set(cacheKey, urlPromise);
+  const url = await urlPromise;
+
+  await mkdir(mediaStorage.directory, { recursive: true });
   for (const fileName of [basename(url), basename(getThumbnailUrl(url))]) {
-    await mediaStorage.saveFile(fileName, await readFile(join(cache.directory, fileName)));
+    await copyFile(join(cache.directory, fileName), join(mediaStorage.directory, fileName));
   }
   return url;
 }

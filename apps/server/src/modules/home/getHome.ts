@@ -11,6 +11,7 @@ import { listProducts } from '../catalog/productSummaries';
 import { listUpcomingEvents } from '../events/listEvents';
 import { listFavoriteIds } from '../favorites/favorites';
 import { serializeMall } from '../malls/malls';
+import { findActiveOrder } from '../orders/findActiveOrder';
 import { listFeaturedPromos } from '../promos/promos';
 import { listFeaturedDeals } from '../promotions/deals';
 import { listOpenRestaurants } from './listOpenRestaurants';
@@ -72,7 +73,7 @@ export async function getHome(context: AppContext, userId: string, mallId: strin
     listOpenRestaurants(context, mallId),
     listFeaturedDeals(db, { mallId, now }),
     listUpcomingEvents(db, { mallId, now }),
-    null,
+    findActiveOrder(db, userId),
     listFavoriteIds(db, userId),
   ]);
   const { mall, storeCount, unreadNotificationCount } = requireFound(mallRow, `mallId ${mallId}`);
