@@ -604,6 +604,9 @@ CREATE INDEX "product_listings_section_idx" ON "product_listings" USING btree ("
 CREATE INDEX "product_listings_search_idx" ON "product_listings" USING gin ("search_vector") WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "search_words_prefix_idx" ON "search_words" USING btree ("word" text_pattern_ops);--> statement-breakpoint
 CREATE INDEX "search_words_trigram_idx" ON "search_words" USING gin ("word" gin_trgm_ops) WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "loyalty_cards_phone_idx" ON "loyalty_cards" USING btree ("holder_phone");--> statement-breakpoint
+CREATE INDEX "loyalty_cards_email_idx" ON "loyalty_cards" USING btree ("holder_email");--> statement-breakpoint
+CREATE INDEX "loyalty_cards_name_search_idx" ON "loyalty_cards" USING gin (array_to_tsvector(split_search_words("holder_name")));--> statement-breakpoint
 CREATE INDEX "loyalty_entries_card_idx" ON "loyalty_entries" USING btree ("card_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "malls_name_key" ON "malls" USING btree (lower("name")) WHERE archived_at is null;--> statement-breakpoint
 CREATE INDEX "notifications_user_idx" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint

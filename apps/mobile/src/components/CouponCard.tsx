@@ -104,7 +104,7 @@ export function CouponCard({
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 0, padding: 0 },
   compactCard: { borderRadius: radius.field },
-  stub: { minWidth: 80, maxWidth: '40%', padding: spacing.sm },
+  stub: { minWidth: 82, maxWidth: '40%', padding: 6 },
   compactStub: { minWidth: 62 },
   perforation: { position: 'absolute', top: 0, bottom: 0, right: -3, width: 6 },
   body: { flexGrow: 1, flexShrink: 1, padding: spacing.md },

@@ -40,12 +40,13 @@ function ClaimStatus({ coupon }: { coupon: UserCoupon }): ReactNode {
       <Notice tone="neutral" icon={CircleCheck} title="You’ve used this coupon" message={message} />
     );
   }
-  if (coupon.status === 'expired') return <Notice tone="neutral" title="This coupon has expired" />;
+  if (coupon.status === 'expired' || new Date(coupon.deal.validTo) < now)
+    return <Notice tone="neutral" title="This coupon has expired" />;
   return <ClaimCode code={coupon.code} />;
 }
 
-/** The Claim button, or the code or status of the shopper's claim on `deal`. */
-function ClaimSection({ deal }: { deal: Deal }): ReactNode {
+/** The terms of `deal` with the Claim button, or with the code or status of the shopper's claim. */
+function DealDetails({ deal }: { deal: Deal }): ReactNode {
   const showToast = useToast();
   const myCouponsQuery = useListMyCouponsQuery({});
   const [claimCoupon, { data: claim, error }] = useClaimCouponMutation();
@@ -56,25 +57,36 @@ function ClaimSection({ deal }: { deal: Deal }): ReactNode {
     if (!result.error) showToast('Saved to My coupons');
   }
 
-  if (coupon) return <ClaimStatus coupon={coupon} />;
-  if (claim) return <ClaimCode code={claim.code} />;
-  if (isFullyClaimed(deal) || getRequestError(error)?.code === 'COUPON_FULLY_CLAIMED') {
-    return (
-      <Notice
-        tone="warning"
-        title="Fully claimed"
-        message="Other shoppers got the last of these."
-      />
-    );
+  function renderStatus(): ReactNode {
+    if (coupon) return <ClaimStatus coupon={coupon} />;
+    if (claim) return <ClaimCode code={claim.code} />;
+    if (isFullyClaimed(deal) || getRequestError(error)?.code === 'COUPON_FULLY_CLAIMED') {
+      return (
+        <Notice
+          tone="error"
+          title="Fully claimed"
+          message="Other shoppers got the last of these."
+        />
+      );
+    }
+    return null;
   }
+
+  const status = renderStatus();
   return (
     <>
-      <ErrorNotice error={error} />
-      <SubmitButton
-        label="Claim coupon"
-        isLoading={myCouponsQuery.isLoading}
-        onPress={submitClaim}
-      />
+      {status}
+      <CouponTerms promotion={deal} usage="One use, in the app or in store" />
+      {status === null && (
+        <>
+          <ErrorNotice error={error} />
+          <SubmitButton
+            label="Claim coupon"
+            isLoading={myCouponsQuery.isLoading}
+            onPress={submitClaim}
+          />
+        </>
+      )}
     </>
   );
 }
@@ -94,8 +106,7 @@ export function DealSheet({ deal, isOpen, onClose }: DealSheetProps): ReactNode 
         title={`${deal.discountPct}% off ${deal.subject}`}
         subtitle={`Save up to ${formatPrice(deal.maxDiscountCentavos)}`}
       />
-      <ClaimSection key={deal.id} deal={deal} />
-      <CouponTerms promotion={deal} usage="One use, in the app or in store" />
+      <DealDetails key={deal.id} deal={deal} />
     </Sheet>
   );
 }

@@ -27,6 +27,7 @@ export const DEMO_COUPONS: Record<DealCategory, DemoCoupon[]> = {
   dining: [
     ['Kusina Luntian', 30, 'your meal', 15_000, 'pot-of-food', 9],
     ['Tsaa Tambayan', 40, 'any milk tea', 8_000, 'bubble-tea', 14, { quantities: [312, 500] }],
+    ['Kapihan Barako', 25, 'your coffee run', 10_000, 'hot-beverage', 25, { quantities: [180, 300], isMainMallOnly: true }],
     ['Hurno Pizza', 50, 'a family pizza', 30_000, 'pizza', 18, { quantities: [1, 100] }],
     ['Kusina Luntian', 20, 'your next order', 20_000, 'curry-rice', 23, { claimCode: CLAIMED_COUPON.code }],
     ['Hurno Pizza', 15, 'pizza night', 12_000, 'pizza', 20, { claimCode: 'H3KD7W2P', isUsed: true }],
@@ -35,6 +36,7 @@ export const DEMO_COUPONS: Record<DealCategory, DemoCoupon[]> = {
   shopping: [
     ['Takbo Athletics', 35, 'new kicks', 120_000, 'running-shoe', 12, { quantities: [86, 150] }],
     ['Kidlat Digital', 10, 'your next gadget', 200_000, 'headphone', 16, { quantities: [204, 300] }],
+    ['Habi Manila', 30, 'handwoven styles', 90_000, 'dress', 19, { quantities: [44, 60], isMainMallOnly: true }],
     ['Sariwa Market', 15, 'your groceries', 25_000, 'mango', 21, { quantities: [640, 1_000] }],
     ['Balahibo Pet Shop', 25, 'treats and toys', 20_000, 'dog-face', 27, { quantities: [121, 250] }],
     ['Kidlat Digital', 20, 'gaming gear', 150_000, 'video-game', 30, { quantities: [0, 50] }],
@@ -42,12 +44,14 @@ export const DEMO_COUPONS: Record<DealCategory, DemoCoupon[]> = {
     ['Takbo Athletics', 20, 'year-end styles', 80_000, 'running-shirt', -12, { claimCode: 'K2YF6D8A' }],
   ],
   entertainment: [
-    ['Sinag Cinemas', 45, 'a weekday movie', 17_000, 'popcorn', 15, { quantities: [74, 120], isMainMallOnly: true }],
+    ['Sinag Cinemas', 45, 'a weekday movie', 17_000, 'popcorn', 15, { quantities: [74, 120] }],
+    ['Gulong Lanes', 35, 'a bowling game', 15_000, 'bowling', 22, { quantities: [96, 200], isMainMallOnly: true }],
     ['Sinag Cinemas', 20, 'a barkada night', 40_000, 'clapper-board', 40, { quantities: [255, 400] }],
     ['Sinag Cinemas', 25, 'two tickets', 12_000, 'admission-tickets', 66, { claimCode: 'B6WN5C4J' }],
   ],
   wellness: [
     ['Ginhawa Spa', 40, 'a spa day', 60_000, 'lotus', 10, { quantities: [52, 80] }],
+    ['Sigla Fitness', 30, 'a gym pass', 45_000, 'flexed-biceps', 38, { quantities: [67, 100], isMainMallOnly: true }],
     ['Ginhawa Spa', 20, 'aromatherapy', 25_000, 'candle', 35, { quantities: [140, 160] }],
     ['Ginhawa Spa', 50, 'a massage', 40_000, 'herb', 1, { claimCode: 'M4TQ8K2D' }],
   ],

@@ -26,6 +26,7 @@ import type { SwipeAction } from './SwipeCard';
 const GLOW = { color: palette.gold, x: 0.78, y: 0.8 };
 /** From this share of claimed coupons, the remaining count is highlighted. */
 const LOW_STOCK_CLAIMED_PCT = 80;
+const COMPACT_IMAGE_SIZE = 104;
 const CLAIM_ACTION = { name: 'claim', label: 'Claim' };
 const SKIP_ACTION = { name: 'skip', label: 'Skip' };
 
@@ -48,7 +49,11 @@ function Artwork({ deal, isCompact }: Pick<DealPosterProps, 'deal' | 'isCompact'
     <View style={[styles.artwork, isCompact && styles.compactArtwork]}>
       <Gradient colors={[deal.brand.color, deal.brand.color]} glow={GLOW} />
       <Column fill={isCompact} align="flex-start">
-        <Badge tone="overlay" label={label.toUpperCase()} />
+        <Badge
+          tone="overlay"
+          label={label.toUpperCase()}
+          style={!isCompact && styles.cornerBadge}
+        />
         <Text
           variant="display"
           color="white"
@@ -65,7 +70,13 @@ function Artwork({ deal, isCompact }: Pick<DealPosterProps, 'deal' | 'isCompact'
         <RemoteImage
           url={deal.imageUrl}
           rendition="detail"
-          fallback={<Illustration name={illustration} size={isCompact ? 96 : 140} />}
+          fallback={
+            <Illustration
+              name={illustration}
+              size={COMPACT_IMAGE_SIZE}
+              style={styles.illustration}
+            />
+          }
           style={styles.image}
         />
       </View>
@@ -159,12 +170,14 @@ const useStyles = createThemedStyles(colors => ({
     overflow: 'hidden',
   },
   cover: { flexGrow: 1 },
-  artwork: { flexGrow: 1, padding: 20, paddingBottom: spacing.md },
+  artwork: { flexGrow: 1, paddingHorizontal: 20, paddingVertical: spacing.md },
   compactArtwork: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
-  discount: { marginTop: spacing.xs, fontSize: 76, lineHeight: 80, letterSpacing: -2.5 },
+  cornerBadge: { position: 'absolute', top: spacing.xs, right: 0 },
+  discount: { fontSize: 76, lineHeight: 80, letterSpacing: -2.5 },
   compactDiscount: { fontSize: 48, lineHeight: 54, letterSpacing: -1.5 },
-  imageArea: { flexGrow: 1, minHeight: 96 },
-  compactImageArea: { width: 104, height: 104 },
+  imageArea: { flexGrow: 1, minHeight: COMPACT_IMAGE_SIZE },
+  compactImageArea: { width: COMPACT_IMAGE_SIZE, height: COMPACT_IMAGE_SIZE },
+  illustration: { width: '86%', height: '86%' },
   image: {
     position: 'absolute',
     right: 0,

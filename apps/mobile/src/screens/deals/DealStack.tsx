@@ -11,7 +11,7 @@ import { Button } from '../../design-system/components/Button';
 import { IconButton } from '../../design-system/components/IconButton';
 import { Row } from '../../design-system/components/Stack';
 import { Text } from '../../design-system/components/Text';
-import { radius } from '../../design-system/tokens/layout';
+import { radius, spacing } from '../../design-system/tokens/layout';
 import { useIsOffline } from '../../store/hooks';
 import { DealPoster } from './DealPoster';
 import { STACK_OFFSET, SwipeCard, type SwipeAction, type SwipeCardHandle } from './SwipeCard';
@@ -32,6 +32,8 @@ export function DealStack({ stack, isCompact, onOpenTerms }: DealStackProps): Re
   const isOffline = useIsOffline();
   const topCardRef = useRef<SwipeCardHandle>(null);
   const swipeTopCard = (action: SwipeAction): void => topCardRef.current?.startSwipe(action);
+  const isTopDealClaimable = topDeal !== undefined && getClaimState(topDeal).isClaimable;
+  const canUndo = stack.skippedCount > 0;
   const buttonSize = isCompact ? 'small' : 'large';
 
   function getClaimState(deal: Deal): { isClaimable: boolean; warning?: string } {
@@ -82,9 +84,9 @@ export function DealStack({ stack, isCompact, onOpenTerms }: DealStackProps): Re
           icon={Undo}
           label="Undo skip"
           color="accent"
-          disabled={stack.skippedCount === 0}
+          disabled={!canUndo}
           onPress={stack.undoSkip}
-          style={styles.undoButton}
+          style={[styles.undoButton, !canUndo && styles.disabledUndoButton]}
         />
         <Button
           variant="secondary"
@@ -98,14 +100,14 @@ export function DealStack({ stack, isCompact, onOpenTerms }: DealStackProps): Re
           size={buttonSize}
           icon={Check}
           label="Claim"
-          disabled={!topDeal || !getClaimState(topDeal).isClaimable}
+          disabled={!isTopDealClaimable}
           onPress={() => swipeTopCard('claim')}
           style={styles.claimButton}
         />
       </Row>
       {!isCompact && (
-        <Text variant="footnote" color="tertiary" align="center">
-          Swipe right to claim, left to skip
+        <Text variant="footnote" color="tertiary" align="center" style={styles.hint}>
+          {isTopDealClaimable ? 'Swipe right to claim, left to skip' : 'Swipe left to skip'}
         </Text>
       )}
     </>
@@ -115,6 +117,8 @@ export function DealStack({ stack, isCompact, onOpenTerms }: DealStackProps): Re
 const styles = StyleSheet.create({
   cards: { flexGrow: 1, marginTop: STACK_OFFSET * (VISIBLE_CARD_COUNT - 1) },
   undoButton: { borderRadius: radius.pill },
+  disabledUndoButton: { backgroundColor: 'transparent' },
   skipButton: { flexGrow: 2 },
   claimButton: { flexGrow: 3 },
+  hint: { marginBottom: -spacing.md },
 });

@@ -3,7 +3,7 @@ import type { Mall } from '@pasyal/core/contracts/malls';
 import type { Deal } from '@pasyal/core/contracts/promotions';
 import { formatCount } from '@pasyal/core/rules/text';
 import { useNavigation } from '@react-navigation/native';
-import WalletCards from 'lucide-react-native/icons/wallet-cards';
+import Tickets from 'lucide-react-native/icons/tickets';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { DealSheet } from '../../components/DealSheet';
@@ -74,7 +74,7 @@ function MallDeals({ initialMall }: { initialMall: Mall }): ReactNode {
     if (query.currentData && !query.hasNextPage) return <EndOfStack stack={stack} />;
     const skeleton = (
       <>
-        <SkeletonBlock height={isCompact ? 280 : 450} borderRadius={radius.banner} />
+        <SkeletonBlock height={isCompact ? 270 : 478} borderRadius={radius.banner} />
         <SkeletonBlock height={sizes.button} borderRadius={radius.pill} />
       </>
     );
@@ -95,7 +95,7 @@ function MallDeals({ initialMall }: { initialMall: Mall }): ReactNode {
           <Button
             variant="secondary"
             size="small"
-            icon={WalletCards}
+            icon={Tickets}
             label="My coupons"
             onPress={() => navigation.navigate('MyCoupons')}
           />

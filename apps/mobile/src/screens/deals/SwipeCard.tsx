@@ -101,6 +101,7 @@ export function SwipeCard({
   useEffect(() => offsetX.set(withSpring(0, motion.spring)), [offsetX]);
 
   const panGesture = Gesture.Pan()
+    .withTestId(`swipe-card-${index}`)
     .enabled(isTop)
     .activeOffsetX([-10, 10])
     .failOffsetY([-24, 24])

@@ -15,7 +15,15 @@ export const loyaltyCards = pgTable(
     holderPhone: text(),
     holderEmail: text(),
   },
-  () => [check('loyalty_cards_number_check', sql`card_number ~ '^[0-9]{16}$'`)],
+  table => [
+    index('loyalty_cards_phone_idx').on(table.holderPhone),
+    index('loyalty_cards_email_idx').on(table.holderEmail),
+    index('loyalty_cards_name_search_idx').using(
+      'gin',
+      sql`array_to_tsvector(split_search_words(${table.holderName}))`,
+    ),
+    check('loyalty_cards_number_check', sql`card_number ~ '^[0-9]{16}$'`),
+  ],
 );
 export type LoyaltyCardRow = typeof loyaltyCards.$inferSelect;
 

@@ -1,5 +1,10 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createShopperClient, createStaffClient, type TestClient } from '../../../test/clients';
+import {
+  createShopperClient,
+  createStaffClient,
+  openLiveSocket,
+  type TestClient,
+} from '../../../test/clients';
 import { createBrand, createMall, createStore } from '../../../test/helpers/catalog';
 import { createCoupon, createUserCoupon, listCouponClaims } from '../../../test/helpers/promotions';
 import { createUser } from '../../../test/helpers/users';
@@ -54,6 +59,18 @@ it('records the store at which a coupon is redeemed', async () => {
   expect(await listCouponClaims(couponId)).toMatchObject([
     { status: 'used', usedAtStoreId: store.id },
   ]);
+});
+
+it('pushes couponsUpdated to the shopper after a redemption', async () => {
+  const { user, token } = await createShopperClient();
+  const coupon = await createCoupon({ brandId: store.brandId });
+  const { code } = await createUserCoupon({ userId: user.id, couponId: coupon.id });
+  const socket = await openLiveSocket(token);
+  await socket.readEvent();
+
+  await staffClient.post(REDEMPTION_PATH).send({ code });
+
+  expect(await socket.readEvent()).toEqual({ type: 'couponsUpdated' });
 });
 
 it('accepts one of several concurrent redemptions', async () => {

@@ -6,6 +6,7 @@ import { stores, type StoreRow } from '../../db/schema/catalog';
 import { userCoupons } from '../../db/schema/promotions';
 import { ApiError } from '../../errors';
 import type { AuthenticatedStaff } from '../auth/authTokens';
+import { publishLiveEvent } from '../live/publishLiveEvent';
 import { consumeRateLimit, type RateLimit } from '../rateLimits/consumeRateLimit';
 import { findUserCoupons } from './userCoupons';
 
@@ -57,12 +58,14 @@ export async function redeemCounterCoupon(
   const coupon = await previewCounterCoupon(context, staff, code);
   const usedAt = context.clock.now();
   // The status condition lets only one of a concurrent order and counter redemption succeed.
-  const { rowCount } = await context.db
+  const [claim] = await context.db
     .update(userCoupons)
     .set({ status: 'used', usedAt, usedAtStoreId: staff.storeId })
-    .where(and(eq(userCoupons.id, coupon.id), eq(userCoupons.status, 'claimed')));
-  if (rowCount === 0) {
+    .where(and(eq(userCoupons.id, coupon.id), eq(userCoupons.status, 'claimed')))
+    .returning();
+  if (!claim) {
     throw new ApiError('COUPON_ALREADY_USED', `userCouponId ${coupon.id} was used concurrently`);
   }
+  await publishLiveEvent(context.db, [`user:${claim.userId}`], { type: 'couponsUpdated' });
   return { ...coupon, status: 'used', usedAt: usedAt.toISOString() };
 }
