@@ -1,11 +1,79 @@
-import type { ReactNode } from 'react';
-import { Header } from '../../components/Header';
+import { useNavigation } from '@react-navigation/native';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useGetStaffStoreQuery } from '../../api/inventory';
+import { useGetQueueQuery } from '../../api/staffOrders';
+import { HeaderFrame } from '../../components/Header';
+import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
+import { BottomBar } from '../../design-system/components/BottomBar';
+import { Button } from '../../design-system/components/Button';
+import { SegmentedControl } from '../../design-system/components/SegmentedControl';
+import { SkeletonBlock } from '../../design-system/components/Skeleton';
+import { useServices } from '../../services/Services';
+import { QueueList, type QueueStatus } from './QueueList';
+import { StoreHeader } from './StoreHeader';
+import { useNewOrderAlert } from './useNewOrderAlert';
+
+/** Changes are pushed. Polling covers a network that blocks WebSockets, and the change of date. */
+const POLLING_INTERVAL_MS = 60_000;
+
+const TAB_LABELS: [QueueStatus, string][] = [
+  ['pending', 'New'],
+  ['accepted', 'Preparing'],
+  ['ready', 'Ready'],
+];
 
 export function StaffOrdersScreen(): ReactNode {
+  const navigation = useNavigation();
+  const { display } = useServices();
+  const [status, setStatus] = useState<QueueStatus>('pending');
+  const storeQuery = useGetStaffStoreQuery({});
+  const queueQuery = useGetQueueQuery(
+    {},
+    { pollingInterval: POLLING_INTERVAL_MS, skipPollingIfUnfocused: true },
+  );
+  const counts = queueQuery.currentData?.counts;
+  const tabs = TAB_LABELS.map(([value, label]) => ({
+    value,
+    label: counts?.[value] ? `${label} ${counts[value]}` : label,
+  }));
+
+  useNewOrderAlert(queueQuery.currentData);
+  useEffect(() => display.keepAwake(), [display]);
+
+  function refetch(): Promise<unknown> {
+    return Promise.all([storeQuery.refetch(), queueQuery.refetch()]);
+  }
+
   return (
     <Screen>
-      <Header title="StaffOrders" />
+      <HeaderFrame>
+        <StoreHeader store={storeQuery.currentData} />
+        <SegmentedControl options={tabs} value={status} onChange={setStatus} />
+      </HeaderFrame>
+      <QueryView
+        query={{ ...queueQuery, refetch }}
+        skeleton={<SkeletonBlock height={230} count={3} />}
+      >
+        {queue => (
+          <QueueList
+            key={status}
+            queue={queue}
+            status={status}
+            store={storeQuery.currentData}
+            onRefresh={refetch}
+          />
+        )}
+      </QueryView>
+      <BottomBar>
+        <Button
+          variant="secondary"
+          icon={ScanLine}
+          label="Scan a pickup code or coupon"
+          onPress={() => navigation.navigate('StaffScanner')}
+        />
+      </BottomBar>
     </Screen>
   );
 }

@@ -23,24 +23,20 @@ export function GoogleMapView({
   const mapRef = useRef<MapView>(null);
   const [initialRegion] = useState(() => getRegion({ lat, lng }, spanKm));
   const [isReady, setIsReady] = useState(false);
-  const viewportRef = useRef({ lat, lng, spanKm });
+  const displayedCenterRef = useRef({ lat, lng });
 
   useEffect(() => {
-    if (!isReady) return;
-    const viewport = viewportRef.current;
-    viewportRef.current = { lat, lng, spanKm };
-    if (spanKm !== viewport.spanKm) {
-      mapRef.current?.animateToRegion(getRegion({ lat, lng }, spanKm));
-    } else if (lat !== viewport.lat || lng !== viewport.lng) {
-      // Unlike animateToRegion, this keeps the zoom level that the user chose.
-      mapRef.current?.animateCamera({ center: { latitude: lat, longitude: lng } });
-    }
-  }, [isReady, lat, lng, spanKm]);
+    const displayedCenter = displayedCenterRef.current;
+    if (!isReady || (lat === displayedCenter.lat && lng === displayedCenter.lng)) return;
+    displayedCenterRef.current = { lat, lng };
+    // Unlike animateToRegion, this keeps the zoom level that the user chose.
+    mapRef.current?.animateCamera({ center: { latitude: lat, longitude: lng } });
+  }, [isReady, lat, lng]);
 
   function handleRegionChange({ latitude, longitude }: Region, { isGesture }: Details): void {
     if (!isGesture) return;
-    viewportRef.current = { lat: latitude, lng: longitude, spanKm };
-    onCenterChange?.({ lat: latitude, lng: longitude });
+    displayedCenterRef.current = { lat: latitude, lng: longitude };
+    onCenterChange?.(displayedCenterRef.current);
   }
 
   return (
