@@ -58,7 +58,7 @@ async function createShopperWithHistory() {
   const order = await createOrder({ userId, lines, status: 'ready' });
   await admin
     .post(`/admin/orders/${order.id}/cancel`)
-    .send({ reason: 'other', note: 'Personal Name called' })
+    .send({ reason: 'shopperRequest', note: 'Personal Name called' })
     .expect(204);
   await fillCart({ userId, lines });
   await createFavorite(userId, product.id);
