@@ -13,6 +13,7 @@ import { CrashPage, NotFoundPage } from './layout/errorPages';
 import { OrderList } from './orders/OrderList';
 import { OrderPage } from './orders/OrderPage';
 import { OverviewPage } from './overview/OverviewPage';
+import { RECORD_RESOURCES } from './recordResources';
 import { RefundList } from './refunds/RefundList';
 import { theme } from './theme';
 
@@ -48,6 +49,9 @@ export function App(): ReactElement {
     >
       <Resource name="orders" list={OrderList} show={OrderPage} />
       <Resource name="refunds" list={RefundList} />
+      {RECORD_RESOURCES.map(resource => (
+        <Resource key={resource.name} {...resource} />
+      ))}
       <CustomRoutes>
         <Route path="/dispatch" element={<DispatchPage />} />
         <Route path="/imports" element={<ImportPage />} />

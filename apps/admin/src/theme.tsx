@@ -64,7 +64,13 @@ export const theme = createTheme({
     button: { fontSize: 14, fontWeight: 700, textTransform: 'none' },
   },
   components: {
-    MuiCssBaseline: { styleOverrides: { '.lucide': { flexShrink: 0 } } },
+    MuiCssBaseline: {
+      styleOverrides: {
+        // Keeps a focused field clear of the form's save bar.
+        html: { scrollPaddingBlock: 120 },
+        '.lucide': { flexShrink: 0 },
+      },
+    },
     MuiStack: { defaultProps: { useFlexGap: true } },
     MuiButtonBase: {
       styleOverrides: {

@@ -1,15 +1,14 @@
 import type { List } from '@pasyal/core/contracts/admin/lists';
 import type { DataProvider, GetListParams, GetListResult, Identifier } from 'react-admin';
 import { callEndpoint } from './callEndpoint';
-import { RESOURCE_ENDPOINTS, type Operation } from './resourceEndpoints';
+import { getResourceEndpoint, type Operation } from './resourceEndpoints';
 
 async function callResource<Result>(
   resource: string,
   operation: Operation,
   request: object,
 ): Promise<Result> {
-  const endpoint = RESOURCE_ENDPOINTS[resource]?.[operation];
-  if (!endpoint) throw new Error(`resource ${resource} has no ${operation} endpoint`);
+  const endpoint = getResourceEndpoint(resource, operation);
   return (await callEndpoint(endpoint, { ...request })) as Result;
 }
 

@@ -8,7 +8,7 @@ const SEARCH_DELAY_MS = 250;
 
 type Option = RaRecord<string>;
 
-export interface RecordPickerProps extends Pick<
+interface Props extends Pick<
   TextFieldProps,
   'label' | 'placeholder' | 'helperText' | 'error' | 'inputRef' | 'sx'
 > {
@@ -19,6 +19,8 @@ export interface RecordPickerProps extends Pick<
   onChange: (id: string | null) => void;
   /** The accessible name of a picker without a visible `label`. */
   ariaLabel?: string;
+  /** Empties the field after each choice, for a picker that adds to a list. */
+  clearsOnSelect?: boolean;
 }
 
 /** Chooses one record. The options are searched on the server as the operator types. */
@@ -28,9 +30,10 @@ export function RecordPicker({
   value,
   onChange,
   ariaLabel,
+  clearsOnSelect,
   sx,
   ...fieldProps
-}: RecordPickerProps): ReactElement {
+}: Props): ReactElement {
   const dataProvider = useDataProvider();
   const getRepresentation = useGetRecordRepresentation(resource);
   const [isOpen, setIsOpen] = useState(false);
@@ -54,6 +57,7 @@ export function RecordPicker({
     <Autocomplete
       sx={sx}
       autoHighlight
+      blurOnSelect={clearsOnSelect}
       open={isOpen}
       onOpen={() => setIsOpen(true)}
       onClose={() => setIsOpen(false)}

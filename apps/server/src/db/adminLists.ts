@@ -1,13 +1,25 @@
 import { MAX_PAGE_NUMBER, type List, type ListRequest } from '@pasyal/core/contracts/admin/lists';
-import { and, asc, desc, eq, sql, type Column, type SQL, type SQLWrapper } from 'drizzle-orm';
+import {
+  and,
+  asc,
+  desc,
+  eq,
+  isNotNull,
+  isNull,
+  sql,
+  type Column,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 
-interface SortableQuery<Row> {
+/** A Drizzle select that has its conditions, and can be awaited or passed to `selectList`. */
+export interface RowQuery<Row> extends PromiseLike<Row[]> {
   orderBy(...keys: SQL[]): { limit(count: number): { offset(count: number): PromiseLike<Row[]> } };
 }
 
 /** Returns the requested page of `query`. The last of `sortKeys` must be unique, such as the ID. */
 export async function selectList<Row>(
-  query: SortableQuery<Row>,
+  query: RowQuery<Row>,
   { page, perPage, order }: ListRequest,
   sortKeys: SQLWrapper[],
 ): Promise<List<Row>> {
@@ -24,6 +36,18 @@ export async function selectList<Row>(
 /** Returns `column = value`, or no condition if the request omits that filter. */
 export function matchFilter(column: Column, value: string | boolean | undefined): SQL | undefined {
   return value === undefined ? undefined : eq(column, value);
+}
+
+/** Matches rows by whether `column` has a value, unless the request omits that filter. */
+export function matchPresence(column: Column, isPresent: boolean | undefined): SQL | undefined {
+  if (isPresent === undefined) return undefined;
+  return isPresent ? isNotNull(column) : isNull(column);
+}
+
+/** Matches each word of `q` as a word prefix. `column` needs a GIN index on this expression. */
+export function matchIndexedWords(q: string, column: Column): SQL {
+  const query = sql`select string_agg(word || ':*', ' & ') from unnest(split_search_words(${q})) as word`;
+  return sql`array_to_tsvector(split_search_words(${column})) @@ (${query})::tsquery`;
 }
 
 /**

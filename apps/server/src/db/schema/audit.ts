@@ -1,4 +1,5 @@
-import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { bigint, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { createIdColumn, createTimestampColumn } from './columns';
 import { users } from './users';
 
@@ -18,9 +19,17 @@ export const auditEntries = pgTable(
     recordLabel: text().notNull(),
     changes: jsonb().$type<Record<string, { from: unknown; to: unknown }>>().notNull().default({}),
     createdAt: createTimestampColumn().notNull(),
+    /** Orders the entries of one instant. */
+    sequenceNumber: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
   },
   table => [
-    index('audit_entries_created_idx').on(table.createdAt),
+    index('audit_entries_created_idx').on(table.createdAt, table.sequenceNumber),
+    index('audit_entries_actor_idx').on(table.actorId, table.createdAt),
+    index('audit_entries_resource_idx').on(table.resource, table.createdAt),
+    index('audit_entries_label_search_idx').using(
+      'gin',
+      sql`array_to_tsvector(split_search_words(${table.recordLabel}))`,
+    ),
     index('audit_entries_record_idx').on(table.recordId),
   ],
 );

@@ -1,0 +1,54 @@
+import { Alert, Stack } from '@mui/material';
+import { adminRegistrationEndpoints } from '@pasyal/core/contracts/admin/events';
+import { formatCount } from '@pasyal/core/rules/text';
+import { ScanLine } from 'lucide-react';
+import { useEffect, type ReactElement } from 'react';
+import { useFormContext, useFormState } from 'react-hook-form';
+import { useEndpointMutation } from '../api/endpointHooks';
+import { Section } from '../components/Section';
+import { TextInput } from '../forms/inputs';
+import { FormError, SchemaForm, SubmitButton } from '../forms/SchemaForm';
+
+/** Selects the code after each attempt, so that the next scan replaces it. */
+function TicketCodeInput(): ReactElement {
+  const { setFocus } = useFormContext();
+  const { submitCount } = useFormState();
+  useEffect(() => {
+    setFocus('ticketCode', { shouldSelect: true });
+  }, [setFocus, submitCount]);
+  return <TextInput source="ticketCode" label="Ticket code" />;
+}
+
+export function CheckInSection({ eventId }: { eventId: string }): ReactElement {
+  const { data: registration, mutateAsync: checkIn } = useEndpointMutation(
+    adminRegistrationEndpoints.checkIn,
+  );
+  return (
+    <Section
+      title="Check in"
+      description="Scan the ticket’s QR code with a handheld scanner, or type the code under it."
+    >
+      <SchemaForm
+        schema={adminRegistrationEndpoints.checkIn.request}
+        defaultValues={{ eventId, ticketCode: '' }}
+        onSubmit={checkIn}
+      >
+        <Stack spacing={1.5}>
+          <Stack direction="row" spacing={1.25} sx={{ alignItems: 'flex-start' }}>
+            <TicketCodeInput />
+            <SubmitButton startIcon={<ScanLine />} sx={{ mt: 3.2 }}>
+              Check in
+            </SubmitButton>
+          </Stack>
+          <FormError />
+          {registration && (
+            <Alert severity="success">
+              <strong>{registration.name}</strong> is checked in. Admit{' '}
+              {formatCount(registration.headcount, 'person', 'people')}.
+            </Alert>
+          )}
+        </Stack>
+      </SchemaForm>
+    </Section>
+  );
+}

@@ -1,0 +1,103 @@
+import type { List } from '@pasyal/core/contracts/admin/lists';
+import {
+  adminProductEndpoints,
+  type ListedAdminProduct,
+} from '@pasyal/core/contracts/admin/products';
+import { and, count, eq, exists, inArray, isNull, notExists, sql, type SQL } from 'drizzle-orm';
+import { union } from 'drizzle-orm/pg-core';
+import { matchFilter, matchIndexedWords, selectList } from '../../db/adminLists';
+import type { Queryable } from '../../db/database';
+import { brands, products, stores, variants } from '../../db/schema/catalog';
+import { malls } from '../../db/schema/malls';
+import type { AdminRequest } from './runAuditedChange';
+
+type Filters = AdminRequest<typeof adminProductEndpoints.list>['input'];
+type VariantTotals = Pick<
+  ListedAdminProduct,
+  'variantCount' | 'soldOutCount' | 'priceCentavos' | 'stock'
+>;
+
+const EMPTY_TOTALS: VariantTotals = {
+  variantCount: 0,
+  soldOutCount: 0,
+  priceCentavos: 0,
+  stock: 0,
+};
+
+function buildCondition(db: Queryable, { q, mallId, storeId, soldOut }: Filters): SQL | undefined {
+  const conditions = [
+    isNull(products.archivedAt),
+    matchFilter(products.mallId, mallId),
+    matchFilter(products.storeId, storeId),
+  ];
+  if (q !== '') {
+    // With `or` in place of the union, the planner tests every product in name order.
+    const matchingIds = union(
+      db
+        .select({ id: products.id })
+        .from(products)
+        .where(and(...conditions, matchIndexedWords(q, products.name))),
+      db
+        .select({ id: variants.productId })
+        .from(variants)
+        .where(and(sql`upper(${variants.sku}) = upper(${q})`, isNull(variants.archivedAt))),
+    );
+    conditions.push(inArray(products.id, matchingIds));
+  }
+  if (soldOut !== undefined) {
+    const soldOutVariants = db
+      .select({ id: variants.id })
+      .from(variants)
+      .where(
+        and(
+          eq(variants.productId, products.id),
+          eq(variants.soldOut, true),
+          isNull(variants.archivedAt),
+        ),
+      );
+    conditions.push(soldOut ? exists(soldOutVariants) : notExists(soldOutVariants));
+  }
+  return and(...conditions);
+}
+
+async function getVariantTotals(
+  db: Queryable,
+  productIds: string[],
+): Promise<Map<string, VariantTotals>> {
+  const rows = await db
+    .select({
+      productId: variants.productId,
+      variantCount: count(),
+      soldOutCount: sql<number>`count(*) filter (where ${variants.soldOut})`,
+      priceCentavos: sql<number>`min(coalesce(${variants.salePriceCentavos}, ${variants.priceCentavos}))`,
+      stock: sql<number>`sum(${variants.stock})`,
+    })
+    .from(variants)
+    .where(and(inArray(variants.productId, productIds), isNull(variants.archivedAt)))
+    .groupBy(variants.productId);
+  return new Map(rows.map(({ productId, ...totals }) => [productId, totals]));
+}
+
+/** `q` matches the start of each word of a name, or a whole SKU. */
+export async function listProducts({
+  context: { db },
+  input,
+}: AdminRequest<typeof adminProductEndpoints.list>): Promise<List<ListedAdminProduct>> {
+  const { id, name, section, imageUrls } = products;
+  const query = db
+    .select({ id, name, section, imageUrls, brandName: brands.name, mallName: malls.name })
+    .from(products)
+    .innerJoin(stores, eq(stores.id, products.storeId))
+    .innerJoin(brands, eq(brands.id, stores.brandId))
+    .innerJoin(malls, eq(malls.id, products.mallId))
+    .where(and(buildCondition(db, input), matchFilter(stores.mallId, input.mallId)));
+  const { items, hasNextPage } = await selectList(query, input, [name, id]);
+  const totalsById = await getVariantTotals(
+    db,
+    items.map(item => item.id),
+  );
+  return {
+    items: items.map(item => ({ ...item, ...(totalsById.get(item.id) ?? EMPTY_TOTALS) })),
+    hasNextPage,
+  };
+}

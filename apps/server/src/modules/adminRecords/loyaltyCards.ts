@@ -1,0 +1,148 @@
+import type { List } from '@pasyal/core/contracts/admin/lists';
+import {
+  adminLoyaltyCardEndpoints,
+  adminLoyaltyEntryEndpoints,
+  type AdminLoyaltyCard,
+  type AdminLoyaltyEntry,
+} from '@pasyal/core/contracts/admin/loyalty';
+import type { RecordId } from '@pasyal/core/contracts/admin/records';
+import { normalizeMobileNumber } from '@pasyal/core/rules/mobileNumber';
+import { formatCount, normalizeCode } from '@pasyal/core/rules/text';
+import { and, between, eq, getTableColumns, or, sql, type SQL } from 'drizzle-orm';
+import { matchIndexedWords, matchPresence, selectList, type RowQuery } from '../../db/adminLists';
+import type { Queryable } from '../../db/database';
+import { formatTimestampColumn } from '../../db/dateColumns';
+import { loyaltyCards, loyaltyEntries, loyaltyLinks } from '../../db/schema/loyalty';
+import { requireFound } from '../../errors';
+import { defineRoute, type Route } from '../../http/defineRoute';
+import { getChanges, redactChanges } from '../audit/changes';
+import { deleteRecord, insertRecord, lockRow, requireNoDependent, updateRecord } from './rows';
+import { createFieldError, runAuditedChange, type AdminRequest } from './runAuditedChange';
+
+type Endpoints = typeof adminLoyaltyCardEndpoints;
+type EntryEndpoints = typeof adminLoyaltyEntryEndpoints;
+
+/** The full number identifies a shopper, so the audit log holds only its last digits. */
+function getCardLabel({ cardNumber }: { cardNumber: string }): string {
+  return `Card ending in ${cardNumber.slice(-4)}`;
+}
+
+function selectCards(db: Queryable, condition?: SQL): RowQuery<AdminLoyaltyCard> {
+  return db
+    .select({
+      ...getTableColumns(loyaltyCards),
+      pointsBalance: sql<number>`(
+        select coalesce(sum(${loyaltyEntries.points}), 0) from ${loyaltyEntries}
+        where ${loyaltyEntries.cardId} = ${loyaltyCards.id})`,
+      linked: sql<boolean>`${loyaltyLinks.cardId} is not null`,
+    })
+    .from(loyaltyCards)
+    .leftJoin(loyaltyLinks, eq(loyaltyLinks.cardId, loyaltyCards.id))
+    .where(condition);
+}
+
+async function loadCard(db: Queryable, id: string): Promise<AdminLoyaltyCard> {
+  const [card] = await selectCards(db, eq(loyaltyCards.id, id));
+  return requireFound(card, `cardId ${id}`);
+}
+
+/** Matches an email, a mobile number, the first digits of a card number, or the holder's name. */
+function matchCard(q: string): SQL | undefined {
+  if (q === '') return undefined;
+  if (q.includes('@')) return eq(loyaltyCards.holderEmail, q.toLowerCase());
+  if (/\p{L}/u.test(q)) return matchIndexedWords(q, loyaltyCards.holderName);
+  const digits = normalizeCode(q);
+  return or(
+    eq(loyaltyCards.holderPhone, normalizeMobileNumber(q)),
+    between(loyaltyCards.cardNumber, digits, digits.padEnd(16, '9')),
+  );
+}
+
+function listCards({
+  context,
+  input,
+}: AdminRequest<Endpoints['list']>): Promise<List<AdminLoyaltyCard>> {
+  const condition = and(matchCard(input.q), matchPresence(loyaltyLinks.cardId, input.linked));
+  return selectList(selectCards(context.db, condition), input, [loyaltyCards.cardNumber]);
+}
+
+function createCard(request: AdminRequest<Endpoints['create']>): Promise<RecordId> {
+  return runAuditedChange(request, 'loyalty-cards', async tx => {
+    const change = await insertRecord(tx, loyaltyCards, request.input);
+    return { ...change, recordLabel: getCardLabel(request.input), changes: {} };
+  });
+}
+
+function updateCard(request: AdminRequest<Endpoints['update']>): Promise<RecordId> {
+  const { id, ...holder } = request.input;
+  return runAuditedChange(request, 'loyalty-cards', async tx => {
+    const card = await lockRow(tx, loyaltyCards, id);
+    const change = await updateRecord(tx, loyaltyCards, card, holder);
+    return { ...change, recordLabel: getCardLabel(card), changes: redactChanges(change.changes) };
+  });
+}
+
+function unlinkCard(request: AdminRequest<Endpoints['unlink']>): Promise<RecordId> {
+  return runAuditedChange(request, 'loyalty-cards', async tx => {
+    const card = await lockRow(tx, loyaltyCards, request.input.id);
+    await tx.delete(loyaltyLinks).where(eq(loyaltyLinks.cardId, card.id));
+    return { action: 'unlink', recordId: card.id, recordLabel: getCardLabel(card), changes: {} };
+  });
+}
+
+function deleteCard(request: AdminRequest<Endpoints['delete']>): Promise<RecordId> {
+  const { id } = request.input;
+  return runAuditedChange(request, 'loyalty-cards', async tx => {
+    const card = await lockRow(tx, loyaltyCards, id, 'update');
+    await requireNoDependent(tx, 'loyaltyEntries', loyaltyEntries, eq(loyaltyEntries.cardId, id));
+    await requireNoDependent(tx, 'loyaltyLink', loyaltyLinks, eq(loyaltyLinks.cardId, id));
+    return { ...(await deleteRecord(tx, loyaltyCards, id)), recordLabel: getCardLabel(card) };
+  });
+}
+
+function listEntries({
+  context,
+  input,
+}: AdminRequest<EntryEndpoints['list']>): Promise<List<AdminLoyaltyEntry>> {
+  const { id, points, description, createdAt, cardId } = loyaltyEntries;
+  const query = context.db
+    .select({ id, points, description, createdAt: formatTimestampColumn(createdAt) })
+    .from(loyaltyEntries)
+    .where(eq(cardId, input.cardId));
+  return selectList(query, input, [createdAt, id]);
+}
+
+function adjustPoints(request: AdminRequest<EntryEndpoints['create']>): Promise<RecordId> {
+  const { cardId, points } = request.input;
+  return runAuditedChange(request, 'loyalty-cards', async (tx, now) => {
+    await lockRow(tx, loyaltyCards, cardId);
+    const card = await loadCard(tx, cardId);
+    const pointsBalance = card.pointsBalance + points;
+    if (pointsBalance < 0) {
+      throw createFieldError(
+        'points',
+        `This card has only ${formatCount(card.pointsBalance, 'point')}`,
+      );
+    }
+    await tx.insert(loyaltyEntries).values({ ...request.input, createdAt: now });
+    return {
+      action: 'adjust',
+      recordId: cardId,
+      recordLabel: getCardLabel(card),
+      changes: getChanges(card, { pointsBalance }),
+    };
+  });
+}
+
+export const loyaltyCardRoutes: Route[] = [
+  defineRoute(adminLoyaltyCardEndpoints.list, listCards),
+  defineRoute(adminLoyaltyCardEndpoints.get, ({ context, input }) =>
+    loadCard(context.db, input.id),
+  ),
+  defineRoute(adminLoyaltyCardEndpoints.create, createCard),
+  defineRoute(adminLoyaltyCardEndpoints.update, updateCard),
+  defineRoute(adminLoyaltyCardEndpoints.unlink, unlinkCard),
+  defineRoute(adminLoyaltyCardEndpoints.delete, deleteCard),
+  defineRoute(adminLoyaltyEntryEndpoints.list, listEntries),
+  defineRoute(adminLoyaltyEntryEndpoints.create, adjustPoints),
+];

@@ -1,0 +1,43 @@
+import type { auditEndpoints, AuditEntry } from '@pasyal/core/contracts/admin/audit';
+import type { List } from '@pasyal/core/contracts/admin/lists';
+import type { InputOf } from '@pasyal/core/contracts/endpoint';
+import { and, eq, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { matchFilter, matchIndexedWords, selectList } from '../../db/adminLists';
+import type { Queryable } from '../../db/database';
+import { formatTimestampColumn } from '../../db/dateColumns';
+import { auditEntries } from '../../db/schema/audit';
+import { users } from '../../db/schema/users';
+
+// Names are joined, not stored, so that deleting an account removes its name from the log too.
+const changedUsers = alias(users, 'changed_users');
+
+export function listAuditEntries(
+  db: Queryable,
+  request: InputOf<typeof auditEndpoints.list>,
+): Promise<List<AuditEntry>> {
+  const query = db
+    .select({
+      id: auditEntries.id,
+      actorName: sql<string>`case when ${users.anonymizedAt} is null
+        then coalesce(${users.name}, ${users.authId}) else 'Deleted account' end`,
+      action: auditEntries.action,
+      resource: auditEntries.resource,
+      recordId: auditEntries.recordId,
+      recordLabel: sql<string>`coalesce(${changedUsers.name}, ${auditEntries.recordLabel})`,
+      changes: auditEntries.changes,
+      createdAt: formatTimestampColumn(auditEntries.createdAt),
+    })
+    .from(auditEntries)
+    .innerJoin(users, eq(users.id, auditEntries.actorId))
+    .leftJoin(changedUsers, eq(changedUsers.id, auditEntries.recordId))
+    .where(
+      and(
+        request.q ? matchIndexedWords(request.q, auditEntries.recordLabel) : undefined,
+        matchFilter(auditEntries.actorId, request.actorId),
+        matchFilter(auditEntries.resource, request.resource),
+        matchFilter(auditEntries.recordId, request.recordId),
+      ),
+    );
+  return selectList(query, request, [auditEntries.createdAt, auditEntries.sequenceNumber]);
+}
