@@ -24,6 +24,8 @@ export class AdminConsole {
   }
 
   async openPath(path) {
+    // Changing only the hash would leave the previous page on screen for a moment.
+    await this.page.goto('about:blank');
     await this.page.goto(`${this.apiUrl}/admin/#${path}`);
     await this.waitUntilLoaded();
   }
@@ -44,6 +46,10 @@ export class AdminConsole {
 
   async clickButton(name) {
     await this.getByRole('button', name).first().click();
+  }
+
+  async clickDialogButton(name) {
+    await this.page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
   }
 
   async clickLink(name) {

@@ -9,14 +9,15 @@ import { Section } from '../components/Section';
 import { TextInput } from '../forms/inputs';
 import { FormError, SchemaForm, SubmitButton } from '../forms/SchemaForm';
 
-/** Selects the code after each attempt, so that the next scan replaces it. */
+/** Prepares for the next scan: clears an accepted code, and selects a refused one. */
 function TicketCodeInput(): ReactElement {
-  const { setFocus } = useFormContext();
-  const { submitCount } = useFormState();
+  const { setFocus, reset } = useFormContext();
+  const { submitCount, isSubmitSuccessful } = useFormState();
   useEffect(() => {
-    setFocus('ticketCode', { shouldSelect: true });
-  }, [setFocus, submitCount]);
-  return <TextInput source="ticketCode" label="Ticket code" />;
+    if (isSubmitSuccessful) reset(undefined, { keepFieldsRef: true });
+    if (submitCount > 0) setFocus('ticketCode', { shouldSelect: !isSubmitSuccessful });
+  }, [isSubmitSuccessful, reset, setFocus, submitCount]);
+  return <TextInput source="ticketCode" label="Ticket code" autoFocus />;
 }
 
 export function CheckInSection({ eventId }: { eventId: string }): ReactElement {
