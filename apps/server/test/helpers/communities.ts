@@ -1,3 +1,5 @@
+import { eq } from 'drizzle-orm';
+import { getOnlyRow } from '../../src/db/database';
 import {
   communities,
   posts,
@@ -22,4 +24,10 @@ export function createPost(values: Pick<PostRow, 'communityId'> & Partial<PostRo
     createdAt: getTestContext().clock.now(),
     ...values,
   });
+}
+
+export async function getCommunityByName(name: string) {
+  return getOnlyRow(
+    await getTestContext().db.select().from(communities).where(eq(communities.name, name)),
+  );
 }

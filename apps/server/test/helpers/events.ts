@@ -1,5 +1,5 @@
-import { eq, sql } from 'drizzle-orm';
-import { runTransaction } from '../../src/db/database';
+import { and, eq, sql } from 'drizzle-orm';
+import { getOnlyRow, runTransaction } from '../../src/db/database';
 import {
   eventRegistrations,
   events,
@@ -46,4 +46,9 @@ export async function createRegistration(
 export function cancelEventById(eventId: string) {
   const { db, clock } = getTestContext();
   return runTransaction(db, tx => cancelEvent(tx, eventId, clock.now()));
+}
+
+export async function getEventByTitle(mallId: string, title: string) {
+  const filter = and(eq(events.mallId, mallId), eq(events.title, title));
+  return getOnlyRow(await getTestContext().db.select().from(events).where(filter));
 }

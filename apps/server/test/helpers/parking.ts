@@ -1,4 +1,3 @@
-import { parkingEndpoints } from '@pasyal/core/contracts/parking';
 import { subMinutes } from 'date-fns/subMinutes';
 import { eq } from 'drizzle-orm';
 import { getOnlyRow } from '../../src/db/database';
@@ -43,7 +42,10 @@ export async function payParkingTicket(
   return { sessionId, paymentId: payment.id };
 }
 
-export function countParkingLookups() {
-  const requests = getTestContext().logLines.map(line => JSON.parse(line));
-  return requests.filter(({ route }) => route === parkingEndpoints.getParkingQuote.path).length;
+/** Submits the page of a payment that `payParkingTicket` left pending. */
+export function completeParkingPayment(
+  { paymentId }: { paymentId: string },
+  outcome: PaymentOutcome = 'succeed',
+) {
+  return getTestContext().paymentGateway.submitPayment(paymentId, outcome);
 }

@@ -19,8 +19,8 @@ import { BottomBar } from '../../design-system/components/BottomBar';
 import { Card } from '../../design-system/components/Card';
 import { NotchedDivider } from '../../design-system/components/Divider';
 import { Notice } from '../../design-system/components/Notice';
+import { usePaymentPage } from '../../hooks/usePaymentPage';
 import type { ScreenProps } from '../../navigation/params';
-import { useServices } from '../../services/Services';
 import { getBaseFeeLabel } from './getBaseFeeLabel';
 import { LabeledValue, ParkingCard } from './ParkingCard';
 
@@ -81,7 +81,7 @@ export function UnpaidTicket({
   quote: ParkingQuote;
 }): ReactNode {
   const navigation = useNavigation<ScreenProps<'Parking'>['navigation']>();
-  const { paymentBrowser } = useServices();
+  const openPaymentPage = usePaymentPage();
   const [startPayment, { error }] = useStartParkingPaymentMutation();
   const [selectedMethod, setSelectedMethod] = useState<ParkingPaymentMethod>('wallet');
   const canPay = quote.paymentMethods.length > 0;
@@ -96,7 +96,7 @@ export function UnpaidTicket({
     if (!payment) return;
     // The receipt opens first, so the shopper finds it with or without the page's return link.
     navigation.replace('ParkingReceipt', { sessionId: payment.sessionId });
-    await paymentBrowser.openPaymentPage(payment.redirectUrl);
+    await openPaymentPage(payment.redirectUrl);
   }
 
   return (

@@ -2,9 +2,12 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { createShopperClient, createSignedOutClient } from '../../../test/clients';
 import { createMall } from '../../../test/helpers/catalog';
 import { advanceClock } from '../../../test/helpers/controls';
-import { createParkingTicket, payParkingTicket } from '../../../test/helpers/parking';
+import {
+  completeParkingPayment,
+  createParkingTicket,
+  payParkingTicket,
+} from '../../../test/helpers/parking';
 import { createUser } from '../../../test/helpers/users';
-import { getTestContext } from '../../../test/testServer';
 import { useTestServer } from '../../../test/useTestServer';
 import type { ParkingTicketRow } from '../../db/schema/parking';
 import { hashToken } from '../../randomCodes';
@@ -150,7 +153,7 @@ describe('requesting an exit', () => {
     });
     await requestExit({ collectedCentavos: 7_000 });
 
-    await getTestContext().paymentGateway.submitPayment(payment.paymentId);
+    await completeParkingPayment(payment);
 
     const response = await client.get(`/parking/sessions/${payment.sessionId}`);
     expect(response.body).toMatchObject({ paymentStatus: 'refunded', refundedCentavos: 7_000 });

@@ -1,7 +1,11 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createShopperClient, openLiveSocket, type TestClient } from '../../../test/clients';
 import { advanceClock, runJobs } from '../../../test/helpers/controls';
-import { createParkingTicket, payParkingTicket } from '../../../test/helpers/parking';
+import {
+  completeParkingPayment,
+  createParkingTicket,
+  payParkingTicket,
+} from '../../../test/helpers/parking';
 import { createUser } from '../../../test/helpers/users';
 import { getTestContext } from '../../../test/testServer';
 import { useTestServer } from '../../../test/useTestServer';
@@ -31,10 +35,6 @@ function payTicket() {
 
 function openPaymentPage(userId = client.user.id) {
   return payParkingTicket(ticket, { userId, outcome: 'stayPending' });
-}
-
-function submitPayment({ paymentId }, outcome?) {
-  return getTestContext().paymentGateway.submitPayment(paymentId, outcome);
 }
 
 async function getSession({ sessionId }) {
@@ -106,7 +106,7 @@ describe('a successful payment', () => {
   it('stops covering the exit 25 minutes after its quote', async () => {
     const payment = await openPaymentPage();
     advanceClock({ minutes: 20 });
-    await submitPayment(payment);
+    await completeParkingPayment(payment);
 
     advanceClock({ minutes: 6 });
 
@@ -114,7 +114,7 @@ describe('a successful payment', () => {
   });
 
   it('is not refunded when its callback is repeated', async () => {
-    await submitPayment(await payTicket());
+    await completeParkingPayment(await payTicket());
 
     expect(await listGatewayRefunds()).toEqual([]);
   });
@@ -134,7 +134,7 @@ describe('a failed payment', () => {
   it('leaves the session unpaid', async () => {
     const payment = await openPaymentPage();
 
-    await submitPayment(payment, 'fail');
+    await completeParkingPayment(payment, 'fail');
 
     expect(await getSession(payment)).toMatchObject({ status: 'unpaid', paymentStatus: 'failed' });
   });
@@ -143,7 +143,7 @@ describe('a failed payment', () => {
     const socket = await openLiveSocket(client.token);
     await socket.readEvent();
 
-    await submitPayment(await openPaymentPage(), 'fail');
+    await completeParkingPayment(await openPaymentPage(), 'fail');
 
     expect(await socket.readEvent()).toEqual({ type: 'parkingUpdated' });
   });
@@ -154,7 +154,7 @@ describe('refunds', () => {
     const secondPayment = await openPaymentPage();
     await payParkingTicket(ticket, { userId: (await createUser()).id });
 
-    await submitPayment(secondPayment);
+    await completeParkingPayment(secondPayment);
 
     expect((await getSession(secondPayment)).paymentStatus).toBe('refunded');
     expect(await listGatewayRefunds()).toMatchObject([
@@ -166,7 +166,7 @@ describe('refunds', () => {
     const users = await Promise.all(Array.from({ length: 5 }, () => createUser()));
     const payments = await Promise.all(users.map(user => openPaymentPage(user.id)));
 
-    await Promise.all(payments.map(payment => submitPayment(payment)));
+    await Promise.all(payments.map(payment => completeParkingPayment(payment)));
 
     expect(await listGatewayRefunds()).toHaveLength(4);
   });
@@ -176,7 +176,7 @@ describe('refunds', () => {
     await payTicket();
     advanceClock({ minutes: 16 });
 
-    await submitPayment(latePayment);
+    await completeParkingPayment(latePayment);
 
     expect(await getSession(latePayment)).toMatchObject({
       feeCentavos: 2_000,
@@ -199,7 +199,7 @@ describe('refunds', () => {
 
 describe('receipts', () => {
   it('lists completed payments only, newest first', async () => {
-    await submitPayment(await openPaymentPage(), 'fail');
+    await completeParkingPayment(await openPaymentPage(), 'fail');
     await payTicket();
     advanceClock({ minutes: 30 });
     await payTicket();
