@@ -45,7 +45,7 @@ async function seedPromosOfKind(
         .filter(({ brand }) => brandNames.includes(brand.name))
         .map(({ store }) => store.brandId),
       terms: kind === 'news' ? '' : TERMS,
-      permitNumber: kind === 'news' ? null : `${today.slice(0, 4)}-${10_400 + days[1]}`,
+      permitNumber: kind === 'news' ? null : `DEMO-${310_400 + days[1]}`,
       startsAt: getInstant(addLocalDays(today, days[0])),
       endsAt: getEndOfLocalDate(addLocalDays(today, days[1])),
     };
