@@ -4,7 +4,7 @@ import { ConfirmSheet } from '../design-system/components/ConfirmSheet';
 
 interface DiscardChangesGuardProps {
   hasChanges: boolean;
-  /** True from the start of a save, so that the screen can close itself when the save succeeds. */
+  /** The form's `isSubmitting`, so that its submit handler can close the screen. */
   isSaving: boolean;
 }
 

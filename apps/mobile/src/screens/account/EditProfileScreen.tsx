@@ -21,7 +21,7 @@ import { useUser } from '../../store/hooks';
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactNode {
   const user = useUser();
   const showToast = useToast();
-  const [updateProfile, { error, isLoading, isSuccess }] = useUpdateProfileMutation();
+  const [updateProfile, { error }] = useUpdateProfileMutation();
   const form = useForm({
     resolver: zodResolver(contactSchema),
     defaultValues: { name: user.name ?? '', phone: formatMobileNumber(user.phone ?? '') },
@@ -49,7 +49,10 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
         <ErrorNotice error={error} />
         <SubmitButton label="Save" onPress={saveProfile} />
       </BottomBar>
-      <DiscardChangesGuard hasChanges={form.formState.isDirty} isSaving={isLoading || isSuccess} />
+      <DiscardChangesGuard
+        hasChanges={form.formState.isDirty}
+        isSaving={form.formState.isSubmitting}
+      />
     </Screen>
   );
 }
