@@ -19,19 +19,6 @@ import { CouponTerms } from './CouponTerms';
 import { ErrorNotice } from './ErrorNotice';
 import { SubmitButton } from './SubmitButton';
 
-function ClaimCode({ code }: { code: string }): ReactNode {
-  return (
-    <Column align="center">
-      <QrCode
-        value={code}
-        text={formatCode(code, 4)}
-        hint="Show this at the counter, or pick it in your cart."
-      />
-      <CopyCodeButton code={code} label="Copy code" />
-    </Column>
-  );
-}
-
 function ClaimStatus({ coupon }: { coupon: UserCoupon }): ReactNode {
   const now = useNow();
   if (coupon.status === 'used') {
@@ -42,7 +29,16 @@ function ClaimStatus({ coupon }: { coupon: UserCoupon }): ReactNode {
   }
   if (coupon.status === 'expired' || new Date(coupon.deal.validTo) < now)
     return <Notice tone="neutral" title="This coupon has expired" />;
-  return <ClaimCode code={coupon.code} />;
+  return (
+    <Column align="center">
+      <QrCode
+        value={coupon.code}
+        text={formatCode(coupon.code, 4)}
+        hint="Show this at the counter, or pick it in your cart."
+      />
+      <CopyCodeButton code={coupon.code} label="Copy code" />
+    </Column>
+  );
 }
 
 /** The terms of `deal` with the Claim button, or with the code or status of the shopper's claim. */
@@ -50,34 +46,29 @@ function DealDetails({ deal }: { deal: Deal }): ReactNode {
   const showToast = useToast();
   const myCouponsQuery = useListMyCouponsQuery({});
   const [claimCoupon, { data: claim, error }] = useClaimCouponMutation();
-  const coupon = myCouponsQuery.data?.coupons.find(candidate => candidate.deal.id === deal.id);
+  const coupon: UserCoupon | undefined =
+    myCouponsQuery.data?.coupons.find(candidate => candidate.deal.id === deal.id) ??
+    (claim && { ...claim, status: 'claimed', usedAt: null, deal });
+  const isUnavailable =
+    isFullyClaimed(deal) || getRequestError(error)?.code === 'COUPON_FULLY_CLAIMED';
 
   async function submitClaim(): Promise<void> {
     const result = await claimCoupon({ couponId: deal.id });
     if (!result.error) showToast('Saved to My coupons');
   }
 
-  function renderStatus(): ReactNode {
-    if (coupon) return <ClaimStatus coupon={coupon} />;
-    if (claim) return <ClaimCode code={claim.code} />;
-    if (isFullyClaimed(deal) || getRequestError(error)?.code === 'COUPON_FULLY_CLAIMED') {
-      return (
+  return (
+    <>
+      {coupon && <ClaimStatus coupon={coupon} />}
+      <CouponTerms promotion={deal} usage="One use, in the app or in store" />
+      {!coupon && isUnavailable && (
         <Notice
           tone="error"
           title="Fully claimed"
           message="Other shoppers got the last of these."
         />
-      );
-    }
-    return null;
-  }
-
-  const status = renderStatus();
-  return (
-    <>
-      {status}
-      <CouponTerms promotion={deal} usage="One use, in the app or in store" />
-      {status === null && (
+      )}
+      {!coupon && !isUnavailable && (
         <>
           <ErrorNotice error={error} />
           <SubmitButton

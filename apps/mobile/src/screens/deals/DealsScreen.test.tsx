@@ -58,6 +58,15 @@ it('skips the top card on a swipe to the left', async () => {
   expect(await server.listCouponClaims(firstCoupon.id)).toHaveLength(0);
 });
 
+it('still accepts Skip after a drag to the right that ends below the threshold', async () => {
+  dragTopCard(40);
+
+  await pressButton('Skip');
+
+  await findTopCard(SECOND_CARD);
+  expect(screen.getByRole('button', { name: 'Undo skip' })).toBeEnabled();
+});
+
 it('claims the top card with a screen reader action', async () => {
   fireEvent(await findTopCard(FIRST_CARD), 'accessibilityAction', {
     nativeEvent: { actionName: 'claim' },

@@ -25,7 +25,7 @@ import { DealStack } from './DealStack';
 import { useDealStack, type DealStackState } from './useDealStack';
 
 /** The height below the header, tab bar included, that the full-size card needs. */
-const MIN_FULL_SIZE_HEIGHT = 620;
+const MIN_FULL_SIZE_HEIGHT = 600;
 
 function EndOfStack({ stack }: { stack: DealStackState }): ReactNode {
   const navigation = useNavigation();

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import axios from 'axios';
 import { fillField, pressButton, pressControl } from '../../../test/actions';
 import { server, useAppServer } from '../../../test/appServer';
-import { renderSignedInApp } from '../../../test/renderApp';
+import { createTestServices, renderSignedInApp } from '../../../test/renderApp';
 
 useAppServer();
 
@@ -43,6 +44,21 @@ describe('My coupons & vouchers', () => {
     await pressButton('Show QR code: Kusina Luntian');
 
     expect(await screen.findByRole('img', { name: 'QR code for X9PD 3R7H' })).toBeOnTheScreen();
+  });
+
+  it('replaces an open QR code when staff redeem the coupon', async () => {
+    const { code } = await createClaim();
+    const staff = await server.createUser({ role: 'staff', storeId: store.id });
+    const headers = { Authorization: `Bearer ${await server.createToken(staff)}` };
+    const services = createTestServices();
+    const connectedEvent = new Promise(resolve => services.pushChannel.onMessage(resolve));
+    await renderSignedInApp({ user, services, link: 'coupons' });
+    await pressButton('Show QR code: Kusina Luntian');
+    await connectedEvent;
+
+    await axios.post(`${services.apiUrl}/staff/coupon-redemptions`, { code }, { headers });
+
+    expect(await screen.findByText('You’ve used this coupon')).toBeOnTheScreen();
   });
 
   it('lists a used coupon under Used', async () => {

@@ -18,6 +18,7 @@ import { FormTextField } from '../../design-system/components/FormTextField';
 import { ListRow } from '../../design-system/components/ListRow';
 import { SectionHeader } from '../../design-system/components/SectionHeader';
 import { useToast } from '../../design-system/components/Toast';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { HolderCodeForm, type PendingLink } from './HolderCodeForm';
 
 /** Groups the digits of typed or pasted text in fours, as they are printed on the card. */
@@ -27,6 +28,7 @@ function formatCardNumberInput(text: string): string {
 
 export function LinkCardForm({ offerCount }: { offerCount: number }): ReactNode {
   const showToast = useToast();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [linkCard] = useLinkLoyaltyCardMutation();
   const [pendingLink, setPendingLink] = useState<PendingLink>();
   const { control, handleSubmit, setValue, setError, clearErrors, formState } = useForm({
@@ -51,7 +53,7 @@ export function LinkCardForm({ offerCount }: { offerCount: number }): ReactNode 
   return (
     <>
       <ScreenScrollView>
-        <LoyaltyCardFace card={null} />
+        {!isKeyboardVisible && <LoyaltyCardFace card={null} />}
         <FormTextField
           control={control}
           name="cardNumber"
