@@ -35,7 +35,7 @@ interface CartOptions {
   voucherId?: string;
 }
 
-export interface OrderOptions extends Omit<CartOptions, 'userId'> {
+interface OrderOptions extends Omit<CartOptions, 'userId'> {
   /** Defaults to a new shopper. */
   userId?: string;
   paymentMethod?: PaymentMethod;

@@ -8,7 +8,7 @@ import {
 import { isAwaitingPayment, type PaymentState } from './orderDeadlines';
 import { getRemainingSubOrders } from './orderStatus';
 
-export interface CancellableOrder extends PricedOrder, PaymentState {
+interface CancellableOrder extends PricedOrder, PaymentState {
   /** The minimums at placement, in centavos; 0 without a voucher or a plan. */
   voucherMinSpend: number;
   installmentMinAmount: number;

@@ -40,6 +40,10 @@ describe('isPlanOffered', () => {
     expect(isPlanOffered(plan, [gadget], totalCentavos)).toBe(isOffered);
   });
 
+  it('requires a total of ₱1 from a plan without a minimum', () => {
+    expect(isPlanOffered({ ...plan, minAmountCentavos: 0 }, [gadget], 99)).toBe(false);
+  });
+
   it('requires every line to be from a gadgets store', () => {
     expect(isPlanOffered(plan, [gadget, { ...gadget, category: 'grocery' }], 900_000)).toBe(false);
   });

@@ -2,6 +2,9 @@ import { Decimal } from 'decimal.js';
 import type { StoreCategory } from '../contracts/enums';
 import type { Installment } from '../contracts/payments';
 
+/** Below this, rounding up the monthly amounts could make the last one negative. */
+const MIN_PRINCIPAL_CENTAVOS = 100;
+
 export interface InstallmentTerms {
   months: number;
   /** Flat interest over the whole term. */
@@ -30,8 +33,7 @@ export function isPlanOffered(
   totalCentavos: number,
 ): boolean {
   return (
-    totalCentavos > 0 &&
-    totalCentavos >= plan.minAmountCentavos &&
+    totalCentavos >= Math.max(plan.minAmountCentavos, MIN_PRINCIPAL_CENTAVOS) &&
     lines.every(line => line.category === 'gadgets' && line.installmentPlanIds.includes(plan.id))
   );
 }

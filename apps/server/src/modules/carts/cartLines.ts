@@ -5,7 +5,7 @@ import { cartLines, carts } from '../../db/schema/carts';
 import { malls } from '../../db/schema/malls';
 import { ApiError } from '../../errors';
 
-export interface LockedCart {
+interface LockedCart {
   userId: string;
   /** The mall of the lines. It has no meaning while the cart is empty. */
   mallId: string | null;

@@ -1,5 +1,5 @@
 import { orderEndpoints } from '@pasyal/core/contracts/orders';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import {
   createInstallmentPlan,
   createProduct,
@@ -26,6 +26,9 @@ import {
 } from '../../../test/orderFixtures';
 import { getTestContext } from '../../../test/testServer';
 import { useTestServer } from '../../../test/useTestServer';
+import { generateReadableCode } from '../../randomCodes';
+
+vi.mock('../../randomCodes', { spy: true });
 
 useTestServer();
 
@@ -86,6 +89,14 @@ it('keeps the prices of its placement', async () => {
   expect((await readOrder(order.id)).subOrders[0].lines[0].unitPriceCentavos).toBe(60_000);
 });
 
+it('draws another order number after a collision', async () => {
+  const { lines } = await createOrderingFixture();
+  const { number } = await placeOrder({ lines });
+  vi.mocked(generateReadableCode).mockReturnValueOnce(number).mockReturnValueOnce('7K4M29');
+
+  expect((await placeOrder({ lines })).number).toBe('7K4M29');
+});
+
 it('stays same-day when placed at 18:55 but paid at 19:10', async () => {
   const { lines } = await createOrderingFixture();
   setClock('2027-01-08T18:55:00+08:00');
@@ -123,6 +134,22 @@ describe('payment', () => {
     expect(getGatewayPayments()).toMatchObject([
       { amountCentavos: 3_000_000, installment: { months: 6, interestPct: 3 } },
     ]);
+  });
+
+  it('calls the gateway while no transaction is open', async () => {
+    const { client } = await createCartFixture();
+    const { db, paymentGateway } = getTestContext();
+    let openTransactions;
+    paymentGateway.createPayment = async () => {
+      openTransactions = await db.$client.query(
+        "select from pg_stat_activity where datname = current_database() and state = 'idle in transaction'",
+      );
+      return { redirectUrl: 'https://gateway.example/page' };
+    };
+
+    await submitOrder(client);
+
+    expect(openTransactions).toMatchObject({ rowCount: 0 });
   });
 
   it('marks a total of 0 paid without the gateway', async () => {
