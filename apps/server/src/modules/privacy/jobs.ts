@@ -31,7 +31,7 @@ async function removeNextAccount(tx: Transaction, now: Date): Promise<boolean> {
       ),
     )
     .limit(1)
-    .for('update', { skipLocked: true });
+    .for('no key update', { skipLocked: true });
   if (user) await removePersonalData(tx, user, now);
   return user !== undefined;
 }
