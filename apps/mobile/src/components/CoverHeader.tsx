@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../design-system/components/Card';
-import { Gradient } from '../design-system/components/Gradient';
 import { Illustration } from '../design-system/components/Illustration';
 import { SkeletonBlock } from '../design-system/components/Skeleton';
 import { palette } from '../design-system/tokens/colors';
 import type { IllustrationName } from '../design-system/tokens/illustrations';
 import { radius, spacing } from '../design-system/tokens/layout';
+import { Halo } from './Halo';
 import { RemoteImage } from './RemoteImage';
 import { useCoverInset } from './Screen';
 import { Scrim } from './Scrim';
@@ -37,7 +37,7 @@ export function CoverHeader({
   const coverInset = useCoverInset();
   const fallback = (
     <>
-      <Gradient colors={[color, color]} glow={{ color: palette.gold, x: 0.5, y: 0.6 }} />
+      <Halo innerSize={190} />
       <RemoteImage
         url={emblemUrl}
         fallback={<Illustration name={illustration} size={104} />}

@@ -185,7 +185,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   saleBadge: { position: 'absolute', top: 10, left: 10 },
-  brandName: { marginTop: 1, marginBottom: spacing.xs },
+  brandName: { flexGrow: 1, marginTop: 1, marginBottom: spacing.xs },
   perk: { marginTop: 6 },
   perkText: { flex: 1 },
   rowCard: { flexDirection: 'row', padding: ROW_PADDING },

@@ -11,12 +11,14 @@ import { Icon } from '../design-system/components/Icon';
 import { Illustration } from '../design-system/components/Illustration';
 import { Column, Row } from '../design-system/components/Stack';
 import { Text } from '../design-system/components/Text';
+import { useColors } from '../design-system/theme';
 import { spacing } from '../design-system/tokens/layout';
 import { BrandLogo } from './BrandLogo';
 import { CATEGORIES } from './categories';
 import { RemoteImage } from './RemoteImage';
 
-export const STORE_TILE_WIDTH = 240;
+export const STORE_TILE_WIDTH = 256;
+const COVER_HEIGHT = 112;
 
 const STATE_BADGES: Record<StoreState, BadgeProps> = {
   open: { tone: 'success', label: 'Open' },
@@ -28,9 +30,13 @@ interface StoreProps {
   store: StoreSummary;
 }
 
+function getTagline({ tagline, category }: StoreSummary): string {
+  return tagline || CATEGORIES[category].label;
+}
+
 /** Returns, for example, "Filipino · Level 2, North Wing". */
-export function describeStore({ tagline, category, location }: StoreSummary): string {
-  return [tagline || CATEGORIES[category].label, location].filter(Boolean).join(' · ');
+export function describeStore(store: StoreSummary): string {
+  return [getTagline(store), store.location].filter(Boolean).join(' · ');
 }
 
 export function StoreHours({ store }: StoreProps): ReactNode {
@@ -49,25 +55,13 @@ export function StoreCouponBadge({ store }: StoreProps): ReactNode {
   return <Badge tone="error" icon={TicketPercent} label={`${store.couponPct}% coupon`} />;
 }
 
-function StoreName({ store, lineCount }: StoreProps & { lineCount: number }): ReactNode {
-  return (
-    <View style={styles.shrink}>
-      <Text variant="bodyBold" numberOfLines={lineCount}>
-        {store.brandName}
-      </Text>
-      <Text variant="caption" color="tertiary" numberOfLines={lineCount}>
-        {describeStore(store)}
-      </Text>
-    </View>
-  );
-}
-
 /** A `tile` has a fixed width and a cover image, for a horizontal list. */
 export function StoreCard({
   store,
   layout = 'row',
 }: StoreProps & { layout?: 'row' | 'tile' }): ReactNode {
   const navigation = useNavigation();
+  const colors = useColors();
   const openStore = (): void => navigation.navigate('Store', { storeId: store.id });
 
   if (layout === 'tile') {
@@ -79,12 +73,19 @@ export function StoreCard({
           style={[styles.cover, { backgroundColor: store.brand.color }]}
         />
         <Column gap="sm" style={styles.content}>
-          <Row>
-            <BrandLogo brand={store.brand} size={38} />
-            <StoreName store={store} lineCount={1} />
-          </Row>
+          <View>
+            <Text variant="bodyBold" numberOfLines={1}>
+              {store.brandName}
+            </Text>
+            <Text variant="caption" color="tertiary" numberOfLines={1}>
+              {describeStore(store)}
+            </Text>
+          </View>
           <StoreHours store={store} />
         </Column>
+        <View style={[styles.coverLogo, { backgroundColor: colors.card }]}>
+          <BrandLogo brand={store.brand} size={38} />
+        </View>
         <View style={styles.coverBadge}>
           <StoreCouponBadge store={store} />
         </View>
@@ -96,7 +97,19 @@ export function StoreCard({
       <Row gap="md">
         <BrandLogo brand={store.brand} size={56} />
         <Column fill style={styles.details}>
-          <StoreName store={store} lineCount={2} />
+          <View>
+            <Text variant="bodyBold" numberOfLines={2}>
+              {store.brandName}
+            </Text>
+            <Text variant="caption" color="secondary">
+              {getTagline(store)}
+            </Text>
+            {store.location !== '' && (
+              <Text variant="caption" color="tertiary">
+                {store.location}
+              </Text>
+            )}
+          </View>
           <Row wrap>
             <StoreHours store={store} />
             <StoreCouponBadge store={store} />
@@ -113,6 +126,13 @@ const styles = StyleSheet.create({
   content: { padding: spacing.md },
   details: { gap: 6 },
   tile: { width: STORE_TILE_WIDTH, gap: 0, padding: 0 },
-  cover: { height: 108 },
+  cover: { height: COVER_HEIGHT },
+  coverLogo: {
+    position: 'absolute',
+    top: COVER_HEIGHT - 34,
+    left: 10,
+    padding: 2,
+    borderRadius: 13,
+  },
   coverBadge: { position: 'absolute', top: 10, left: 10 },
 });

@@ -13,7 +13,7 @@ interface FilteredProductListProps {
   category?: StoreCategory;
   header?: ReactNode;
   onScroll?: ScrollHandler;
-  /** Refetches the data of `header` on pull to refresh. */
+  /** Refetches the data of `header` on pull to refresh and on Try again. */
   onRefresh?: () => unknown;
 }
 
@@ -37,7 +37,7 @@ export function FilteredProductList({
 
   return (
     <ProductList
-      query={query}
+      query={{ ...query, refetch: () => Promise.all([query.refetch(), onRefresh?.()]) }}
       header={
         <>
           {header}
@@ -46,7 +46,6 @@ export function FilteredProductList({
       }
       emptyState={countActiveFilters(filters) > 0 ? noMatchState : <NoProductsState />}
       onScroll={onScroll}
-      onRefresh={() => Promise.all([query.refetch(), onRefresh?.()])}
     />
   );
 }

@@ -75,7 +75,7 @@ export function StoreListScreen({ route }: ScreenProps<'StoreList'>): ReactNode 
         query={query}
         resetKey={JSON.stringify(request)}
         renderItem={renderStore}
-        skeleton={<SkeletonBlock height={94} count={7} />}
+        skeleton={<SkeletonBlock height={112} count={7} />}
         emptyState={emptyState}
       />
       <CartBar />

@@ -67,7 +67,7 @@ export function Supermarket({ onScroll }: { onScroll: ScrollHandler }): ReactNod
   if (!stores || !selectedStore) {
     const skeleton = (
       <>
-        <SkeletonBlock height={94} count={2} />
+        <SkeletonBlock height={110} count={2} />
         <ProductGridSkeleton />
       </>
     );

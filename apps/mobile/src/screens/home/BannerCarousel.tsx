@@ -1,10 +1,10 @@
 import type { PromoSummary } from '@pasyal/core/contracts/promos';
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
-import { Carousel, Pagination } from 'react-native-reanimated-carousel';
-import { configureHorizontalPan } from '../../components/configureHorizontalPan';
+import { Pagination } from 'react-native-reanimated-carousel';
+import { isSlideAtRest, PageCarousel } from '../../components/PageCarousel';
 import { palette } from '../../design-system/tokens/colors';
 import { spacing } from '../../design-system/tokens/layout';
 import { motion } from '../../design-system/tokens/motion';
@@ -21,6 +21,7 @@ const DOT_STYLE = {
 const ACTIVE_DOT_STYLE = { ...DOT_STYLE, backgroundColor: palette.gold, opacity: 1 };
 
 export function BannerCarousel({ promos }: { promos: PromoSummary[] }): ReactNode {
+  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const isMotionReduced = useReducedMotion();
@@ -29,17 +30,24 @@ export function BannerCarousel({ promos }: { promos: PromoSummary[] }): ReactNod
 
   return (
     <View style={styles.container}>
-      <Carousel
+      <PageCarousel
         data={promos}
         keyExtractor={promo => promo.id}
-        renderItem={({ item }) => <PromoBanner promo={item} />}
+        renderItem={({ item, relativeProgress }) => (
+          <PromoBanner
+            promo={item}
+            onPress={() => {
+              if (isSlideAtRest(relativeProgress))
+                navigation.navigate('Promo', { promoId: item.id });
+            }}
+          />
+        )}
         loop={canScroll}
         scrollEnabled={canScroll}
         autoplay={canScroll && isFocused && isForeground && !isMotionReduced}
         autoplayInterval={motion.bannerIntervalMs}
         progress={progress}
-        onConfigurePanGesture={configureHorizontalPan}
-        style={{ width: '100%', height: getBannerHeight() }}
+        style={{ height: getBannerHeight() }}
       />
       {canScroll && (
         <Pagination

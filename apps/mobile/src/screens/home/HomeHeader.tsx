@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import Search from 'lucide-react-native/icons/search';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { CartButton } from '../../components/CartButton';
 import { HeaderFrame } from '../../components/Header';
@@ -20,6 +20,9 @@ import { radius, shadows, sizes, spacing } from '../../design-system/tokens/layo
 import { useNow } from '../../hooks/useNow';
 import { useUser } from '../../store/hooks';
 import { getGreeting } from './getGreeting';
+
+/** In a narrower row, the logo would truncate the mall's name. */
+const MIN_WIDTH_WITH_LOGO = 320;
 
 interface HomeHeaderProps {
   storeCount?: number;
@@ -62,10 +65,13 @@ function SearchEntry({ storeCount }: { storeCount: number }): ReactNode {
 export function HomeHeader({ storeCount = 0, unreadCount = 0 }: HomeHeaderProps): ReactNode {
   const navigation = useNavigation();
   const greeting = getGreeting(useUser().name, useNow());
+  const [hasLogo, setHasLogo] = useState(true);
   return (
     <HeaderFrame>
-      <Row>
-        <Logo size={sizes.tapTarget} />
+      <Row
+        onLayout={({ nativeEvent }) => setHasLogo(nativeEvent.layout.width >= MIN_WIDTH_WITH_LOGO)}
+      >
+        {hasLogo && <Logo size={sizes.tapTarget} />}
         <Column fill>
           <Text variant="footnote" color="tertiary" numberOfLines={1} maxFontSizeMultiplier={1.5}>
             {greeting}

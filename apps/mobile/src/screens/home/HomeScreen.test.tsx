@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { Carousel } from 'react-native-reanimated-carousel';
 import { pressButton, pressControl } from '../../../test/actions';
 import { server, useAppServer } from '../../../test/appServer';
 import { deferResponses, recordRequestPaths } from '../../../test/interceptRequests';
 import { renderSignedInApp, restartApp } from '../../../test/renderApp';
+import { PageCarousel } from '../../components/PageCarousel';
 
 useAppServer();
 
@@ -100,7 +100,7 @@ it('offers parking at a deals-only mall', async () => {
 it('plays the banners while Home is focused', async () => {
   await openHomeWithBanners();
 
-  expect(screen.UNSAFE_getByType(Carousel).props.autoplay).toBe(true);
+  expect(screen.UNSAFE_getByType(PageCarousel).props.autoplay).toBe(true);
 });
 
 it('stops the banners while another tab is focused', async () => {
@@ -108,5 +108,5 @@ it('stops the banners while another tab is focused', async () => {
 
   await pressControl('tab', 'Profile');
 
-  await waitFor(() => expect(screen.UNSAFE_getByType(Carousel).props.autoplay).toBe(false));
+  await waitFor(() => expect(screen.UNSAFE_getByType(PageCarousel).props.autoplay).toBe(false));
 });

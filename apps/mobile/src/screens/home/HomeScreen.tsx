@@ -73,7 +73,7 @@ function DealsOnlySections({ home }: { home: Home }): ReactNode {
           illustration="car"
           tint="amber"
           title="Skip the line at parking"
-          message="Scan your ticket and pay from your phone."
+          message="Scan your ticket and pay here."
           onPress={() => navigation.navigate('Parking')}
         />
       )}

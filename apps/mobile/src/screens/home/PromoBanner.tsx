@@ -1,18 +1,16 @@
 import type { PromoSummary } from '@pasyal/core/contracts/promos';
 import { formatPromoDate } from '@pasyal/core/rules/catalogLabels';
-import { useNavigation } from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactNode } from 'react';
-import { PixelRatio, StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+import { Halo } from '../../components/Halo';
 import { RemoteImage } from '../../components/RemoteImage';
 import { Badge } from '../../design-system/components/Badge';
-import { Gradient } from '../../design-system/components/Gradient';
 import { Icon } from '../../design-system/components/Icon';
 import { Illustration } from '../../design-system/components/Illustration';
 import { Column, Row } from '../../design-system/components/Stack';
 import { Text } from '../../design-system/components/Text';
 import { Touchable } from '../../design-system/components/Touchable';
-import { palette } from '../../design-system/tokens/colors';
 import { radius, spacing } from '../../design-system/tokens/layout';
 import { useNow } from '../../hooks/useNow';
 
@@ -24,20 +22,19 @@ export function getBannerHeight(): number {
   return BASE_HEIGHT * Math.min(Math.max(PixelRatio.getFontScale(), 1), MAX_FONT_SCALE);
 }
 
-export function PromoBanner({ promo }: { promo: PromoSummary }): ReactNode {
-  const navigation = useNavigation();
+interface PromoBannerProps {
+  promo: PromoSummary;
+  onPress: () => void;
+}
+
+export function PromoBanner({ promo, onPress }: PromoBannerProps): ReactNode {
   const date = formatPromoDate(promo, useNow());
   return (
     <Touchable
       aria-label={`${promo.title}, ${date}`}
-      onPress={() => navigation.navigate('Promo', { promoId: promo.id })}
+      onPress={onPress}
       style={[styles.banner, { backgroundColor: promo.color }]}
     >
-      <Gradient
-        colors={[promo.color, promo.color]}
-        glow={{ color: palette.white, x: 1.02, y: 0.5 }}
-        borderRadius={radius.banner}
-      />
       <Column fill align="flex-start" style={styles.text}>
         <Badge tone="gold" label={date.toUpperCase()} />
         <Text
@@ -56,11 +53,14 @@ export function PromoBanner({ promo }: { promo: PromoSummary }): ReactNode {
           <Icon icon={ArrowRight} color="gold" size={16} />
         </Row>
       </Column>
-      <RemoteImage
-        url={promo.imageUrl}
-        fallback={<Illustration name="megaphone" size={88} />}
-        style={styles.image}
-      />
+      <Column align="center" justify="center" style={styles.artwork}>
+        <Halo innerSize={156} />
+        <RemoteImage
+          url={promo.imageUrl}
+          fallback={<Illustration name="megaphone" size={88} />}
+          style={styles.image}
+        />
+      </Column>
     </Touchable>
   );
 }
@@ -75,12 +75,13 @@ const styles = StyleSheet.create({
     paddingLeft: 18,
     paddingRight: 14,
     borderRadius: radius.banner,
+    overflow: 'hidden',
   },
   text: { gap: 6, paddingBottom: spacing.md },
   title: { fontSize: 22, lineHeight: 25 },
+  artwork: { width: '40%', maxWidth: 136 },
   image: {
-    width: '40%',
-    maxWidth: 136,
+    width: '100%',
     aspectRatio: 1,
     borderRadius: radius.field,
     backgroundColor: 'transparent',

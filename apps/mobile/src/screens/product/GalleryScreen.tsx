@@ -1,16 +1,16 @@
 import type { ProductDetail } from '@pasyal/core/contracts/catalog';
 import { useRef, useState, type ReactNode } from 'react';
-import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
+import type { CarouselRef } from 'react-native-reanimated-carousel';
 import { useGetProductQuery } from '../../api/catalog';
-import { configureHorizontalPan } from '../../components/configureHorizontalPan';
 import { Header } from '../../components/Header';
+import { PageCarousel } from '../../components/PageCarousel';
 import { QueryView } from '../../components/QueryView';
 import { RemoteImage } from '../../components/RemoteImage';
 import { Screen } from '../../components/Screen';
 import { BottomBar } from '../../design-system/components/BottomBar';
 import { HorizontalScroll } from '../../design-system/components/HorizontalScroll';
 import { SkeletonBlock } from '../../design-system/components/Skeleton';
-import { Column, Row } from '../../design-system/components/Stack';
+import { Row } from '../../design-system/components/Stack';
 import { Text } from '../../design-system/components/Text';
 import { Touchable } from '../../design-system/components/Touchable';
 import { ColorSchemeContext, createThemedStyles } from '../../design-system/theme';
@@ -36,25 +36,23 @@ function PhotoViewer({ product: { name, imageUrls }, initialIndex }: PhotoViewer
 
   return (
     <>
-      <Column fill>
-        <Carousel
-          ref={carouselRef}
-          data={imageUrls}
-          defaultIndex={initialIndex}
-          renderItem={({ item, index }) => (
-            <ZoomableImage
-              url={item}
-              label={`${name}, photo ${index + 1}`}
-              isZoomed={isZoomed && index === currentIndex}
-              onZoomChange={setIsZoomed}
-            />
-          )}
-          scrollEnabled={!isZoomed}
-          onConfigurePanGesture={configureHorizontalPan}
-          onSnapToItem={setCurrentIndex}
-          style={styles.carousel}
-        />
-      </Column>
+      <PageCarousel
+        ref={carouselRef}
+        data={imageUrls}
+        defaultIndex={initialIndex}
+        renderItem={({ item, index }) => (
+          <ZoomableImage
+            url={item}
+            label={`${name}, photo ${index + 1}`}
+            isZoomed={isZoomed && index === currentIndex}
+            onZoomChange={setIsZoomed}
+          />
+        )}
+        scrollEnabled={!isZoomed}
+        onSnapToItem={setCurrentIndex}
+        style={styles.carousel}
+      />
+
       <BottomBar>
         <Row wrap justify="space-between">
           <Text variant="captionBold">{`${currentIndex + 1} of ${imageUrls.length}`}</Text>

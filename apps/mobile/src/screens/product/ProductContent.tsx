@@ -50,7 +50,7 @@ export function ProductContent({ product, onScroll, onRefresh }: ProductContentP
   const { store, mallName, fullService } = product;
 
   return (
-    <>
+    <Column fill style={styles.page}>
       <ScreenScrollView
         onScroll={onScroll}
         onRefresh={onRefresh}
@@ -87,11 +87,12 @@ export function ProductContent({ product, onScroll, onRefresh }: ProductContentP
       </ScreenScrollView>
       <PurchaseBar variant={variant} blocker={blocker} note={note} cartLine={cartLine} />
       {cartLine.replacementSheet}
-    </>
+    </Column>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
+  page: { backgroundColor: colors.card },
   scrollContent: { gap: 0, paddingHorizontal: 0, paddingBottom: 0 },
   panel: {
     flexGrow: 1,

@@ -33,7 +33,7 @@ export function ProductDetails({ product, variant }: ProductDetailsProps): React
               <AmountRow
                 key={index}
                 label={`${months} months at ${interestPct}%`}
-                value={`${formatPrice(monthlyCentavos)} a month`}
+                value={`${formatPrice(monthlyCentavos)}/month`}
               />
             ))}
           </Card>

@@ -2,9 +2,8 @@ import type { ProductDetail } from '@pasyal/core/contracts/catalog';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Carousel } from 'react-native-reanimated-carousel';
 import { CATEGORIES } from '../../components/categories';
-import { configureHorizontalPan } from '../../components/configureHorizontalPan';
+import { isSlideAtRest, PageCarousel } from '../../components/PageCarousel';
 import { RemoteImage } from '../../components/RemoteImage';
 import { useCoverInset } from '../../components/Screen';
 import { Scrim } from '../../components/Scrim';
@@ -18,7 +17,7 @@ import { radius, spacing } from '../../design-system/tokens/layout';
 import { ProductPhoto } from './ProductPhoto';
 
 /** Below the status bar, including the part that the product's panel overlaps. */
-export const GALLERY_HEIGHT = 320;
+export const GALLERY_HEIGHT = 312;
 
 interface SlideProps {
   url: string;
@@ -56,21 +55,21 @@ export function ProductGallery({ product }: { product: ProductDetail }): ReactNo
   }
   return (
     <View style={{ backgroundColor }}>
-      <Carousel
+      <PageCarousel
         data={product.imageUrls}
-        renderItem={({ item, index }) => (
+        renderItem={({ item, index, relativeProgress }) => (
           <Slide
             url={item}
             label={`Enlarge photo ${index + 1} of ${imageCount}`}
-            onPress={() =>
-              navigation.navigate('Gallery', { productId: product.id, initialIndex: index })
-            }
+            onPress={() => {
+              if (isSlideAtRest(relativeProgress))
+                navigation.navigate('Gallery', { productId: product.id, initialIndex: index });
+            }}
           />
         )}
         scrollEnabled={imageCount > 1}
-        onConfigurePanGesture={configureHorizontalPan}
         onSnapToItem={setCurrentIndex}
-        style={{ width: '100%', height }}
+        style={{ height }}
       />
       <Scrim height={coverInset * 2} color={palette.white} opacity={0.7} />
       {imageCount > 1 && (
@@ -86,7 +85,7 @@ export function ProductGallery({ product }: { product: ProductDetail }): ReactNo
 
 const styles = StyleSheet.create({
   slide: { flex: 1, overflow: 'hidden' },
-  backdrop: { transform: [{ scale: 1.2 }] },
+  backdrop: { transform: [{ scale: 1.15 }] },
   placeholder: { opacity: 0.6 },
   counter: { position: 'absolute', right: spacing.gutter, bottom: radius.banner + spacing.md },
 });

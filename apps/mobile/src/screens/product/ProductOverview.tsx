@@ -96,7 +96,7 @@ export function ProductOverview({ product, variant }: ProductOverviewProps): Rea
 
 const useStyles = createThemedStyles(colors => ({
   storeRow: { marginVertical: -spacing.sm },
-  storeLink: { flexShrink: 1 },
+  storeLink: { flexShrink: 1, paddingVertical: spacing.md },
   pricePanel: {
     paddingHorizontal: 14,
     paddingVertical: 10,
