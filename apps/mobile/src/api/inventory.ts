@@ -34,7 +34,7 @@ export const {
         const patch = dispatch(
           updateQueryData('getStaffStore', {}, store => ({ ...store, paused })),
         );
-        await queryFulfilled.catch(patch.undo);
+        await queryFulfilled.catch(() => patch.undo());
       },
     }),
     updateInventoryItem: buildMutation(builder, inventoryEndpoints.updateInventoryItem, {

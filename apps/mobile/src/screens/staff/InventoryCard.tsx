@@ -6,6 +6,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useUpdateInventoryItemMutation } from '../../api/inventory';
+import { formatLineName } from '../../components/formatLineName';
 import { Badge, type BadgeProps } from '../../design-system/components/Badge';
 import { Card } from '../../design-system/components/Card';
 import { Divider } from '../../design-system/components/Divider';
@@ -14,7 +15,6 @@ import { Column, Row } from '../../design-system/components/Stack';
 import { SwitchRow } from '../../design-system/components/SwitchRow';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useIsOffline } from '../../store/hooks';
-import { formatItemName } from './formatItemName';
 import { ItemImage } from './ItemImage';
 
 const LOW_STOCK = 5;
@@ -31,7 +31,7 @@ export function InventoryCard({ item }: { item: InventoryItem }): ReactNode {
   const isOffline = useIsOffline();
   const showError = useErrorToast();
   const [updateItem] = useUpdateInventoryItemMutation();
-  const name = formatItemName(item);
+  const name = formatLineName(item);
 
   return (
     <Card style={styles.card}>

@@ -4,6 +4,7 @@ import { formatCount } from '@pasyal/core/rules/text';
 import { useState, type ReactNode } from 'react';
 import { useMarkOutOfStockMutation } from '../../api/staffOrders';
 import { ErrorNotice } from '../../components/ErrorNotice';
+import { formatLineName } from '../../components/formatLineName';
 import { SubmitButton } from '../../components/SubmitButton';
 import { Divider } from '../../design-system/components/Divider';
 import { ChoiceRow } from '../../design-system/components/ListRow';
@@ -11,7 +12,6 @@ import { Notice } from '../../design-system/components/Notice';
 import { Sheet } from '../../design-system/components/Sheet';
 import { Text } from '../../design-system/components/Text';
 import { useToast } from '../../design-system/components/Toast';
-import { formatItemName } from './formatItemName';
 import { ItemImage } from './ItemImage';
 import type { OrderSheetProps } from './OrderSheetProps';
 
@@ -64,7 +64,7 @@ export function OutOfStockSheet({ order, isOpen, onClose }: OrderSheetProps): Re
           key={line.id}
           role="checkbox"
           leading={<ItemImage url={line.imageUrl} />}
-          title={formatItemName(line)}
+          title={formatLineName(line)}
           subtitle={`${line.qty} × ${formatPesos(line.unitPriceCentavos)}`}
           isSelected={lineIds.includes(line.id)}
           onPress={() => toggleLine(line.id)}

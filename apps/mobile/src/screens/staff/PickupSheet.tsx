@@ -2,7 +2,7 @@ import type { OrderStatus } from '@pasyal/core/contracts/enums';
 import { formatOrderNumber } from '@pasyal/core/rules/orderLabels';
 import { formatCount } from '@pasyal/core/rules/text';
 import type { ComponentProps, ReactNode } from 'react';
-import { useCompletePickupMutation } from '../../api/staffOrders';
+import { useCompletePickupMutation, useMarkReadyMutation } from '../../api/staffOrders';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { SubmitButton } from '../../components/SubmitButton';
 import { Card } from '../../design-system/components/Card';
@@ -24,7 +24,7 @@ const REFUSALS: Record<Exclude<OrderStatus, 'ready'>, ComponentProps<typeof Noti
   accepted: {
     tone: 'warning',
     title: 'Not ready yet',
-    message: 'Mark it ready under Preparing, then scan again.',
+    message: 'If everything is packed, mark it ready.',
   },
   out_for_delivery: { tone: 'error', title: 'This order is with the rider' },
   completed: { tone: 'error', title: 'Already picked up', message: 'Don’t hand it over again.' },
@@ -32,13 +32,19 @@ const REFUSALS: Record<Exclude<OrderStatus, 'ready'>, ComponentProps<typeof Noti
   rejected: { tone: 'error', title: 'This order was rejected', message: 'Don’t hand it over.' },
 };
 
+interface PickupSheetProps extends OrderSheetProps {
+  pickupCode: string;
+}
+
 export function PickupSheet({
-  order,
+  order: scannedOrder,
   pickupCode,
   isOpen,
   onClose,
-}: OrderSheetProps & { pickupCode: string }): ReactNode {
-  const [completePickup, { error, isSuccess }] = useCompletePickupMutation();
+}: PickupSheetProps): ReactNode {
+  const [markReady, { data: readyOrder, error: readyError }] = useMarkReadyMutation();
+  const [completePickup, { error: pickupError, isSuccess }] = useCompletePickupMutation();
+  const order = readyOrder ?? scannedOrder;
   const unitCount = order.lines.reduce(
     (count, line) => count + (line.outOfStock ? 0 : line.qty),
     0,
@@ -63,7 +69,10 @@ export function PickupSheet({
           <StaffOrderLine key={line.id} line={line} />
         ))}
       </Card>
-      <ErrorNotice error={error} />
+      <ErrorNotice error={readyError ?? pickupError} />
+      {order.status === 'accepted' && (
+        <SubmitButton label="Mark ready" onPress={() => markReady({ subOrderId: order.id })} />
+      )}
       {order.status === 'ready' && !isSuccess && (
         <SubmitButton
           label="Confirm pickup"

@@ -2,7 +2,7 @@ import type { StaffStore } from '@pasyal/core/contracts/inventory';
 import type { StaffOrder, StaffQueue } from '@pasyal/core/contracts/staffOrders';
 import { FlashList } from '@shopify/flash-list';
 import { Fragment, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { EmptyState, type EmptyStateProps } from '../../design-system/components/EmptyState';
 import { SectionHeader } from '../../design-system/components/SectionHeader';
 import { Column } from '../../design-system/components/Stack';
@@ -46,6 +46,7 @@ export function QueueList({ queue, status, store, onRefresh }: QueueListProps): 
   const scrollProps = useScrollProps({ onRefresh });
   const orders = queue.subOrders.filter(order => order.status === status);
   const firstNextDayOrder = orders.find(order => order.isNextDay);
+  const notice = store && <QueueNotice store={store} />;
   // The selection outlives its sheet, which still shows the order while it closes.
   const [selectedOrder, setSelectedOrder] = useState<StaffOrder>();
   const [openSheet, setOpenSheet] = useState<'outOfStock' | 'reject'>();
@@ -57,24 +58,33 @@ export function QueueList({ queue, status, store, onRefresh }: QueueListProps): 
 
   return (
     <>
-      <FlashList
-        {...scrollProps}
-        data={orders}
-        keyExtractor={order => order.id}
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={store && <QueueNotice store={store} />}
-        ListEmptyComponent={<EmptyState {...EMPTY_STATES[status]} />}
-        renderItem={({ item: order }) => (
-          <Column gap="md" style={styles.cell}>
-            {order === firstNextDayOrder && <SectionHeader title="For tomorrow" />}
-            <StaffOrderCard
-              order={order}
-              onOutOfStock={() => showSheet('outOfStock', order)}
-              onReject={() => showSheet('reject', order)}
-            />
-          </Column>
-        )}
-      />
+      {orders.length === 0 ? (
+        <ScrollView
+          {...scrollProps}
+          contentContainerStyle={[scrollProps.contentContainerStyle, styles.emptyContent]}
+        >
+          {notice}
+          <EmptyState {...EMPTY_STATES[status]} />
+        </ScrollView>
+      ) : (
+        <FlashList
+          {...scrollProps}
+          data={orders}
+          keyExtractor={order => order.id}
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListHeaderComponent={notice}
+          renderItem={({ item: order }) => (
+            <Column gap="md" style={styles.cell}>
+              {order === firstNextDayOrder && <SectionHeader title="For tomorrow" />}
+              <StaffOrderCard
+                order={order}
+                onOutOfStock={() => showSheet('outOfStock', order)}
+                onReject={() => showSheet('reject', order)}
+              />
+            </Column>
+          )}
+        />
+      )}
       {selectedOrder && (
         <Fragment key={selectedOrder.id}>
           <OutOfStockSheet
@@ -93,4 +103,7 @@ export function QueueList({ queue, status, store, onRefresh }: QueueListProps): 
   );
 }
 
-const styles = StyleSheet.create({ cell: { paddingBottom: spacing.md } });
+const styles = StyleSheet.create({
+  cell: { paddingBottom: spacing.md },
+  emptyContent: { flexGrow: 1 },
+});

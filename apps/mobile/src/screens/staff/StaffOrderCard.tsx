@@ -87,7 +87,7 @@ function HandoverNotice({ order }: { order: StaffOrder }): ReactNode {
         tone="info"
         icon={Bike}
         title="Waiting for the rider"
-        message="Write the order number on the bag."
+        message="Check the order number when you hand it over."
       />
     );
   }

@@ -1,12 +1,12 @@
 import type { OrderLine } from '@pasyal/core/contracts/orders';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { formatLineName } from '../../components/formatLineName';
 import { Badge } from '../../design-system/components/Badge';
 import { Column, Row } from '../../design-system/components/Stack';
 import { Text } from '../../design-system/components/Text';
 import { createThemedStyles } from '../../design-system/theme';
 import { radius, spacing } from '../../design-system/tokens/layout';
-import { formatItemName } from './formatItemName';
 
 export function StaffOrderLine({ line }: { line: OrderLine }): ReactNode {
   const styles = useStyles();
@@ -23,7 +23,7 @@ export function StaffOrderLine({ line }: { line: OrderLine }): ReactNode {
           color={line.outOfStock ? 'tertiary' : 'primary'}
           style={line.outOfStock && styles.removed}
         >
-          {formatItemName(line)}
+          {formatLineName(line)}
         </Text>
         {line.outOfStock && <Badge tone="error" label="Out of stock" />}
         {!line.outOfStock && line.note !== '' && (

@@ -6,8 +6,10 @@ import { useGetQueueQuery } from '../../api/staffOrders';
 import { HeaderFrame } from '../../components/Header';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { BottomBar } from '../../design-system/components/BottomBar';
 import { Button } from '../../design-system/components/Button';
+import { EmptyState } from '../../design-system/components/EmptyState';
 import { SegmentedControl } from '../../design-system/components/SegmentedControl';
 import { SkeletonBlock } from '../../design-system/components/Skeleton';
 import { useServices } from '../../services/Services';
@@ -24,6 +26,19 @@ const TAB_LABELS: [QueueStatus, string][] = [
   ['ready', 'Ready'],
 ];
 
+function CouponsOnlyState(): ReactNode {
+  return (
+    <ScreenScrollView>
+      <EmptyState
+        illustration="ticket"
+        tint="amber"
+        title="Redeem coupons here"
+        message="This mall has no delivery or pickup. When a shopper shows a coupon, scan it."
+      />
+    </ScreenScrollView>
+  );
+}
+
 export function StaffOrdersScreen(): ReactNode {
   const navigation = useNavigation();
   const { display } = useServices();
@@ -34,6 +49,9 @@ export function StaffOrdersScreen(): ReactNode {
     { pollingInterval: POLLING_INTERVAL_MS, skipPollingIfUnfocused: true },
   );
   const counts = queueQuery.currentData?.counts;
+  // A mall that has just become deals-only can still have orders to finish.
+  const isCouponsOnly =
+    storeQuery.currentData?.fullService === false && queueQuery.currentData?.subOrders.length === 0;
   const tabs = TAB_LABELS.map(([value, label]) => ({
     value,
     label: counts?.[value] ? `${label} ${counts[value]}` : label,
@@ -50,27 +68,31 @@ export function StaffOrdersScreen(): ReactNode {
     <Screen>
       <HeaderFrame>
         <StoreHeader store={storeQuery.currentData} />
-        <SegmentedControl options={tabs} value={status} onChange={setStatus} />
+        {!isCouponsOnly && <SegmentedControl options={tabs} value={status} onChange={setStatus} />}
       </HeaderFrame>
       <QueryView
         query={{ ...queueQuery, refetch }}
         skeleton={<SkeletonBlock height={230} count={3} />}
       >
-        {queue => (
-          <QueueList
-            key={status}
-            queue={queue}
-            status={status}
-            store={storeQuery.currentData}
-            onRefresh={refetch}
-          />
-        )}
+        {queue =>
+          isCouponsOnly ? (
+            <CouponsOnlyState />
+          ) : (
+            <QueueList
+              key={status}
+              queue={queue}
+              status={status}
+              store={storeQuery.currentData}
+              onRefresh={refetch}
+            />
+          )
+        }
       </QueryView>
       <BottomBar>
         <Button
           variant="secondary"
           icon={ScanLine}
-          label="Scan a pickup code or coupon"
+          label={isCouponsOnly ? 'Scan a coupon' : 'Scan a pickup code or coupon'}
           onPress={() => navigation.navigate('StaffScanner')}
         />
       </BottomBar>

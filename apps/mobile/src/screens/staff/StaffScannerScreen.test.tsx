@@ -67,6 +67,14 @@ describe('a pickup code', () => {
     expect(screen.queryByRole('button', { name: 'Confirm pickup' })).toBeNull();
   });
 
+  it('offers the confirmation after Mark ready', async () => {
+    scanCode((await createPickup('accepted')).pickupCode);
+
+    await pressButton('Mark ready');
+
+    expect(await screen.findByRole('button', { name: 'Confirm pickup' })).toBeOnTheScreen();
+  });
+
   it('is refused a second time', async () => {
     const { orderId, pickupCode } = await createPickup('ready');
     await server.advanceOrder(orderId, 'completed');

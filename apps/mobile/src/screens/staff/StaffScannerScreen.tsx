@@ -84,7 +84,7 @@ export function StaffScannerScreen(): ReactNode {
           control={form.control}
           name="code"
           label="Pickup or coupon code"
-          placeholder="Or type it here"
+          placeholder="Can’t scan? Type it here"
           icon={KeyboardIcon}
           autoCapitalize="characters"
           autoComplete="off"

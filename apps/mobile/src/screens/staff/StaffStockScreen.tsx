@@ -10,6 +10,7 @@ import { z } from 'zod';
 import { useGetInventoryItemQuery, useUpdateInventoryItemMutation } from '../../api/inventory';
 import { DiscardChangesGuard } from '../../components/DiscardChangesGuard';
 import { ErrorNotice } from '../../components/ErrorNotice';
+import { formatLineName } from '../../components/formatLineName';
 import { Header } from '../../components/Header';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
@@ -26,7 +27,6 @@ import { Row } from '../../design-system/components/Stack';
 import { SwitchRow } from '../../design-system/components/SwitchRow';
 import { useToast } from '../../design-system/components/Toast';
 import type { ScreenProps } from '../../navigation/params';
-import { formatItemName } from './formatItemName';
 import { ItemImage } from './ItemImage';
 
 const STOCK_INCREMENTS = [1, 10, 50, 100];
@@ -44,13 +44,13 @@ const stockFormSchema = z.object({
 function StockForm({ item }: { item: InventoryItem }): ReactNode {
   const navigation = useNavigation();
   const showToast = useToast();
-  const [updateItem, { error, isLoading, isSuccess }] = useUpdateInventoryItemMutation();
+  const [updateItem, { error }] = useUpdateInventoryItemMutation();
   const form = useForm({
     resolver: zodResolver(stockFormSchema),
     values: { stock: String(item.stock), soldOut: item.soldOut },
     resetOptions: { keepDirtyValues: true },
   });
-  const { dirtyFields, isDirty } = form.formState;
+  const { dirtyFields, isDirty, isSubmitting } = form.formState;
   const isSoldOut = form.watch('soldOut');
 
   const saveItem = form.handleSubmit(async ({ stock, soldOut }) => {
@@ -72,7 +72,7 @@ function StockForm({ item }: { item: InventoryItem }): ReactNode {
         <Card>
           <ListRow
             leading={<ItemImage url={item.imageUrl} />}
-            title={formatItemName(item)}
+            title={formatLineName(item)}
             subtitle={`${formatPrice(item.priceCentavos)} · ${item.sku}`}
           />
           <Divider />
@@ -114,7 +114,7 @@ function StockForm({ item }: { item: InventoryItem }): ReactNode {
         <ErrorNotice error={error} />
         <SubmitButton label="Save" onPress={saveItem} />
       </BottomBar>
-      <DiscardChangesGuard hasChanges={isDirty} isSaving={isLoading || isSuccess} />
+      <DiscardChangesGuard hasChanges={isDirty} isSaving={isSubmitting} />
     </>
   );
 }

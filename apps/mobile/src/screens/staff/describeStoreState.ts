@@ -6,18 +6,12 @@ import type { Tone } from '../../design-system/tokens/colors';
 interface StoreStateDescription {
   label: string;
   tone: Tone;
-  /** Why no new order can arrive. Absent while the store takes orders. */
+  /** Why a store that normally takes orders receives none now. */
   reason?: string;
 }
 
 export function describeStoreState(store: StaffStore, now: Date): StoreStateDescription {
-  if (!store.fullService) {
-    return {
-      label: 'Coupons only',
-      tone: 'info',
-      reason: 'This mall has no delivery or pickup. Scan coupons at your counter.',
-    };
-  }
+  if (!store.fullService) return { label: 'Coupons only', tone: 'info' };
   if (!store.active) {
     return {
       label: 'Hidden',
