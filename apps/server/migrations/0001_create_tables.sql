@@ -588,6 +588,7 @@ CREATE INDEX "products_store_idx" ON "products" USING btree ("store_id");--> sta
 CREATE INDEX "products_name_idx" ON "products" USING btree ("name","id") WHERE archived_at is null;--> statement-breakpoint
 CREATE INDEX "products_name_search_idx" ON "products" USING gin (array_to_tsvector(split_search_words("name"))) WHERE archived_at is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "stores_mall_brand_key" ON "stores" USING btree ("mall_id","brand_id") WHERE archived_at is null;--> statement-breakpoint
+CREATE INDEX "stores_category_idx" ON "stores" USING btree ("mall_id","category");--> statement-breakpoint
 CREATE INDEX "stores_brand_idx" ON "stores" USING btree ("brand_id");--> statement-breakpoint
 CREATE INDEX "variants_product_idx" ON "variants" USING btree ("product_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "variants_store_sku_key" ON "variants" USING btree ("store_id","sku") WHERE archived_at is null;--> statement-breakpoint

@@ -77,6 +77,7 @@ export const stores = pgTable(
     uniqueIndex('stores_mall_brand_key')
       .on(table.mallId, table.brandId)
       .where(sql`archived_at is null`),
+    index('stores_category_idx').on(table.mallId, table.category),
     index('stores_brand_idx').on(table.brandId),
   ],
 );

@@ -46,6 +46,11 @@ type ListingQuery = (db: Queryable) => {
 const sortKeySchema = z.tuple([z.boolean(), z.int(), idSchema]);
 type SortKey = z.infer<typeof sortKeySchema>;
 
+// A search query already selects one mall's listings through its lexeme prefix. Filtering their
+// mall_id as well would make the planner read that mall's whole range of a second index.
+const mallColumn = sql`case when ${sql.placeholder('anyFieldQuery')}::text is null
+  then ${listings.mallId} else ${stores.mallId} end`;
+
 function defineListingQuery(
   name: string,
   sortValue: SQLWrapper,
@@ -63,7 +68,7 @@ function defineListingQuery(
       .innerJoin(stores, eq(stores.id, listings.storeId))
       .where(
         and(
-          matchIfSet('mallId', mallId => eq(listings.mallId, mallId)),
+          matchIfSet('mallId', mallId => eq(mallColumn, mallId)),
           matchIfSet('storeId', storeId => eq(listings.storeId, storeId)),
           matchIfSet('category', category => eq(listings.category, category)),
           matchIfSet('section', section => eq(listings.section, section)),

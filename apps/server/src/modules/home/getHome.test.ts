@@ -11,6 +11,7 @@ import {
 } from '../../../test/helpers/catalog';
 import { createEvent } from '../../../test/helpers/events';
 import { createNotification } from '../../../test/helpers/notifications';
+import { createOrder } from '../../../test/helpers/orders';
 import { createPromo } from '../../../test/helpers/promos';
 import { createCoupon } from '../../../test/helpers/promotions';
 import { createUser } from '../../../test/helpers/users';
@@ -61,12 +62,31 @@ it('omits sold-out products from the popular ones', async () => {
   expect((await getHome()).popularProducts).toMatchObject([{ name: 'Adobo' }]);
 });
 
-it('lists only the food stores that are open', async () => {
-  const { id } = await createStore({ mallId });
-  await createStore({ mallId, openTime: '17:00', closeTime: '01:00' });
-  await createStore({ mallId, category: 'grocery' });
+it('sorts the open restaurants by their most popular product', async () => {
+  await createProduct(await createStore({ mallId, brandName: 'Araw' }), { popularity: 1 });
+  await createProduct(await createStore({ mallId, brandName: 'Tala' }), { popularity: 9 });
 
-  expect((await getHome()).openRestaurants).toMatchObject([{ id }]);
+  expect((await getHome()).openRestaurants).toMatchObject([
+    { brandName: 'Tala' },
+    { brandName: 'Araw' },
+  ]);
+});
+
+it.each([
+  { openTime: '17:00', closeTime: '01:00' },
+  { category: 'grocery' },
+  { active: false },
+] as const)('omits a store with %o from the open restaurants', async overrides => {
+  await createProduct(await createStore({ mallId, ...overrides }));
+
+  expect((await getHome()).openRestaurants).toEqual([]);
+});
+
+it("includes the caller's active order", async () => {
+  const { variant } = await createProduct(await createStore({ mallId }));
+  const { id } = await createOrder({ userId: client.user.id, lines: [{ variantId: variant.id }] });
+
+  expect((await getHome()).activeOrder).toMatchObject({ id, status: 'pending' });
 });
 
 it("counts the mall's visible stores", async () => {
