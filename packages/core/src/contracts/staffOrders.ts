@@ -36,7 +36,7 @@ const staffOrderSchema = z.object({
 export type StaffOrder = z.infer<typeof staffOrderSchema>;
 
 const staffQueueSchema = z.object({
-  /** Up to 100 of each status: those due today first, then oldest first. */
+  /** Up to 300, shared evenly by the statuses. Within a status: due today first, then oldest first. */
   subOrders: z.array(staffOrderSchema),
   counts: z.object({ pending: z.int(), accepted: z.int(), ready: z.int() }),
 });

@@ -9,7 +9,7 @@ import { addresses } from '../../db/schema/users';
 import { ApiError, requireFound } from '../../errors';
 import { findAddedVoucher, findClaimedCoupon } from './cartDiscounts';
 import { getAvailableQty, getUnitPrice, listCatalogItems, type CatalogItem } from './cartItems';
-import { emptyCart, lockCart, saveCartLines } from './cartLines';
+import { emptyCart, listSavedLines, lockCart, saveCartLines } from './cartLines';
 import { getCart } from './priceCart';
 
 type LineInput = InputOf<typeof cartEndpoints.setCartLine>;
@@ -38,29 +38,31 @@ function assertOrderable(item: CatalogItem, qty: number, now: Date): void {
 }
 
 async function writeLine(
-  tx: Transaction,
+  { db, clock }: AppContext,
   userId: string,
   input: LineInput,
-  now: Date,
 ): Promise<void> {
   const { variantId, qty, replaceCart } = input;
-  const cart = await lockCart(tx, userId);
   if (qty === 0) {
-    await tx
+    await db
       .delete(cartLines)
       .where(and(eq(cartLines.userId, userId), eq(cartLines.variantId, variantId)));
     return;
   }
 
-  const [foundItem] = await listCatalogItems(tx, [variantId]);
-  const item = requireFound(foundItem, `variantId ${variantId}`);
-  const line = cart.lines.find(candidate => candidate.variantId === variantId);
+  const now = clock.now();
+  const [items, currentLines] = await Promise.all([
+    listCatalogItems(db, [variantId]),
+    listSavedLines(db, userId),
+  ]);
+  const item = requireFound(items[0], `variantId ${variantId}`);
+  const line = currentLines.find(candidate => candidate.variantId === item.variantId);
   // A shopper can always lower a quantity or edit a note, also to resolve an issue of the line.
   if (qty > (line?.qty ?? 0)) assertOrderable(item, qty, now);
 
   const note = input.note ?? line?.note ?? '';
   const lines = [{ variantId, qty, note, seenPriceCentavos: getUnitPrice(item) }];
-  await saveCartLines(tx, cart, { mallId: item.mallId, lines, replaceCart, now });
+  await saveCartLines(db, { userId, mallId: item.mallId, currentLines, lines, replaceCart, now });
 }
 
 export async function setCartLine(
@@ -68,7 +70,7 @@ export async function setCartLine(
   userId: string,
   input: LineInput,
 ): Promise<Cart> {
-  await runTransaction(context.db, tx => writeLine(tx, userId, input, context.clock.now()));
+  await writeLine(context, userId, input);
   return getCart(context, userId);
 }
 
@@ -107,6 +109,9 @@ export async function updateCart(
 }
 
 export async function clearCart(context: AppContext, userId: string): Promise<Cart> {
-  await runTransaction(context.db, tx => emptyCart(tx, userId));
+  await runTransaction(context.db, async tx => {
+    await lockCart(tx, userId);
+    await emptyCart(tx, userId);
+  });
   return getCart(context, userId);
 }

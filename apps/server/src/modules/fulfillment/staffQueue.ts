@@ -3,14 +3,14 @@ import type { StaffOrder, StaffQueue } from '@pasyal/core/contracts/staffOrders'
 import { getLocalDate } from '@pasyal/core/rules/manilaTime';
 import { getInStockLines, sumLines } from '@pasyal/core/rules/orderAmounts';
 import { getAcceptDueAt } from '@pasyal/core/rules/orderDeadlines';
-import { and, eq, isNotNull, lte, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import type { AppContext } from '../../context';
 import { definePreparedQuery, getOnlyRow } from '../../db/database';
 import { orders, subOrders } from '../../db/schema/orders';
 import { linesJson } from '../orders/orderRecords';
 
-const MAX_COUNT_PER_STATUS = 100;
+const MAX_QUEUE_LENGTH = 300;
 
 /** For sub-orders that have entered their store's queue, so `queuedAt` is never null. */
 const staffOrderColumns = {
@@ -26,13 +26,11 @@ const staffOrderColumns = {
   fulfillmentDate: orders.fulfillmentDate,
 };
 
-const selectQueue = definePreparedQuery(db => {
-  const ranking = db
+const selectQueue = definePreparedQuery(db =>
+  db
     .select({
-      id: subOrders.id,
-      position: sql`row_number() over (partition by ${subOrders.status}
-        order by ${orders.fulfillmentDate}, ${subOrders.queuedAt})`.as('position'),
-      statusCount: sql<number>`count(*) over (partition by ${subOrders.status})`.as('status_count'),
+      ...staffOrderColumns,
+      statusCount: sql<number>`count(*) over (partition by ${subOrders.status})`,
     })
     .from(subOrders)
     .innerJoin(orders, eq(orders.id, subOrders.orderId))
@@ -43,16 +41,14 @@ const selectQueue = definePreparedQuery(db => {
         isNotNull(subOrders.queuedAt),
       ),
     )
-    .as('ranking');
-  return db
-    .select({ ...staffOrderColumns, statusCount: ranking.statusCount })
-    .from(ranking)
-    .innerJoin(subOrders, eq(subOrders.id, ranking.id))
-    .innerJoin(orders, eq(orders.id, subOrders.orderId))
-    .where(lte(ranking.position, MAX_COUNT_PER_STATUS))
-    .orderBy(orders.fulfillmentDate, subOrders.queuedAt, subOrders.id)
-    .prepare('select_staff_queue');
-});
+    // Interleaves the statuses, so that a backlog of one cannot push another past the limit.
+    .orderBy(
+      sql`row_number() over (partition by ${subOrders.status}
+        order by ${orders.fulfillmentDate}, ${subOrders.queuedAt}, ${subOrders.id})`,
+    )
+    .limit(MAX_QUEUE_LENGTH)
+    .prepare('select_staff_queue'),
+);
 
 function serializeStaffOrder(
   row: SelectResultFields<typeof staffOrderColumns>,

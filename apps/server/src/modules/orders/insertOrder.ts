@@ -1,10 +1,10 @@
 import type { PaymentMethod } from '@pasyal/core/contracts/enums';
 import { PICKUP_CODE_LENGTH } from '@pasyal/core/contracts/staffOrders';
-import { isAwaitingPayment } from '@pasyal/core/rules/orderDeadlines';
+import { isAwaitingPayment, type PaymentState } from '@pasyal/core/rules/orderDeadlines';
 import { randomUUID } from 'node:crypto';
 import type { Transaction } from '../../db/database';
 import type { InstallmentPlanRow } from '../../db/schema/catalog';
-import { orderLines, orders, subOrders, type OrderRow } from '../../db/schema/orders';
+import { orderLines, orders, subOrders } from '../../db/schema/orders';
 import { generateDigits, generateReadableCode } from '../../randomCodes';
 import type { PricedCart } from '../carts/priceCart';
 
@@ -23,7 +23,7 @@ export interface Checkout extends PricedCart {
   now: Date;
 }
 
-type OrderValues = Omit<typeof orders.$inferInsert, 'number'>;
+type OrderValues = Omit<typeof orders.$inferInsert, 'number'> & PaymentState;
 
 function buildDeliveryValues({ cart }: Checkout): Partial<OrderValues> {
   if (cart.mode === 'pickup' || !cart.address) return {};
@@ -41,6 +41,7 @@ function buildOrderValues(checkout: Checkout): OrderValues {
     mallId,
     idempotencyKey,
     ...contact,
+    status: 'pending',
     mode: cart.mode,
     ...buildDeliveryValues(checkout),
     sameDay: cart.sameDay?.isSameDay ?? true,
@@ -62,25 +63,26 @@ function buildOrderValues(checkout: Checkout): OrderValues {
   };
 }
 
-async function insertWithUniqueNumber(tx: Transaction, values: OrderValues): Promise<OrderRow> {
+async function insertWithUniqueNumber(tx: Transaction, values: OrderValues): Promise<string> {
   for (let attemptCount = 0; attemptCount < MAX_NUMBER_ATTEMPT_COUNT; attemptCount++) {
     const [order] = await tx
       .insert(orders)
       .values({ ...values, number: generateReadableCode(ORDER_NUMBER_LENGTH) })
       .onConflictDoNothing({ target: orders.number })
-      .returning();
-    if (order) return order;
+      .returning({ id: orders.id });
+    if (order) return order.id;
   }
   throw new Error(`no unused order number in ${MAX_NUMBER_ATTEMPT_COUNT} attempts`);
 }
 
-/** Writes the order, a sub-order for each store, and a copy of each line. */
-export async function insertOrder(tx: Transaction, checkout: Checkout): Promise<OrderRow> {
+/** Writes the order, a sub-order for each store, and a copy of each line. Returns the order's ID. */
+export async function insertOrder(tx: Transaction, checkout: Checkout): Promise<string> {
   const { cart, lines, mallId, now } = checkout;
-  const order = await insertWithUniqueNumber(tx, buildOrderValues(checkout));
+  const order = buildOrderValues(checkout);
+  const orderId = await insertWithUniqueNumber(tx, order);
   const subOrderValues = cart.groups.map(({ store }, sortIndex) => ({
     id: randomUUID(),
-    orderId: order.id,
+    orderId,
     mallId,
     storeId: store.id,
     pickupCode: order.mode === 'pickup' ? generateReadableCode(PICKUP_CODE_LENGTH) : null,
@@ -108,5 +110,5 @@ export async function insertOrder(tx: Transaction, checkout: Checkout): Promise<
   );
   await tx.insert(subOrders).values(subOrderValues);
   await tx.insert(orderLines).values(lineValues);
-  return order;
+  return orderId;
 }

@@ -127,8 +127,7 @@ export async function loadOrder(db: Queryable, orderId: string): Promise<OrderRe
  * Locks the order, which guards its sub-orders, lines, payments and refunds too, and then reads it.
  *
  * To prevent deadlocks, every transaction takes its row locks in this sequence:
- * 1. one cart or one order; 2. a payment; 3. a claimed coupon; 4. an added voucher;
- * 5. variants, in ID order.
+ * one cart, one order, a payment, a claimed coupon, an added voucher, and last variants by ID.
  * Each is FOR NO KEY UPDATE. FOR UPDATE would also wait for the FOR KEY SHARE locks that foreign
  * keys take, and inserts take those in no particular sequence.
  */

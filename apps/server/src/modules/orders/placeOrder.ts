@@ -20,9 +20,9 @@ import { reserveDiscounts } from './discountReservations';
 import { activeOrdersCondition } from './findActiveOrder';
 import { insertOrder, type Checkout } from './insertOrder';
 import { publishOrderChange } from './orderNotifications';
-import { loadOrder, type OrderRecord } from './orderRecords';
+import { loadOrder, lockOrder, type OrderRecord } from './orderRecords';
 import { serializeOrder } from './serializeOrder';
-import { startOrderPayment } from './startOrderPayment';
+import { openAttempt, requestOrderRedirectUrl, type OpenAttempt } from './startOrderPayment';
 import { decrementStock } from './stock';
 
 const MAX_UNPAID_ORDER_COUNT = 5;
@@ -34,6 +34,11 @@ interface Shopper {
   name: string | null;
   phone: string | null;
   unpaidOrderCount: number;
+}
+
+interface PlacedOrder {
+  order: OrderRecord;
+  attempt: OpenAttempt | undefined;
 }
 
 const selectShopper = definePreparedQuery(db => {
@@ -133,27 +138,33 @@ async function prepareCheckout(
   };
 }
 
-async function createOrder(tx: Transaction, checkout: Checkout): Promise<OrderRecord> {
-  const { id: orderId } = await insertOrder(tx, checkout);
-  const order = await loadOrder(tx, orderId);
+async function createOrder(tx: Transaction, checkout: Checkout): Promise<PlacedOrder> {
+  const order = await loadOrder(tx, await insertOrder(tx, checkout));
+  const attempt = await openAttempt(tx, order, checkout.now);
   await reserveDiscounts(tx, order);
   await emptyCart(tx, order.userId);
   if (!isAwaitingPayment(order)) await publishOrderChange(tx, order, order.subOrders);
   // Last, so that the buyers of a popular variant wait for its lock as briefly as possible.
   await decrementStock(tx, checkout.lines);
-  return order;
+  return { order, attempt };
+}
+
+async function resumeOrder(tx: Transaction, orderId: string, now: Date): Promise<PlacedOrder> {
+  const order = await lockOrder(tx, orderId);
+  return { order, attempt: await openAttempt(tx, order, now) };
 }
 
 /** Returns null if the gateway fails: the order is placed, and the shopper retries its payment. */
-async function tryStartPayment(
+async function tryRequestRedirectUrl(
   context: AppContext,
-  { id: orderId, userId }: OrderRecord,
+  order: OrderRecord,
+  attempt: OpenAttempt,
 ): Promise<string | null> {
   try {
-    return await startOrderPayment(context, userId, { orderId });
+    return await requestOrderRedirectUrl(context, order, attempt);
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
-    context.logger.warn({ error, orderId }, 'order placed without a payment page');
+    context.logger.warn({ error, orderId: order.id }, 'order placed without a payment page');
     return null;
   }
 }
@@ -163,14 +174,14 @@ export async function placeOrder(
   userId: string,
   input: OrderInput,
 ): Promise<ResponseOf<typeof orderEndpoints.placeOrder>> {
-  const order = await runTransaction(context.db, async tx => {
+  const { order, attempt } = await runTransaction(context.db, async tx => {
     await lockCart(tx, userId);
     const { placedOrderId, ...shopper } = getOnlyRow(
       await selectShopper(tx).execute({ userId, idempotencyKey: input.idempotencyKey }),
     );
-    if (placedOrderId) return loadOrder(tx, placedOrderId);
+    if (placedOrderId) return resumeOrder(tx, placedOrderId, context.clock.now());
     return createOrder(tx, await prepareCheckout(context, tx, shopper, input));
   });
-  const redirectUrl = isAwaitingPayment(order) ? await tryStartPayment(context, order) : null;
+  const redirectUrl = attempt ? await tryRequestRedirectUrl(context, order, attempt) : null;
   return { order: serializeOrder(order), redirectUrl };
 }

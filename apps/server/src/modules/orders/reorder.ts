@@ -2,14 +2,14 @@ import type { InputOf, ResponseOf } from '@pasyal/core/contracts/endpoint';
 import type { orderEndpoints } from '@pasyal/core/contracts/orders';
 import { getStoreState } from '@pasyal/core/rules/storeHours';
 import type { AppContext } from '../../context';
-import { getOnlyRow, runTransaction } from '../../db/database';
+import { getOnlyRow } from '../../db/database';
 import {
   getAvailableQty,
   getUnitPrice,
   listCatalogItems,
   type CatalogItem,
 } from '../carts/cartItems';
-import { lockCart, saveCartLines } from '../carts/cartLines';
+import { listSavedLines, saveCartLines } from '../carts/cartLines';
 import { getCart } from '../carts/priceCart';
 import { loadOrder, requireOwner } from './orderRecords';
 
@@ -52,9 +52,8 @@ export async function reorder(
       seenPriceCentavos: getUnitPrice(item),
     }));
   if (lines.length > 0) {
-    await runTransaction(db, async tx =>
-      saveCartLines(tx, await lockCart(tx, userId), { mallId, lines, replaceCart, now }),
-    );
+    const currentLines = await listSavedLines(db, userId);
+    await saveCartLines(db, { userId, mallId, currentLines, lines, replaceCart, now });
   }
   return {
     cart: await getCart(context, userId),

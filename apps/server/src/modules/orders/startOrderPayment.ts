@@ -3,9 +3,9 @@ import type { PaymentMethod } from '@pasyal/core/contracts/enums';
 import type { orderEndpoints } from '@pasyal/core/contracts/orders';
 import { getPaymentDueAt } from '@pasyal/core/rules/orderDeadlines';
 import { formatOrderNumber } from '@pasyal/core/rules/orderLabels';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
-import { runTransaction, type Transaction } from '../../db/database';
+import { definePreparedQuery, runTransaction, type Transaction } from '../../db/database';
 import { orders } from '../../db/schema/orders';
 import { payments, type PaymentRow } from '../../db/schema/payments';
 import { ApiError } from '../../errors';
@@ -19,14 +19,9 @@ const RETRY_RATE_LIMIT: RateLimit = { name: 'paymentRetry', maxCount: 30, window
 
 type PaymentInput = InputOf<typeof orderEndpoints.retryPayment>;
 
-function requirePaymentDueAt(order: OrderRecord, now: Date): Date {
-  const dueAt = getPaymentDueAt(order);
-  if (!dueAt || dueAt <= now)
-    throw new ApiError(
-      'ORDER_NOT_PAYABLE',
-      `orderId ${order.id} awaits no payment or is past its deadline`,
-    );
-  return dueAt;
+export interface OpenAttempt {
+  payment: PaymentRow;
+  expiresAt: Date;
 }
 
 function selectMethod(order: OrderRecord, { paymentMethod }: PaymentInput): PaymentMethod {
@@ -38,28 +33,49 @@ function selectMethod(order: OrderRecord, { paymentMethod }: PaymentInput): Paym
   return paymentMethod ?? order.paymentMethod;
 }
 
-/** Reuses the pending attempt of `method`, so that repeating a request cannot charge twice. */
-async function findOrCreateAttempt(
-  tx: Transaction,
-  order: OrderRecord,
-  method: PaymentMethod,
-  now: Date,
-): Promise<PaymentRow> {
-  const { id: orderId, userId, mallId, total: amountCentavos } = order;
-  const [pendingAttempt] = await tx
+const selectPendingAttempt = definePreparedQuery(db =>
+  db
     .select()
     .from(payments)
     .where(
       and(
-        eq(payments.orderId, orderId),
-        eq(payments.method, method),
+        eq(payments.orderId, sql.placeholder('orderId')),
+        eq(payments.method, sql.placeholder('method')),
         eq(payments.status, 'pending'),
       ),
-    );
-  return (
-    pendingAttempt ??
-    createPaymentAttempt(tx, { orderId, userId, mallId, method, amountCentavos, createdAt: now })
-  );
+    )
+    .prepare('select_pending_attempt'),
+);
+
+/**
+ * Returns undefined unless `order` can be paid at `now`. Reuses the pending attempt of the order's
+ * method, so that repeating a request cannot charge twice. `order` is locked, or new in `tx`.
+ */
+export async function openAttempt(
+  tx: Transaction,
+  order: OrderRecord,
+  now: Date,
+): Promise<OpenAttempt | undefined> {
+  const expiresAt = getPaymentDueAt(order);
+  if (!expiresAt || expiresAt <= now) return undefined;
+
+  const { id: orderId, userId, mallId, paymentMethod: method, total: amountCentavos } = order;
+  const [pendingAttempt] = await selectPendingAttempt(tx).execute({ orderId, method });
+  const newAttempt = { orderId, userId, mallId, method, amountCentavos, createdAt: now };
+  return { payment: pendingAttempt ?? (await createPaymentAttempt(tx, newAttempt)), expiresAt };
+}
+
+export function requestOrderRedirectUrl(
+  context: AppContext,
+  order: OrderRecord,
+  { payment, expiresAt }: OpenAttempt,
+): Promise<string> {
+  return requestRedirectUrl(context, payment, {
+    description: `Pasyal order ${formatOrderNumber(order.number)}`,
+    returnLink: `orders/${order.id}`,
+    installment: getInstallmentTerms(order),
+    expiresAt,
+  });
 }
 
 /** Returns the URL of the gateway's page for paying the order. */
@@ -68,11 +84,16 @@ export async function startOrderPayment(
   userId: string,
   input: PaymentInput,
 ): Promise<string> {
-  const now = context.clock.now();
-  const { order, payment, expiresAt } = await runTransaction(context.db, async tx => {
+  const { order, attempt } = await runTransaction(context.db, async tx => {
     const order = requireOwner(await lockOrder(tx, input.orderId), userId);
-    const expiresAt = requirePaymentDueAt(order, now);
     const paymentMethod = selectMethod(order, input);
+    const attempt = await openAttempt(tx, { ...order, paymentMethod }, context.clock.now());
+    if (!attempt)
+      throw new ApiError(
+        'ORDER_NOT_PAYABLE',
+        `orderId ${order.id} awaits no payment or is past its deadline`,
+      );
+
     if (paymentMethod !== order.paymentMethod || order.paymentStatus === 'failed') {
       await tx
         .update(orders)
@@ -80,14 +101,9 @@ export async function startOrderPayment(
         .where(eq(orders.id, order.id));
       await publishOrderChange(tx, order, []);
     }
-    return { order, expiresAt, payment: await findOrCreateAttempt(tx, order, paymentMethod, now) };
+    return { order, attempt };
   });
-  return requestRedirectUrl(context, payment, {
-    description: `Pasyal order ${formatOrderNumber(order.number)}`,
-    returnLink: `orders/${order.id}`,
-    installment: getInstallmentTerms(order),
-    expiresAt,
-  });
+  return requestOrderRedirectUrl(context, order, attempt);
 }
 
 export async function retryPayment(

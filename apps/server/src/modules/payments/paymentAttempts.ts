@@ -1,7 +1,8 @@
 import { paymentEndpoints } from '@pasyal/core/contracts/payments';
 import { addSeconds } from 'date-fns/addSeconds';
+import { sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
-import { getOnlyRow, type Transaction } from '../../db/database';
+import { definePreparedQuery, getOnlyRow, type Transaction } from '../../db/database';
 import { payments, type PaymentRow } from '../../db/schema/payments';
 import { ApiError } from '../../errors';
 import type { PaymentGateway, PaymentRequest } from '../../providers/PaymentGateway';
@@ -23,6 +24,23 @@ interface PaymentPageOptions extends Pick<
   returnLink: string;
 }
 
+const insertAttempt = definePreparedQuery(db =>
+  db
+    .insert(payments)
+    .values({
+      userId: sql.placeholder('userId'),
+      mallId: sql.placeholder('mallId'),
+      orderId: sql.placeholder('orderId'),
+      parkingSessionId: sql.placeholder('parkingSessionId'),
+      method: sql.placeholder('method'),
+      amountCentavos: sql.placeholder('amountCentavos'),
+      createdAt: sql.placeholder('createdAt'),
+      nextCheckAt: sql.placeholder('nextCheckAt'),
+    })
+    .returning()
+    .prepare('insert_payment_attempt'),
+);
+
 /** Throws PAYMENT_METHOD_UNAVAILABLE if the server has no gateway configured. */
 export function getPaymentGateway({ paymentGateway }: AppContext): PaymentGateway {
   if (!paymentGateway)
@@ -35,12 +53,8 @@ export async function createPaymentAttempt(
   attempt: NewAttempt,
 ): Promise<PaymentRow> {
   const nextCheckAt = addSeconds(attempt.createdAt, STATUS_CHECK_DELAY_SECONDS);
-  return getOnlyRow(
-    await tx
-      .insert(payments)
-      .values({ ...attempt, nextCheckAt })
-      .returning(),
-  );
+  const values = { orderId: null, parkingSessionId: null, ...attempt, nextCheckAt };
+  return getOnlyRow(await insertAttempt(tx).execute(values));
 }
 
 /**
