@@ -19,6 +19,7 @@ import { useMall } from '../store/hooks';
 import { RemoteImage } from './RemoteImage';
 
 const IMAGE_SIZE = 72;
+const NO_BREAK_SPACE = '\u00A0';
 
 const REGISTERED_BADGE: BadgeProps = { tone: 'success', icon: Check, label: 'You’re going' };
 const STATE_BADGES: Record<EventState, BadgeProps | undefined> = {
@@ -52,7 +53,7 @@ export function EventRow({
       />
       <Column fill>
         <Text variant="footnoteBold" color="error" style={styles.date}>
-          {formatInManila(event.startsAt, 'EEE, MMM d · h:mm a')}
+          {formatInManila(event.startsAt, `EEE, MMM d · h:mm${NO_BREAK_SPACE}a`)}
         </Text>
         <Text variant="bodyBold" numberOfLines={3}>
           {event.title}
@@ -83,6 +84,7 @@ export function EventCard({ event, destination = 'Event' }: EventCardProps): Rea
   const isAttending = useIsRegistered(event.id) && (state === 'open' || state === 'full');
   const badge = isAttending ? REGISTERED_BADGE : STATE_BADGES[state];
   const location = event.mallId === mall.id ? event.venue : `${event.venue}, ${event.mallName}`;
+  const availability = formatAvailability(event).replaceAll(' ', NO_BREAK_SPACE);
 
   return (
     <Card
@@ -91,7 +93,7 @@ export function EventCard({ event, destination = 'Event' }: EventCardProps): Rea
     >
       <EventRow
         event={event}
-        caption={badge ? location : `${location} · ${formatAvailability(event)}`}
+        caption={badge ? location : `${location} · ${availability}`}
         badge={badge}
         trailing={<Icon icon={ChevronRight} color="tertiary" />}
       />

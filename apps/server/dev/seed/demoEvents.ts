@@ -20,7 +20,7 @@ export const PET_PARADE: DemoEvent = {
   capacity: 60,
   registeredCount: 48,
   emojis: ['bone', 'dog-face', 'trophy'],
-  background: ['#FEF3D3', '#F2B84B'],
+  background: ['#FDE6A8', '#D97A12'],
 };
 
 export const ACOUSTIC_NIGHT: DemoEvent = {
@@ -33,12 +33,12 @@ export const ACOUSTIC_NIGHT: DemoEvent = {
   capacity: 200,
   registeredCount: 115,
   emojis: ['musical-notes', 'guitar', 'microphone'],
-  background: ['#F3E8FF', '#A879E6'],
+  background: ['#E4CFFF', '#6D35C4'],
 };
 
 export const BAKING_CLASS: DemoEvent = {
   title: 'Ube cupcake workshop',
-  venue: 'Demo Kitchen',
+  venue: 'Kitchen Studio',
   description:
     'Mix, bake and frost half a dozen ube cupcakes in a small hands-on class, then take them home.\n\nIngredients and aprons are provided. For ages 12 and up.',
   daysFromToday: 11,
@@ -46,7 +46,7 @@ export const BAKING_CLASS: DemoEvent = {
   capacity: 10,
   registeredCount: 9,
   emojis: ['egg', 'cupcake', 'butter'],
-  background: ['#FEE9E4', '#F08C8C'],
+  background: ['#FFD9D2', '#D13B5C'],
 };
 
 export const GAMING_CUP: DemoEvent = {
@@ -59,7 +59,7 @@ export const GAMING_CUP: DemoEvent = {
   capacity: 80,
   registeredCount: 80,
   emojis: ['headphone', 'video-game', 'trophy'],
-  background: ['#DFF0FD', '#5B9BE6'],
+  background: ['#C4E3FC', '#2459C2'],
 };
 
 export const FUN_RUN: DemoEvent = {
@@ -72,7 +72,7 @@ export const FUN_RUN: DemoEvent = {
   capacity: 500,
   registeredCount: 212,
   emojis: ['sun', 'running-shoe', 'sports-medal'],
-  background: ['#E3F7E8', '#4FB878'],
+  background: ['#CDF2D8', '#17854A'],
 };
 
 export const ART_MORNING: DemoEvent = {
@@ -85,7 +85,7 @@ export const ART_MORNING: DemoEvent = {
   capacity: 40,
   registeredCount: 14,
   emojis: ['crayon', 'artist-palette', 'kite'],
-  background: ['#DAF6F0', '#3FB5A5'],
+  background: ['#BDF0E6', '#0F7F76'],
 };
 
 export const DEMO_EVENTS = [

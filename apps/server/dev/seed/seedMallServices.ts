@@ -15,8 +15,11 @@ import type { SeedContext } from './SeedContext';
 
 const HOURS_SINCE_SHOPPER_JOINED = 72;
 
-/** The side emojis lie outside the center square, which is all that a card shows. */
-function createEventArtwork({ emojis: [left, center, right], background }: DemoEvent): Artwork {
+/** The side emojis lie outside the center square, which is all that an event card shows. */
+function createWideArtwork(
+  [left, center, right]: [string, string, string],
+  background: Artwork['background'],
+): Artwork {
   return {
     width: 1_170,
     height: 600,
@@ -34,8 +37,8 @@ async function seedEvent(
   { tx, now, mediaStorage, malls, mainMall }: SeedContext,
   demoEvent: DemoEvent,
 ): Promise<string> {
-  const { title, venue, description, capacity, registeredCount } = demoEvent;
-  const imageUrl = await saveArtwork(mediaStorage, createEventArtwork(demoEvent));
+  const { title, venue, description, capacity, registeredCount, emojis, background } = demoEvent;
+  const imageUrl = await saveArtwork(mediaStorage, createWideArtwork(emojis, background));
   const localDate = addLocalDays(getLocalDate(now), demoEvent.daysFromToday);
   const startsAt = getInstant(localDate, demoEvent.localTime);
   const event = { title, venue, description, capacity, registeredCount, imageUrl, startsAt };
@@ -67,7 +70,7 @@ async function seedCommunity(
       body,
       exclusive,
       imageUrl:
-        emojis && (await saveArtwork(mediaStorage, createCoverArtwork(emojis, [tint, tint]))),
+        emojis && (await saveArtwork(mediaStorage, createWideArtwork(emojis, [tint, tint]))),
       eventId: event && eventIds.get(event),
       createdAt: subHours(now, hoursAgo),
     });

@@ -11,7 +11,7 @@ import { PagedList } from '../../components/PagedList';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
-import type { ButtonProps } from '../../design-system/components/Button';
+import { Button, type ButtonProps } from '../../design-system/components/Button';
 import { EmptyState } from '../../design-system/components/EmptyState';
 import { SegmentedControl } from '../../design-system/components/SegmentedControl';
 import { SkeletonBlock } from '../../design-system/components/Skeleton';
@@ -62,7 +62,9 @@ function JoinedList({ discoverAction }: { discoverAction: ButtonProps }): ReactN
           {communities.map(community => (
             <CommunityCard key={community.id} community={community} />
           ))}
-          {communities.length === 0 && (
+          {communities.length > 0 ? (
+            <Button variant="secondary" {...discoverAction} />
+          ) : (
             <EmptyState
               illustration="heart"
               tint="red"

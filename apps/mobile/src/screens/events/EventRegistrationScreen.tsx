@@ -54,7 +54,7 @@ function RegistrationForm({
   const user = useUser();
   const now = useNow();
   const showToast = useToast();
-  const [saveRegistration, { error, isLoading, isSuccess }] = useSaveRegistrationMutation();
+  const [saveRegistration, { error }] = useSaveRegistrationMutation();
   const { registration } = event;
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(registrationFormSchema),
@@ -91,7 +91,7 @@ function RegistrationForm({
         <Card>
           <ListRow
             title="How many are coming?"
-            subtitle={`Including you · ${formatAvailability(event)}`}
+            subtitle="Including you"
             trailing={
               <Stepper
                 label="headcount"
@@ -104,7 +104,7 @@ function RegistrationForm({
           />
         </Card>
         <Text variant="caption" color="tertiary">
-          {`One ticket admits up to ${MAX_HEADCOUNT} people. You can change or cancel it until the event starts.`}
+          {`${formatAvailability(event)}. One ticket admits up to ${MAX_HEADCOUNT} people. You can change or cancel it until the event starts.`}
         </Text>
       </ScreenScrollView>
       <BottomBar>
@@ -117,7 +117,7 @@ function RegistrationForm({
           onPress={submitForm}
         />
       </BottomBar>
-      <DiscardChangesGuard hasChanges={formState.isDirty} isSaving={isLoading || isSuccess} />
+      <DiscardChangesGuard hasChanges={formState.isDirty} isSaving={formState.isSubmitting} />
     </>
   );
 }

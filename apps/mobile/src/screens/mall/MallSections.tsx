@@ -84,7 +84,7 @@ export function CommunitySection({ query }: { query: QueryResult<JoinedCommunity
           <ListRow
             leading={<IllustrationTile name="speech" tint="teal" size={52} />}
             title="Find your people"
-            subtitle="Join for members-only posts and perks"
+            subtitle="Get members-only posts and perks"
             onPress={openDiscover}
           />
         </Card>

@@ -12,13 +12,20 @@ interface ServiceTileProps {
   label: string;
   illustration: IllustrationName;
   onPress: () => void;
+  isWide?: boolean;
 }
 
-function ServiceTile({ label, illustration, onPress }: ServiceTileProps): ReactNode {
+function ServiceTile({ label, illustration, onPress, isWide }: ServiceTileProps): ReactNode {
   return (
-    <Card onPress={onPress} style={styles.tile}>
+    <Card onPress={onPress} style={[styles.tile, isWide && styles.wideTile]}>
       <Illustration name={illustration} size={40} />
-      <Text variant="footnoteBold" align="center" maxFontSizeMultiplier={1.5} style={styles.label}>
+      <Text
+        variant="footnoteBold"
+        align="center"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.4}
+      >
         {label}
       </Text>
     </Card>
@@ -47,6 +54,7 @@ export function ServiceTiles({ hasCommunities }: { hasCommunities: boolean }): R
       <ServiceTile
         label="Communities"
         illustration="speech"
+        isWide
         onPress={() =>
           navigation.navigate('Communities', { tab: hasCommunities ? 'feed' : 'discover' })
         }
@@ -56,13 +64,13 @@ export function ServiceTiles({ hasCommunities }: { hasCommunities: boolean }): R
 }
 
 const styles = StyleSheet.create({
-  // A tile is never narrower than its label, so no label breaks on a small phone or with large text.
   tile: {
-    flexGrow: 1,
+    flex: 1,
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: spacing.xs,
     paddingVertical: 10,
   },
-  label: { minWidth: 48 },
+  // Fits "Communities", the longest label, on a 320 pt screen.
+  wideTile: { minWidth: 92 },
 });
