@@ -1,12 +1,13 @@
 import type { Order } from '@pasyal/core/contracts/orders';
 import { formatPesos } from '@pasyal/core/rules/money';
 import { PAYMENT_METHOD_LABELS } from '@pasyal/core/rules/orderLabels';
+import { isVoidedStatus } from '@pasyal/core/rules/orderStatus';
 import type { ReactNode } from 'react';
 import { BillRows } from '../../components/BillRows';
 import { AmountRow } from '../../design-system/components/AmountRow';
 import { DashedDivider } from '../../design-system/components/Divider';
 import { Column } from '../../design-system/components/Stack';
-import { isCancelled, wasCharged } from './orderState';
+import { wasCharged } from './orderState';
 
 function getCancelledAmountLabel(order: Order): string {
   if (!wasCharged(order)) return 'Not charged';
@@ -16,7 +17,8 @@ function getCancelledAmountLabel(order: Order): string {
 }
 
 function getTotalLabel(order: Order): string {
-  if (wasCharged(order) || isCancelled(order)) return order.installment ? 'Total' : 'You paid';
+  if (wasCharged(order) || isVoidedStatus(order.status))
+    return order.installment ? 'Total' : 'You paid';
   return order.paymentMethod === 'cod' ? 'Pay on delivery' : 'Amount due';
 }
 

@@ -6,6 +6,7 @@ import {
   formatOrderStatus,
   ORDER_MODE_LABELS,
 } from '@pasyal/core/rules/orderLabels';
+import { isActiveStatus, isVoidedStatus } from '@pasyal/core/rules/orderStatus';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
@@ -19,13 +20,12 @@ import { Icon } from '../../design-system/components/Icon';
 import { Column, Row } from '../../design-system/components/Stack';
 import { Text } from '../../design-system/components/Text';
 import { useNow } from '../../hooks/useNow';
-import { isActive, isCancelled } from './orderState';
 
 const MAX_THUMBNAIL_COUNT = 3;
 
 function getActionLabel(order: Order): string {
   if (order.paymentDueAt) return order.paymentStatus === 'failed' ? 'Retry payment' : 'Pay now';
-  if (!isActive(order)) return 'View order';
+  if (!isActiveStatus(order.status)) return 'View order';
   return order.mode === 'pickup' ? 'Show pickup code' : 'Track order';
 }
 
@@ -57,8 +57,8 @@ export function OrderCard({ order }: { order: Order }): ReactNode {
       </Row>
       <NotchedDivider />
       <Row wrap justify="space-between">
-        <Text variant="price" color={isCancelled(order) ? 'tertiary' : 'primary'}>
-          {formatPesos(isCancelled(order) ? order.total : order.netTotal)}
+        <Text variant="price" color={isVoidedStatus(order.status) ? 'tertiary' : 'primary'}>
+          {formatPesos(isVoidedStatus(order.status) ? order.total : order.netTotal)}
         </Text>
         <Row gap="xs">
           <Text variant="label" color="accent">

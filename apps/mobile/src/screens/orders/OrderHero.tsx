@@ -2,6 +2,7 @@ import type { Order } from '@pasyal/core/contracts/orders';
 import { formatTime } from '@pasyal/core/rules/manilaTime';
 import { formatOrderStatus, STATUS_REASON_LABELS } from '@pasyal/core/rules/orderLabels';
 import { formatCode } from '@pasyal/core/rules/text';
+import { isActiveStatus } from '@pasyal/core/rules/orderStatus';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { getOrderAppearance } from '../../components/orderAppearance';
@@ -13,7 +14,7 @@ import { Text } from '../../design-system/components/Text';
 import { palette } from '../../design-system/tokens/colors';
 import { radius, spacing } from '../../design-system/tokens/layout';
 import { useNow } from '../../hooks/useNow';
-import { describeArrival, isActive, wasCharged } from './orderState';
+import { describeArrival, wasCharged } from './orderState';
 
 function describeCancellation(order: Order): string {
   const [reason, ...otherReasons] = new Set(order.subOrders.map(subOrder => subOrder.reason));
@@ -50,7 +51,9 @@ export function OrderHero({ order }: { order: Order }): ReactNode {
         borderRadius={radius.banner}
       />
       <Column fill gap="xs" align="flex-start">
-        {isActive(order) && <Badge tone="gold" label={describeArrival(order, now).toUpperCase()} />}
+        {isActiveStatus(order.status) && (
+          <Badge tone="gold" label={describeArrival(order, now).toUpperCase()} />
+        )}
         <Text variant="title" color="white" role="heading" aria-live="polite">
           {formatOrderStatus(order)}
         </Text>

@@ -1,6 +1,7 @@
 import type { Order } from '@pasyal/core/contracts/orders';
 import { formatAddress, formatAddressLabel } from '@pasyal/core/rules/address';
 import { formatMobileNumber } from '@pasyal/core/rules/mobileNumber';
+import { isActiveStatus } from '@pasyal/core/rules/orderStatus';
 import { useNavigation } from '@react-navigation/native';
 import Bike from 'lucide-react-native/icons/bike';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -19,7 +20,6 @@ import { useMall } from '../../store/hooks';
 import { CancelOrderButton } from './CancelOrderButton';
 import { OrderBill, PaymentRows } from './OrderBill';
 import { OrderHero } from './OrderHero';
-import { isActive } from './orderState';
 import { RefundNotices } from './RefundNotices';
 import { ReorderButton } from './ReorderButton';
 import { SubOrderCard } from './SubOrderCard';
@@ -34,7 +34,7 @@ export function OrderTracking({ order, onRefresh }: OrderTrackingProps): ReactNo
   const { deskPhone } = order.mall;
   const navigation = useNavigation();
   const callNumber = usePhoneCall();
-  const isActivePickup = order.mode === 'pickup' && isActive(order);
+  const isActivePickup = order.mode === 'pickup' && isActiveStatus(order.status);
   // The Parking screen takes tickets of the chosen mall only.
   const offersParking = useMall().id === order.mall.id && order.mall.parkingEnabled;
 
@@ -99,7 +99,7 @@ export function OrderTracking({ order, onRefresh }: OrderTrackingProps): ReactNo
           />
         )}
       </ScreenScrollView>
-      {!isActive(order) && (
+      {!isActiveStatus(order.status) && (
         <BottomBar>
           <ReorderButton order={order} />
         </BottomBar>

@@ -1,5 +1,6 @@
 import type { Order } from '@pasyal/core/contracts/orders';
 import { DIRECT_PAYMENT_METHODS } from '@pasyal/core/contracts/payments';
+import { formatCountdown } from '@pasyal/core/rules/countdown';
 import { formatTime } from '@pasyal/core/rules/manilaTime';
 import { formatPesos } from '@pasyal/core/rules/money';
 import { PAYMENT_METHOD_LABELS } from '@pasyal/core/rules/orderLabels';
@@ -40,10 +41,6 @@ const PENDING_CONTENT = {
   actionLabel: 'Pay now',
 } as const;
 
-function formatCountdown(seconds: number): string {
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')} left`;
-}
-
 interface PaymentDueProps {
   order: Order;
   dueAt: string;
@@ -58,7 +55,7 @@ export function PaymentDue({ order, dueAt, onRefresh }: PaymentDueProps): ReactN
   const [newMethod, setNewMethod] = useState<(typeof DIRECT_PAYMENT_METHODS)[number]>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const selectedMethod = newMethod ?? order.paymentMethod;
-  const remainingSeconds = Math.max(0, Math.ceil((Date.parse(dueAt) - now.getTime()) / 1_000));
+  const remainingMs = Math.max(0, Date.parse(dueAt) - now.getTime());
   const { actionLabel, message, ...content } =
     order.paymentStatus === 'failed' ? FAILED_CONTENT : PENDING_CONTENT;
 
@@ -77,7 +74,7 @@ export function PaymentDue({ order, dueAt, onRefresh }: PaymentDueProps): ReactN
           <Row role="timer" style={styles.countdown}>
             <Icon icon={Timer} color="warning" size={16} />
             <Text variant="price" color="warning">
-              {formatCountdown(remainingSeconds)}
+              {`${formatCountdown(remainingMs)} left`}
             </Text>
           </Row>
           {!order.installment && (
@@ -94,7 +91,7 @@ export function PaymentDue({ order, dueAt, onRefresh }: PaymentDueProps): ReactN
         <SubmitButton
           label={`${actionLabel} · ${formatPesos(order.total)}`}
           disabledReason={
-            remainingSeconds === 0 ? 'Time’s up, so we’re cancelling this order.' : undefined
+            remainingMs === 0 ? 'Time’s up, so we’re cancelling this order.' : undefined
           }
           onPress={startPayment}
         />

@@ -7,6 +7,7 @@ import {
   ORDER_STATUS_LABELS,
   PAYMENT_STATUS_LABELS,
 } from '@pasyal/core/rules/orderLabels';
+import { isVoidedStatus } from '@pasyal/core/rules/orderStatus';
 import type { ReactNode } from 'react';
 import { formatLineName } from '../../components/formatLineName';
 import { Header } from '../../components/Header';
@@ -24,7 +25,6 @@ import { Column, Row } from '../../design-system/components/Stack';
 import { Text } from '../../design-system/components/Text';
 import type { ScreenProps } from '../../navigation/params';
 import { OrderBill, PaymentRows } from './OrderBill';
-import { isCancelled } from './orderState';
 import { useOrder } from './useOrder';
 
 const PAYMENT_TONES = {
@@ -39,7 +39,7 @@ function SubOrderLines({ subOrder }: { subOrder: SubOrder }): ReactNode {
     <Column gap="xs">
       <Row wrap justify="space-between">
         <Text variant="label">{subOrder.store.brand.name}</Text>
-        {isCancelled(subOrder) && (
+        {isVoidedStatus(subOrder.status) && (
           <Badge tone="error" label={ORDER_STATUS_LABELS[subOrder.status]} />
         )}
       </Row>

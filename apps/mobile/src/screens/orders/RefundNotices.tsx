@@ -2,10 +2,10 @@ import type { PaymentMethod } from '@pasyal/core/contracts/enums';
 import type { Order } from '@pasyal/core/contracts/orders';
 import { formatPesos } from '@pasyal/core/rules/money';
 import { REFUND_REASON_LABELS } from '@pasyal/core/rules/orderLabels';
+import { isActiveStatus } from '@pasyal/core/rules/orderStatus';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { Notice } from '../../design-system/components/Notice';
-import { isActive } from './orderState';
 
 const REFUND_DESTINATIONS: Record<PaymentMethod, string> = {
   card: 'your card',
@@ -36,7 +36,7 @@ export function RefundNotices({ order, subOrderId }: RefundNoticesProps): ReactN
             : `Refunding ${formatPesos(amountCentavos)} to ${destination}`
         }
         message={
-          subOrderId && isActive(order)
+          subOrderId && isActiveStatus(order.status)
             ? 'The rest of your order continues.'
             : REFUND_REASON_LABELS[reason]
         }

@@ -3,6 +3,7 @@ import { formatLocalTime } from '@pasyal/core/rules/manilaTime';
 import { formatPesos } from '@pasyal/core/rules/money';
 import { ORDER_STATUS_LABELS, STATUS_REASON_LABELS } from '@pasyal/core/rules/orderLabels';
 import { formatCode } from '@pasyal/core/rules/text';
+import { isVoidedStatus } from '@pasyal/core/rules/orderStatus';
 import type { ReactNode } from 'react';
 import { BrandLogo } from '../../components/BrandLogo';
 import { formatLineName } from '../../components/formatLineName';
@@ -16,7 +17,6 @@ import { QrCode } from '../../design-system/components/QrCode';
 import { Column, Row } from '../../design-system/components/Stack';
 import { Text } from '../../design-system/components/Text';
 import { CancelOrderButton } from './CancelOrderButton';
-import { isCancelled } from './orderState';
 import { RefundNotices } from './RefundNotices';
 import { StatusTimeline } from './StatusTimeline';
 
@@ -50,7 +50,9 @@ function OrderLineRow({ line }: { line: OrderLine }): ReactNode {
 
 export function SubOrderCard({ order, subOrder }: { order: Order; subOrder: SubOrder }): ReactNode {
   const { store, pickupCode, status } = subOrder;
-  const hasOtherParts = order.subOrders.some(other => other !== subOrder && !isCancelled(other));
+  const hasOtherParts = order.subOrders.some(
+    other => other !== subOrder && !isVoidedStatus(other.status),
+  );
 
   return (
     <Card role="group" aria-label={store.brand.name}>
@@ -73,7 +75,7 @@ export function SubOrderCard({ order, subOrder }: { order: Order; subOrder: SubO
           <Divider />
         </>
       )}
-      {!isCancelled(subOrder) && <StatusTimeline order={order} subOrder={subOrder} />}
+      {!isVoidedStatus(subOrder.status) && <StatusTimeline order={order} subOrder={subOrder} />}
       <Divider />
       {subOrder.lines.map(line => (
         <OrderLineRow key={line.id} line={line} />

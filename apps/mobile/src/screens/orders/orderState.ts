@@ -1,15 +1,5 @@
-import type { OrderStatus } from '@pasyal/core/contracts/enums';
 import type { Order } from '@pasyal/core/contracts/orders';
 import { formatDay, getInstant, type Instant } from '@pasyal/core/rules/manilaTime';
-
-/** True for a rejected order or sub-order too. */
-export function isCancelled({ status }: { status: OrderStatus }): boolean {
-  return status === 'cancelled' || status === 'rejected';
-}
-
-export function isActive(order: { status: OrderStatus }): boolean {
-  return order.status !== 'completed' && !isCancelled(order);
-}
 
 export function wasCharged({ paymentStatus }: Order): boolean {
   return paymentStatus === 'paid' || paymentStatus === 'refunded';

@@ -1,0 +1,131 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { fillField, pressButton, pressControl } from '../../../test/actions';
+import { server, useAppServer } from '../../../test/appServer';
+import { renderSignedInApp } from '../../../test/renderApp';
+import { addCartItem, createShopper, openCart } from '../../../test/shopping';
+
+useAppServer();
+
+it('saves the last of several rapid quantity changes', async () => {
+  const shopper = await createShopper();
+  await addCartItem(shopper, { name: 'Sisig' });
+  await openCart(shopper);
+
+  for (const action of ['Increase', 'Increase', 'Increase', 'Decrease'])
+    fireEvent.press(screen.getByLabelText(`${action} Sisig`));
+
+  expect(await screen.findByLabelText('Subtotal: ₱300.00')).toBeOnTheScreen();
+});
+
+it('rolls back a quantity that the server refuses', async () => {
+  const shopper = await createShopper();
+  const { storeId } = await addCartItem(shopper, { name: 'Sisig' });
+  await openCart(shopper);
+  await server.updateStore(storeId, { paused: true });
+
+  await pressButton('Increase Sisig');
+  expect(screen.getByText('₱200')).toBeOnTheScreen();
+
+  await screen.findByText('This store isn’t taking orders right now.');
+  expect(screen.getByText('₱100')).toBeOnTheScreen();
+});
+
+it('saves a note on a line', async () => {
+  const shopper = await createShopper();
+  await addCartItem(shopper);
+  await openCart(shopper);
+
+  await pressButton(/Add a note/);
+  await fillField('Your note', 'No chili');
+  await pressButton('Save note');
+
+  expect(await screen.findByText('No chili')).toBeOnTheScreen();
+});
+
+it('prices the delivery for another address', async () => {
+  const shopper = await createShopper();
+  const { id: userId, mall } = shopper;
+  await server.createAddress({ userId, mall, distanceKm: 8, label: 'Work', isDefault: false });
+  await addCartItem(shopper);
+  await openCart(shopper);
+
+  await pressButton('Change address');
+  await pressControl('radio', /Work · 8.0 km/);
+
+  expect(await screen.findByLabelText('Delivery fee: ₱109.00')).toBeOnTheScreen();
+});
+
+it('switches a next-day meal to pickup in one tap', async () => {
+  const shopper = await createShopper({ distanceKm: 12 });
+  await addCartItem(shopper, { category: 'food' });
+  await openCart(shopper);
+
+  await pressButton('Pick up today instead');
+
+  expect(await screen.findByLabelText('Pickup: Free')).toBeOnTheScreen();
+});
+
+it('disables Checkout while a line is sold out', async () => {
+  const shopper = await createShopper();
+  const { variant } = await addCartItem(shopper);
+  await server.updateVariant(variant.id, { stock: 0 });
+
+  await openCart(shopper);
+
+  expect(screen.getByText('Sold out')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Checkout' })).toBeDisabled();
+});
+
+it('lowers a quantity above the stock to the stock in one tap', async () => {
+  const shopper = await createShopper();
+  const { variant } = await addCartItem(shopper, { name: 'Sisig', qty: 5 });
+  await server.updateVariant(variant.id, { stock: 2 });
+  await openCart(shopper);
+
+  await pressButton('Decrease Sisig');
+
+  expect(await screen.findByLabelText('Subtotal: ₱200.00')).toBeOnTheScreen();
+});
+
+it('says why a voucher no longer applies', async () => {
+  const shopper = await createShopper();
+  await addCartItem(shopper, { name: 'Sisig', qty: 2 });
+  const { id: voucherId } = await server.createVoucher({ code: 'HELLO50', minSpend: 15_000 });
+  await server.createUserVoucher({ userId: shopper.id, voucherId });
+  await server.fillCart({ userId: shopper.id, lines: [], voucherId });
+  await openCart(shopper);
+
+  await pressButton('Decrease Sisig');
+
+  expect(await screen.findByRole('button', { name: /HELLO50 doesn’t apply/ })).toHaveTextContent(
+    /Add ₱50 more/,
+  );
+});
+
+describe('switching mall with a filled cart', () => {
+  async function chooseOtherMall() {
+    const shopper = await createShopper();
+    await addCartItem(shopper, { qty: 2 });
+    await server.createMall({ name: 'Pasyal Makati' });
+    await renderSignedInApp({ user: shopper, link: 'malls' });
+    await pressControl('radio', /Pasyal Makati/);
+    await pressButton('Shop at Pasyal Makati');
+    await screen.findByText(/Your cart has 2 items from Pasyal Bay City/);
+    return shopper;
+  }
+
+  it('keeps the cart until the shopper confirms', async () => {
+    const shopper = await chooseOtherMall();
+
+    expect((await server.readCart(shopper.id)).itemCount).toBe(2);
+  });
+
+  it('clears the cart after confirmation', async () => {
+    await chooseOtherMall();
+
+    await pressButton('Clear cart and switch');
+
+    await screen.findByRole('button', { name: 'Pasyal Makati, switch mall' });
+    expect(screen.getByRole('button', { name: 'Cart, 0 items' })).toBeOnTheScreen();
+  });
+});
