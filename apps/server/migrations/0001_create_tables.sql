@@ -354,6 +354,7 @@ CREATE TABLE "sub_orders" (
 	"status" "order_status" DEFAULT 'pending' NOT NULL,
 	"pickup_code" text,
 	"queued_at" timestamp (3) with time zone,
+	"accepted_at" timestamp (3) with time zone,
 	"sort_index" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
@@ -621,13 +622,15 @@ CREATE INDEX "order_lines_variant_idx" ON "order_lines" USING btree ("variant_id
 CREATE UNIQUE INDEX "orders_idempotency_key" ON "orders" USING btree ("user_id","idempotency_key");--> statement-breakpoint
 CREATE INDEX "orders_user_idx" ON "orders" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "orders_mall_idx" ON "orders" USING btree ("mall_id","created_at");--> statement-breakpoint
-CREATE INDEX "orders_created_idx" ON "orders" USING btree ("created_at","id");--> statement-breakpoint
-CREATE INDEX "orders_active_idx" ON "orders" USING btree ("status","created_at") WHERE status in ('pending', 'accepted', 'ready', 'out_for_delivery');--> statement-breakpoint
+CREATE INDEX "orders_created_idx" ON "orders" USING btree ("created_at","id","mall_id","payment_method","payment_status","total","cancelled_amount");--> statement-breakpoint
+CREATE INDEX "orders_status_idx" ON "orders" USING btree ("status","created_at");--> statement-breakpoint
+CREATE INDEX "orders_payment_method_idx" ON "orders" USING btree ("payment_method","created_at","mode");--> statement-breakpoint
 CREATE INDEX "orders_user_active_idx" ON "orders" USING btree ("user_id","created_at") WHERE status in ('pending', 'accepted', 'ready', 'out_for_delivery');--> statement-breakpoint
 CREATE INDEX "orders_contact_phone_idx" ON "orders" USING btree ("contact_phone");--> statement-breakpoint
 CREATE UNIQUE INDEX "status_events_sub_order_status_key" ON "status_events" USING btree ("sub_order_id","status");--> statement-breakpoint
 CREATE INDEX "sub_orders_order_idx" ON "sub_orders" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "sub_orders_store_idx" ON "sub_orders" USING btree ("store_id","status");--> statement-breakpoint
+CREATE INDEX "sub_orders_queued_idx" ON "sub_orders" USING btree ("queued_at","mall_id","status","accepted_at");--> statement-breakpoint
 CREATE INDEX "sub_orders_pending_idx" ON "sub_orders" USING btree ("queued_at") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "sub_orders_pickup_code_idx" ON "sub_orders" USING btree ("pickup_code") WHERE pickup_code is not null;--> statement-breakpoint
 CREATE INDEX "parking_sessions_user_idx" ON "parking_sessions" USING btree ("user_id","quoted_at");--> statement-breakpoint
@@ -640,6 +643,7 @@ CREATE INDEX "payments_order_idx" ON "payments" USING btree ("order_id");--> sta
 CREATE INDEX "payments_parking_session_idx" ON "payments" USING btree ("parking_session_id") WHERE parking_session_id is not null;--> statement-breakpoint
 CREATE INDEX "payments_next_check_idx" ON "payments" USING btree ("next_check_at") WHERE next_check_at is not null;--> statement-breakpoint
 CREATE INDEX "refunds_payment_idx" ON "refunds" USING btree ("payment_id");--> statement-breakpoint
+CREATE INDEX "refunds_created_idx" ON "refunds" USING btree ("created_at","sequence_number");--> statement-breakpoint
 CREATE INDEX "refunds_due_idx" ON "refunds" USING btree ("next_attempt_at") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "promos_end_idx" ON "promos" USING btree ("ends_at");--> statement-breakpoint
 CREATE INDEX "coupons_brand_idx" ON "coupons" USING btree ("brand_id");--> statement-breakpoint

@@ -79,7 +79,13 @@ function buildSubOrders(
       sortIndex: lineIndex,
     }));
     const subOrder = { id, orderId, mallId: mall.id, storeId, status, sortIndex };
-    return { ...subOrder, pickupCode: null, queuedAt: createdAt, lines: lineRows };
+    return {
+      ...subOrder,
+      pickupCode: null,
+      queuedAt: createdAt,
+      acceptedAt: null,
+      lines: lineRows,
+    };
   });
 }
 
@@ -194,7 +200,10 @@ export function buildOrderRows(demoOrder: DemoOrder): OrderRows {
   const order = buildOrder(demoOrder, orderId, subOrders);
   return {
     order,
-    subOrders: subOrders.map(({ lines, ...subOrder }) => subOrder),
+    subOrders: subOrders.map(({ lines, ...subOrder }) => ({
+      ...subOrder,
+      acceptedAt: subOrder.status === 'completed' ? getStatusTime(order, 'accepted') : null,
+    })),
     lines: subOrders.flatMap(subOrder => subOrder.lines),
     events: subOrders.flatMap(subOrder => buildEvents(order, subOrder)),
     ...buildPaymentRows(order, subOrders),

@@ -85,10 +85,18 @@ export const orders = pgTable(
     uniqueIndex('orders_idempotency_key').on(table.userId, table.idempotencyKey),
     index('orders_user_idx').on(table.userId, table.createdAt, table.id),
     index('orders_mall_idx').on(table.mallId, table.createdAt),
-    index('orders_created_idx').on(table.createdAt, table.id),
-    index('orders_active_idx')
-      .on(table.status, table.createdAt)
-      .where(sql`status in ${ACTIVE_STATUSES_SQL}`),
+    // The columns after `id` let the overview sum a period without reading the table.
+    index('orders_created_idx').on(
+      table.createdAt,
+      table.id,
+      table.mallId,
+      table.paymentMethod,
+      table.paymentStatus,
+      table.total,
+      table.cancelledAmount,
+    ),
+    index('orders_status_idx').on(table.status, table.createdAt),
+    index('orders_payment_method_idx').on(table.paymentMethod, table.createdAt, table.mode),
     index('orders_user_active_idx')
       .on(table.userId, table.createdAt)
       .where(sql`status in ${ACTIVE_STATUSES_SQL}`),
@@ -114,11 +122,15 @@ export const subOrders = pgTable(
     pickupCode: text(),
     /** When the store first saw it: at payment, or at placement for cash on delivery. */
     queuedAt: createTimestampColumn(),
+    /** Repeats the time of the `accepted` status event, for `sub_orders_queued_idx`. */
+    acceptedAt: createTimestampColumn(),
     sortIndex: integer().notNull().default(0),
   },
   table => [
     index('sub_orders_order_idx').on(table.orderId),
     index('sub_orders_store_idx').on(table.storeId, table.status),
+    // Covers the overview's rejection rate and time to accept.
+    index('sub_orders_queued_idx').on(table.queuedAt, table.mallId, table.status, table.acceptedAt),
     index('sub_orders_pending_idx')
       .on(table.queuedAt)
       .where(sql`status = 'pending'`),

@@ -69,6 +69,7 @@ export const refunds = pgTable(
   },
   table => [
     index('refunds_payment_idx').on(table.paymentId),
+    index('refunds_created_idx').on(table.createdAt, table.sequenceNumber),
     index('refunds_due_idx')
       .on(table.nextAttemptAt)
       .where(sql`status = 'pending'`),

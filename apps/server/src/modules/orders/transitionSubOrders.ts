@@ -48,7 +48,8 @@ async function recordStatus(
   const { status, actor, reason, note, now } = transition;
   const subOrderIds = transition.subOrders.map(subOrder => subOrder.id);
   const event = { mallId, status, reason, note, actorId: actor.id, createdAt: now };
-  await tx.update(subOrders).set({ status }).where(inArray(subOrders.id, subOrderIds));
+  const acceptedAt = status === 'accepted' ? now : undefined;
+  await tx.update(subOrders).set({ status, acceptedAt }).where(inArray(subOrders.id, subOrderIds));
   await tx.insert(statusEvents).values(subOrderIds.map(subOrderId => ({ ...event, subOrderId })));
 }
 
