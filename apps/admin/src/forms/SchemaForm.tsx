@@ -1,5 +1,5 @@
 import { Alert, Button, type ButtonProps } from '@mui/material';
-import { formatInteger } from '@pasyal/core/rules/text';
+import { getIssueMessage } from '@pasyal/core/contracts/admin/getIssueMessage';
 import type { ReactElement, ReactNode, SubmitEvent } from 'react';
 import {
   FormProvider,
@@ -12,16 +12,6 @@ import {
 import type { z } from 'zod';
 import { getErrorMessage } from '../api/getErrorMessage';
 import { getErrorDetails } from '../api/RequestError';
-
-/** Returns the operator's words for an issue that has no message in its schema. */
-function getIssueMessage(issue: z.core.$ZodRawIssue): string {
-  if (issue.input === undefined || issue.input === null || issue.input === '') return 'Required';
-  if (issue.code === 'too_small') return `Enter ${formatInteger(Number(issue.minimum))} or more`;
-  if (issue.code === 'too_big') return `Enter ${formatInteger(Number(issue.maximum))} or less`;
-  if (issue.code === 'invalid_type' && issue.expected === 'int') return 'Enter a whole number';
-  if (issue.code === 'invalid_type' && issue.expected === 'number') return 'Enter a valid number';
-  return 'Check this value';
-}
 
 function createResolver(schema: z.ZodType): Resolver {
   return values => {

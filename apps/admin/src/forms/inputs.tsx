@@ -8,6 +8,7 @@ import {
   type TextFieldProps,
 } from '@mui/material';
 import { formatPesos } from '@pasyal/core/rules/money';
+import { parseCentavos, parseNumber } from '@pasyal/core/rules/typedNumbers';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { colors } from '../theme';
@@ -72,14 +73,6 @@ interface NumberInputProps extends TextInputProps<number> {
   unit?: string;
 }
 
-/** Accepts thousands separators. Returns NaN, which every schema rejects, for any other text. */
-function parseNumber(text: string): number | null {
-  const trimmedText = text.trim();
-  if (trimmedText === '') return null;
-  const isNumber = /^[+-]?(\d*|\d{1,3}(,\d{3})+)(\.\d*)?$/.test(trimmedText);
-  return isNumber ? Number(trimmedText.replaceAll(',', '')) : NaN;
-}
-
 export function NumberInput({
   parse = parseNumber,
   prefix,
@@ -107,12 +100,6 @@ export function NumberInput({
       }}
     />
   );
-}
-
-function parseCentavos(text: string): number | null {
-  if (/\.\d{3}/.test(text)) return NaN;
-  const pesos = parseNumber(text.replace('₱', ''));
-  return pesos === null ? null : Math.round(pesos * 100);
 }
 
 /** Takes pesos, and holds centavos. */

@@ -3,8 +3,10 @@ import { createTextSchema, idSchema, imageUrlSchema } from '../fields';
 import { listRequestFields } from './lists';
 import { backgroundColorSchema, defineRecordEndpoints } from './records';
 
+export const brandNameSchema = createTextSchema(80).min(1);
+
 const newBrandSchema = z.object({
-  name: createTextSchema(80).min(1),
+  name: brandNameSchema,
   tagline: createTextSchema(80).default(''),
   color: backgroundColorSchema,
   logoUrl: imageUrlSchema.nullable().default(null),

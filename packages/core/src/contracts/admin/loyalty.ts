@@ -14,14 +14,14 @@ import { cardNumberSchema } from '../loyalty';
 import { createListSchema, listRequestFields } from './lists';
 import { defineRecordEndpoints, recordIdSchema, termsFields } from './records';
 
-const MAX_ADJUSTMENT_POINTS = 1_000_000;
+export const MAX_ADJUSTMENT_POINTS = 1_000_000;
 
 const holderSchema = z.object({
   holderName: createTextSchema(80).min(1).nullable().default(null),
   holderPhone: mobileNumberSchema.nullable().default(null),
   holderEmail: emailSchema.nullable().default(null),
 });
-const newCardSchema = holderSchema.extend({ cardNumber: cardNumberSchema });
+export const newCardSchema = holderSchema.extend({ cardNumber: cardNumberSchema });
 
 const adminCardSchema = newCardSchema.extend({
   id: idSchema,

@@ -55,7 +55,7 @@ function checkVariantsAreDistinct(variants: AdminVariant[], refinement: z.Refine
   });
 }
 
-const editableSchema = z.object({
+export const editableProductSchema = z.object({
   name: createTextSchema(120).min(1),
   description: createTextSchema(2_000).default(''),
   section: createTextSchema(60).default(''),
@@ -69,7 +69,7 @@ const editableSchema = z.object({
     .max(MAX_VARIANT_COUNT)
     .superRefine(checkVariantsAreDistinct),
 });
-const newProductSchema = editableSchema.extend({ storeId: idSchema });
+const newProductSchema = editableProductSchema.extend({ storeId: idSchema });
 
 const adminProductSchema = newProductSchema.extend({
   id: idSchema,
@@ -101,5 +101,5 @@ export const adminProductEndpoints = defineRecordEndpoints('/admin/products', 'p
   listItem: listedProductSchema,
   record: adminProductSchema,
   createRequest: newProductSchema,
-  updateRequest: editableSchema.extend({ id: idSchema }),
+  updateRequest: editableProductSchema.extend({ id: idSchema }),
 });

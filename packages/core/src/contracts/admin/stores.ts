@@ -6,14 +6,14 @@ import { createTextSchema, idSchema, localTimeSchema, queryBooleanSchema } from 
 import { listRequestFields } from './lists';
 import { defineRecordEndpoints, recordIdSchema } from './records';
 
-const editableSchema = z.object({
+export const editableStoreSchema = z.object({
   category: z.enum(STORE_CATEGORIES),
   location: createTextSchema(80).default(''),
   openTime: localTimeSchema,
   closeTime: localTimeSchema,
   active: z.boolean(),
 });
-const newStoreSchema = editableSchema.extend({ mallId: idSchema, brandId: idSchema });
+const newStoreSchema = editableStoreSchema.extend({ mallId: idSchema, brandId: idSchema });
 
 const adminStoreSchema = newStoreSchema.extend({
   id: idSchema,
@@ -40,7 +40,7 @@ export const adminStoreEndpoints = {
     listItem: listedStoreSchema,
     record: adminStoreSchema,
     createRequest: newStoreSchema,
-    updateRequest: editableSchema.extend({ id: idSchema }),
+    updateRequest: editableStoreSchema.extend({ id: idSchema }),
   }),
   setPaused: defineEndpoint({
     method: 'put',
