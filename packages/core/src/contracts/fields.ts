@@ -8,7 +8,8 @@ const MAX_PAGE_SIZE = 50;
 
 const yearCheck = z.refine<string>(text => text.startsWith('2'), 'Enter a year from 2000 to 2999');
 
-export const idSchema = z.uuid();
+/** In lower case, as PostgreSQL returns it, so that IDs can be compared as strings. */
+export const idSchema = z.uuid().toLowerCase();
 export const emptySchema = z.object({});
 export const timestampSchema = z.iso.datetime({ offset: true }).check(yearCheck);
 /** A calendar date in Manila, `yyyy-MM-dd`. */
