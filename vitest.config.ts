@@ -10,6 +10,9 @@ export default defineConfig({
           root: 'apps/server',
           testTimeout: 60_000,
           hookTimeout: 60_000,
+          // Each file has its own server and database, so a worker can reuse the loaded modules.
+          isolate: false,
+          restoreMocks: true,
         },
       },
     ],

@@ -26,9 +26,7 @@ import {
 } from '../../../test/orderFixtures';
 import { getTestContext } from '../../../test/testServer';
 import { useTestServer } from '../../../test/useTestServer';
-import { generateReadableCode } from '../../randomCodes';
-
-vi.mock('../../randomCodes', { spy: true });
+import * as randomCodes from '../../randomCodes';
 
 useTestServer();
 
@@ -92,7 +90,9 @@ it('keeps the prices of its placement', async () => {
 it('draws another order number after a collision', async () => {
   const { lines } = await createOrderingFixture();
   const { number } = await placeOrder({ lines });
-  vi.mocked(generateReadableCode).mockReturnValueOnce(number).mockReturnValueOnce('7K4M29');
+  vi.spyOn(randomCodes, 'generateReadableCode')
+    .mockReturnValueOnce(number)
+    .mockReturnValueOnce('7K4M29');
 
   expect((await placeOrder({ lines })).number).toBe('7K4M29');
 });
