@@ -1,3 +1,4 @@
+import { sumCentavos } from '@pasyal/core/rules/money';
 import { randomUUID } from 'node:crypto';
 import type { StoreRow } from '../src/db/schema/catalog';
 import { createShopperClient, createStaffClient, type TestClient } from './clients';
@@ -94,4 +95,13 @@ export async function submitOrder(client: TestClient, overrides: object = {}) {
 
 export function getGatewayRefundAmounts() {
   return [...getTestContext().paymentGateway.refunds.values()].map(refund => refund.amountCentavos);
+}
+
+/** Returns paid minus refunded, by the gateway's own records. */
+export function getGatewayBalance() {
+  const payments = [...getTestContext().paymentGateway.payments.values()];
+  const paidAmounts = payments
+    .filter(({ status }) => status === 'paid')
+    .map(payment => payment.amountCentavos);
+  return sumCentavos(paidAmounts) - sumCentavos(getGatewayRefundAmounts());
 }

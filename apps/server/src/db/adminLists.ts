@@ -14,7 +14,9 @@ import {
 
 /** A Drizzle select that has its conditions, and can be awaited or passed to `selectList`. */
 export interface RowQuery<Row> extends PromiseLike<Row[]> {
-  orderBy(...keys: SQL[]): { limit(count: number): { offset(count: number): PromiseLike<Row[]> } };
+  orderBy(
+    ...keys: SQL[]
+  ): PromiseLike<Row[]> & { limit(count: number): { offset(count: number): PromiseLike<Row[]> } };
 }
 
 /** Returns the requested page of `query`. The last of `sortKeys` must be unique, such as the ID. */

@@ -4,7 +4,6 @@ import { orderJobs } from '../modules/orders/jobs';
 import { paymentCallbackJobs } from '../modules/paymentCallbacks/jobs';
 import { paymentJobs } from '../modules/payments/jobs';
 import { privacyJobs } from '../modules/privacy/jobs';
-import { reportJobs } from '../modules/reports/jobs';
 import { searchJobs } from '../modules/search/jobs';
 import type { Job } from './Job';
 
@@ -13,7 +12,6 @@ export const jobs: Job[] = [
   ...orderJobs,
   ...paymentJobs,
   ...searchJobs,
-  ...reportJobs,
   ...importJobs,
   ...privacyJobs,
   ...authJobs,

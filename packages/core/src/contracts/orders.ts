@@ -47,7 +47,7 @@ export const orderLineSchema = z.object({
 });
 export type OrderLine = z.infer<typeof orderLineSchema>;
 
-const subOrderSchema = z.object({
+export const subOrderSchema = z.object({
   id: idSchema,
   store: orderingStoreSchema,
   status: z.enum(ORDER_STATUSES),
@@ -66,7 +66,7 @@ const subOrderSchema = z.object({
 export type SubOrder = z.infer<typeof subOrderSchema>;
 
 /** Amounts are in centavos. */
-const orderSchema = z.object({
+export const orderSchema = z.object({
   id: idSchema,
   /** Display it with `formatOrderNumber`. */
   number: z.string(),

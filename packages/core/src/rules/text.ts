@@ -8,6 +8,11 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }
 
+/** Returns, for example, "Kusina Luntian" or "Kusina Luntian and 2 more". */
+export function formatNameList([firstName = '', ...otherNames]: string[]): string {
+  return otherNames.length === 0 ? firstName : `${firstName} and ${otherNames.length} more`;
+}
+
 /** Returns the first character of each of the first two words of `name`, in upper case. */
 export function getInitials(name: string): string {
   const words = name.split(/[\s&]+/).filter(word => word !== '');

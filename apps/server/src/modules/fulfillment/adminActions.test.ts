@@ -129,6 +129,22 @@ describe('cancelOrder', () => {
     expect(await getStock(lineA)).toBe(expectedStock);
   });
 
+  it('records the store and the reason in the audit log, without the note', async () => {
+    const { order, subOrderB } = await createOrderFixture();
+
+    await sendAction(order, 'cancel', {
+      subOrderId: subOrderB.id,
+      reason: 'shopperRequest',
+      note: 'Bea called',
+    });
+
+    const [entry] = await getTestContext().db.select().from(auditEntries);
+    expect(entry.changes).toEqual({
+      [`${subOrderB.store.brand.name}.status`]: { from: 'pending', to: 'cancelled' },
+      reason: { from: null, to: 'Cancelled on request' },
+    });
+  });
+
   it('leaves nothing due on a failed cash delivery', async () => {
     const { order } = await createOrderFixture({
       paymentMethod: 'cod',

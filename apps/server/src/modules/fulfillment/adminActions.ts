@@ -1,8 +1,9 @@
+import type { AuditEntry } from '@pasyal/core/contracts/admin/audit';
 import type { adminFulfillmentEndpoints } from '@pasyal/core/contracts/admin/fulfillment';
 import type { InputOf } from '@pasyal/core/contracts/endpoint';
 import { formatPesos } from '@pasyal/core/rules/money';
 import { isAwaitingPayment } from '@pasyal/core/rules/orderDeadlines';
-import { formatOrderNumber } from '@pasyal/core/rules/orderLabels';
+import { formatOrderNumber, STATUS_REASON_LABELS } from '@pasyal/core/rules/orderLabels';
 import { isActiveStatus } from '@pasyal/core/rules/orderStatus';
 import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context';
@@ -38,6 +39,15 @@ function getActiveSubOrders(order: OrderRecord): SubOrderRecord[] {
   return order.subOrders.filter(subOrder => isActiveStatus(subOrder.status));
 }
 
+/** Omits the note, which can hold personal data. The order's status events keep it. */
+function getAuditChanges({ subOrders, status, reason }: Transition): AuditEntry['changes'] {
+  const changes: AuditEntry['changes'] = {};
+  for (const subOrder of subOrders)
+    changes[`${subOrder.store.brand.name}.status`] = { from: subOrder.status, to: status };
+  if (reason) changes.reason = { from: null, to: STATUS_REASON_LABELS[reason] };
+  return changes;
+}
+
 async function transitionWithAudit(
   tx: Transaction,
   order: OrderRecord,
@@ -50,12 +60,7 @@ async function transitionWithAudit(
     resource: 'orders',
     recordId: order.id,
     recordLabel: formatOrderNumber(order.number),
-    changes: Object.fromEntries(
-      transition.subOrders.map(({ store, status }) => [
-        store.brand.name,
-        { from: status, to: transition.status },
-      ]),
-    ),
+    changes: getAuditChanges(transition),
     createdAt: transition.now,
   });
 }

@@ -3,6 +3,7 @@ import type { OrderLine } from '@pasyal/core/contracts/orders';
 import type { StaffOrder, staffOrderEndpoints } from '@pasyal/core/contracts/staffOrders';
 import { getInStockLines } from '@pasyal/core/rules/orderAmounts';
 import { canTransition } from '@pasyal/core/rules/orderStatus';
+import { formatNameList } from '@pasyal/core/rules/text';
 import { and, eq, inArray, isNotNull, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { runTransaction, type Database, type Transaction } from '../../db/database';
@@ -10,7 +11,7 @@ import { variants } from '../../db/schema/catalog';
 import { orderLines, subOrders, type SubOrderRow } from '../../db/schema/orders';
 import { ApiError, requireFound } from '../../errors';
 import type { AuthenticatedStaff } from '../auth/authTokens';
-import { formatNameList, notifyShopper, publishOrderChange } from '../orders/orderNotifications';
+import { notifyShopper, publishOrderChange } from '../orders/orderNotifications';
 import {
   getSubOrder,
   lockOrder,

@@ -2,7 +2,7 @@ import type { Order, SubOrder } from '@pasyal/core/contracts/orders';
 import { sumCentavos } from '@pasyal/core/rules/money';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { getGatewayRefundAmounts, getStock } from '../../../test/orderFixtures';
+import { getGatewayBalance, getStock } from '../../../test/orderFixtures';
 import { runScenario, scenarioArbitrary } from '../../../test/orderScenarios';
 import { getTestContext, resetTestServer } from '../../../test/testServer';
 import { useTestServer } from '../../../test/useTestServer';
@@ -31,15 +31,6 @@ function calculateAmountOwedOnline({ paymentMethod, subOrders, dispatchedAt, del
         line.voucherDiscountCentavos,
     );
   return sumCentavos(lineAmounts) + (lineAmounts.length > 0 || dispatchedAt ? deliveryFee : 0);
-}
-
-/** Returns paid minus refunded, by the gateway's own records. */
-function getGatewayBalance() {
-  const payments = [...getTestContext().paymentGateway.payments.values()];
-  const paidAmounts = payments
-    .filter(({ status }) => status === 'paid')
-    .map(payment => payment.amountCentavos);
-  return sumCentavos(paidAmounts) - sumCentavos(getGatewayRefundAmounts());
 }
 
 function checkScenarios(parameters: fc.Parameters<unknown>, checkOrder: (order: Order) => unknown) {

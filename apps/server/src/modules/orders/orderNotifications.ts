@@ -1,6 +1,7 @@
 import type { OrderStatus } from '@pasyal/core/contracts/enums';
 import type { StatusReason } from '@pasyal/core/contracts/orders';
 import { formatOrderNumber, STATUS_REASON_LABELS } from '@pasyal/core/rules/orderLabels';
+import { formatNameList } from '@pasyal/core/rules/text';
 import type { Transaction } from '../../db/database';
 import { publishLiveEvent } from '../live/publishLiveEvent';
 import { notifyUsers } from '../notifications/notifyUsers';
@@ -39,11 +40,6 @@ export function notifyShopper(
     link: `orders/${order.id}`,
     createdAt: now,
   });
-}
-
-/** Returns, for example, "Kusina Luntian" or "Kusina Luntian and 2 more". */
-export function formatNameList([firstName = '', ...otherNames]: string[]): string {
-  return otherNames.length === 0 ? firstName : `${firstName} and ${otherNames.length} more`;
 }
 
 export function describeTransition(

@@ -89,6 +89,27 @@ describe('after the gateway failed', () => {
     expect(getGatewayRefundAmounts()).toEqual([107_900]);
   });
 
+  it('overlapping retries and a job run refund the amount once', async () => {
+    const { retryPath } = await createFailedRefund();
+    const admin = await createAdminClient();
+    setGatewayAvailable(true);
+    advanceClock({ minutes: 1 });
+
+    await Promise.all([admin.post(retryPath), admin.post(retryPath), runJobs()]);
+
+    expect(getGatewayRefundAmounts()).toEqual([107_900]);
+  });
+
+  it('a retry after the completion does not call the gateway', async () => {
+    const { retryPath } = await createFailedRefund();
+    const admin = await createAdminClient();
+    setGatewayAvailable(true);
+    await admin.post(retryPath);
+    setGatewayAvailable(false);
+
+    expect((await admin.post(retryPath)).status).toBe(204);
+  });
+
   it("an admin's retry reports a gateway that is still down", async () => {
     const { retryPath } = await createFailedRefund();
     const admin = await createAdminClient();

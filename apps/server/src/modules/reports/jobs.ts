@@ -1,3 +1,0 @@
-import type { Job } from '../../jobs/Job';
-
-export const reportJobs: Job[] = [];
