@@ -34,7 +34,7 @@ for (const name of ['server', ...COPIED_DIRECTORIES]) {
 }
 await build({
   absWorkingDir: SERVER_DIRECTORY,
-  entryPoints: ['src/main.ts', 'src/createAdmin.ts'],
+  entryPoints: ['src/main.ts', 'src/createAdmin.ts', 'src/importProcess.ts'],
   outdir: join(OUTPUT_DIRECTORY, 'server'),
   bundle: true,
   platform: 'node',

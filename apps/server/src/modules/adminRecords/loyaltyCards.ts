@@ -27,13 +27,15 @@ function getCardLabel({ cardNumber }: { cardNumber: string }): string {
   return `Card ending in ${cardNumber.slice(-4)}`;
 }
 
+export const ledgerSum = sql<number>`(
+  select coalesce(sum(${loyaltyEntries.points}), 0) from ${loyaltyEntries}
+  where ${eq(loyaltyEntries.cardId, loyaltyCards.id)})`;
+
 function selectCards(db: Queryable, condition?: SQL): RowQuery<AdminLoyaltyCard> {
   return db
     .select({
       ...getTableColumns(loyaltyCards),
-      pointsBalance: sql<number>`(
-        select coalesce(sum(${loyaltyEntries.points}), 0) from ${loyaltyEntries}
-        where ${loyaltyEntries.cardId} = ${loyaltyCards.id})`,
+      pointsBalance: ledgerSum,
       linked: sql<boolean>`${loyaltyLinks.cardId} is not null`,
     })
     .from(loyaltyCards)

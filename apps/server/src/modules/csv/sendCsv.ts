@@ -20,7 +20,10 @@ function formatRows(rows: CsvRow[]): string {
   return `${Papa.unparse(rows, { escapeFormulae: ESCAPED_TEXT_PATTERN })}\r\n`;
 }
 
-async function* formatFile({ header, batches }: CsvFile): AsyncGenerator<string> {
+export async function* formatCsv({
+  header,
+  batches,
+}: Omit<CsvFile, 'fileName'>): AsyncGenerator<string> {
   yield BYTE_ORDER_MARK + formatRows([header]);
   for await (const rows of batches) {
     if (rows.length > 0) yield formatRows(rows);
@@ -31,7 +34,7 @@ async function* formatFile({ header, batches }: CsvFile): AsyncGenerator<string>
 export async function sendCsv(response: Response, file: CsvFile): Promise<void> {
   response.set('Cache-Control', 'no-store').attachment(file.fileName);
   try {
-    await pipeline(formatFile(file), response);
+    await pipeline(formatCsv(file), response);
   } catch (error) {
     const isCancelled = (error as NodeJS.ErrnoException).code === 'ERR_STREAM_PREMATURE_CLOSE';
     if (!isCancelled) throw error;
