@@ -1,4 +1,5 @@
 import { zipSync } from 'fflate';
+import { randomBytes } from 'node:crypto';
 import { beforeEach, expect, it } from 'vitest';
 import { createMall } from '../../../../test/helpers/catalog';
 import { createImportClient, createWorkbook } from '../../../../test/importFixtures';
@@ -123,7 +124,7 @@ it.each([
 });
 
 it('refuses the upload of a workbook that unzips to more than 150 MB', async () => {
-  const archive = Buffer.from(zipSync({ 'sheet.xml': Buffer.alloc(100) }));
+  const archive = Buffer.from(zipSync({ 'sheet.xml': randomBytes(200_000) }));
   const uncompressedSizeOffset = archive.indexOf('PK\x01\x02') + 24;
   archive.writeUInt32LE(151 * 1024 * 1024, uncompressedSizeOffset);
 
