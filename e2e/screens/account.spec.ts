@@ -1,11 +1,12 @@
 import { test } from '../support/demoTest';
+import { NARROW_SIZE } from '../support/Phone';
 
 test('profile', async ({ phone, shopper }) => {
   await phone.openApp({ user: shopper, link: 'profile' });
   await phone.waitForText('Appearance');
   await phone.captureScreen('profile-default');
   await phone.captureAtSize('profile-full', { height: 1200 });
-  await phone.captureAtSize('profile-narrow', { width: 320, height: 640 });
+  await phone.captureAtSize('profile-narrow', NARROW_SIZE);
   await phone.pressButton('Sign out');
   await phone.captureScreen('profile-sign-out');
   await phone.pressButton('Stay signed in');

@@ -1,4 +1,5 @@
 import { test } from '../support/demoTest';
+import { NARROW_SIZE } from '../support/Phone';
 
 test('communities of a member', async ({ phone, shopper }) => {
   await phone.captureStates('communities', {
@@ -12,7 +13,7 @@ test('communities of a member', async ({ phone, shopper }) => {
   await phone.pressControl('radio', 'Discover');
   await phone.waitForText('Gamers’ Guild');
   await phone.captureScreen('communities-discover');
-  await phone.captureAtSize('communities-discover-narrow', { width: 320, height: 640 });
+  await phone.captureAtSize('communities-discover-narrow', NARROW_SIZE);
 });
 
 test('community of a member', async ({ phone, server, mall }) => {

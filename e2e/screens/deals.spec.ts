@@ -1,6 +1,5 @@
 import { test } from '../support/demoTest';
-
-const NARROW_SIZE = { width: 320, height: 640 };
+import { NARROW_SIZE } from '../support/Phone';
 
 /** Drags the top card horizontally and keeps the pointer down. */
 async function dragCard({ mouse }, offsetX) {

@@ -1,7 +1,7 @@
 import { test } from '../support/demoTest';
+import { NARROW_SIZE } from '../support/Phone';
 
 const LONG_NAME = 'The Grand Pasyal Anniversary Lantern Parade and Street Party';
-const NARROW_SIZE = { width: 320, height: 640 };
 
 test('event registration', async ({ phone, server, mall }) => {
   const user = await server.createUser({ preferredMallId: mall.id, name: null });

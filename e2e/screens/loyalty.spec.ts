@@ -1,4 +1,5 @@
 import { test } from '../support/demoTest';
+import { NARROW_SIZE } from '../support/Phone';
 
 test('loyalty card', async ({ phone, shopper }) => {
   await phone.captureStates('loyalty', {
@@ -43,7 +44,7 @@ test('linking a card', async ({ phone, server, mall }) => {
   await phone.captureScreen('loyalty-link-default');
   await phone.fillField('Card number', '7279000100001234');
   await phone.pressButton('Link card');
-  await phone.captureAtSize('loyalty-link-invalid', { width: 320, height: 640 });
+  await phone.captureAtSize('loyalty-link-invalid', NARROW_SIZE);
   await phone.fillField('Card number', card.cardNumber);
   await phone.pressButton('Link card');
   await phone.waitForText('Confirm it’s your card');

@@ -1,10 +1,11 @@
 import { test } from '../support/demoTest';
+import { NARROW_SIZE } from '../support/Phone';
 
 test('sign-in', async ({ phone }) => {
   await phone.openApp();
   await phone.waitForText('Send code');
   await phone.captureScreen('welcome-default');
-  await phone.captureAtSize('welcome-narrow', { width: 320, height: 640 });
+  await phone.captureAtSize('welcome-narrow', NARROW_SIZE);
   await phone.pressButton('Send code');
   await phone.captureScreen('welcome-invalid');
   await phone.fillField('Mobile number', '917 555 0142');

@@ -1,7 +1,7 @@
 import { TEST_STAFF } from '../../apps/server/dev/testLogins';
 import { test as demoTest } from '../support/demoTest';
+import { NARROW_SIZE } from '../support/Phone';
 
-const NARROW_SIZE = { width: 320, height: 640 };
 const CODE_FIELD = 'Pickup or coupon code';
 
 /** Returns a new store that sells the test staff's menu, so that no other capture shares its queue. */

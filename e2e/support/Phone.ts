@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import { join } from 'node:path';
 
 export const SCREENSHOT_DIRECTORY = join(import.meta.dirname, '../screenshots');
+export const NARROW_SIZE = { width: 320, height: 640 };
 const ANIMATION_DURATION_MS = 600;
 
 /** Drives the app's browser preview in one page. */
@@ -84,7 +85,7 @@ export class Phone {
     }
   }
 
-  /** Captures at another viewport size: `{ width: 320, height: 640 }`, or a tall one for a long page. */
+  /** Captures at another viewport size: NARROW_SIZE, or a tall one for a long page. */
   async captureAtSize(name, size) {
     const originalSize = this.page.viewportSize();
     await this.page.setViewportSize({ ...originalSize, ...size });
@@ -116,7 +117,7 @@ export class Phone {
     await this.openApp({ user, link });
     await this.waitForText(text);
     await this.captureScreen(`${screenName}-default`);
-    await this.captureAtSize(`${screenName}-narrow`, { width: 320, height: 640 });
+    await this.captureAtSize(`${screenName}-narrow`, NARROW_SIZE);
     await this.setDeviceOption('Network', 'Airplane mode');
     await this.captureScreen(`${screenName}-offline`);
     await this.setDeviceOption('Network', 'Online');

@@ -1,8 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, useColorScheme, View } from 'react-native';
+import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
-import { CrashBoundary } from './components/CrashBoundary';
 import { Logo } from './design-system/components/Logo';
 import { ToastProvider } from './design-system/components/Toast';
 import { ColorSchemeContext } from './design-system/theme';
@@ -18,6 +17,7 @@ import { restoreState } from './store/restoreState';
 function LaunchScreen(): ReactNode {
   return (
     <View style={styles.launchScreen}>
+      <StatusBar barStyle="light-content" />
       <Logo size={112} />
     </View>
   );
@@ -33,11 +33,9 @@ function ThemedApp(): ReactNode {
       <GestureHandlerRootView
         style={[styles.root, { backgroundColor: colorsByScheme[scheme].background }]}
       >
-        <CrashBoundary>
-          <ToastProvider>
-            <RootNavigator />
-          </ToastProvider>
-        </CrashBoundary>
+        <ToastProvider>
+          <RootNavigator />
+        </ToastProvider>
       </GestureHandlerRootView>
     </ColorSchemeContext>
   );

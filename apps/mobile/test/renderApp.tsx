@@ -3,6 +3,7 @@ import axios from 'axios';
 import { Linking } from 'react-native';
 import { createFakeServices } from '../dev/fakes/createFakeServices';
 import { App } from '../src/App';
+import { fillField, pressButton } from './actions';
 import { getServerUrl, server } from './appServer';
 
 /** Returns the services of a phone with a new install. `storedItems` is its storage. */
@@ -44,4 +45,12 @@ export async function renderSignedInApp({
 export function restartApp(options) {
   screen.unmount();
   return renderApp(options);
+}
+
+/** Signs in from the Welcome screen. */
+export async function signIn(mobileNumber) {
+  await fillField('Mobile number', mobileNumber);
+  await pressButton('Send code');
+  await screen.findByRole('heading', { name: 'Enter your code' });
+  await fillField('6-digit code', await server.getLatestCode());
 }

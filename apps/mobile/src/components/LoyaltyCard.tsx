@@ -10,7 +10,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useGetLoyaltyCardQuery } from '../api/loyalty';
-import { Gradient } from '../design-system/components/Gradient';
+import { BrandPanel } from '../design-system/components/BrandPanel';
 import { Icon } from '../design-system/components/Icon';
 import { Illustration } from '../design-system/components/Illustration';
 import { Skeleton, SkeletonBlock } from '../design-system/components/Skeleton';
@@ -19,8 +19,6 @@ import { Text } from '../design-system/components/Text';
 import { Touchable } from '../design-system/components/Touchable';
 import { palette } from '../design-system/tokens/colors';
 import { radius, sizes, spacing } from '../design-system/tokens/layout';
-
-const GLOW = { color: palette.skyGlow, x: 0.9, y: 0.8 };
 
 interface CardButtonProps {
   label: string;
@@ -52,8 +50,7 @@ interface CardFrameProps {
 function CardFrame({ cardNumber, footer, children }: CardFrameProps): ReactNode {
   const lastDigits = cardNumber?.slice(-4);
   return (
-    <Column gap="xs" style={styles.card}>
-      <Gradient colors={palette.brandGradient} glow={GLOW} borderRadius={radius.banner} />
+    <BrandPanel>
       <Row>
         <Icon icon={Sparkles} color="gold" />
         <Column fill>
@@ -72,7 +69,7 @@ function CardFrame({ cardNumber, footer, children }: CardFrameProps): ReactNode 
         <Illustration name="coin" size={64} />
       </Row>
       {footer ? <Row wrap>{footer}</Row> : null}
-    </Column>
+    </BrandPanel>
   );
 }
 
@@ -168,7 +165,6 @@ export function LoyaltyCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.lg, borderRadius: radius.banner, backgroundColor: palette.royalBlue },
   balance: { rowGap: 0 },
   buttonTarget: { minHeight: sizes.tapTarget, justifyContent: 'center' },
   button: {

@@ -22,7 +22,7 @@ export function OfflineBanner(): ReactNode {
     state => state.session.user && state.connection.lastResponseTime,
   );
   return (
-    <Row accessible role="alert" aria-live="polite" style={styles.banner}>
+    <Row accessible role="alert" style={styles.banner}>
       <Icon icon={WifiOff} color="onInverse" size={18} />
       <Text variant="captionBold" color="onInverse" maxFontSizeMultiplier={1.4}>
         Offline

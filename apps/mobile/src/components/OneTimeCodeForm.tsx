@@ -1,14 +1,22 @@
 import { CODE_LENGTH, CODE_RESEND_DELAY_SECONDS } from '@pasyal/core/contracts/auth';
+import Mail from 'lucide-react-native/icons/mail';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useEffect, useState, type ReactNode } from 'react';
 import { getRequestError } from '../api/RequestError';
 import { Button } from '../design-system/components/Button';
+import { Card } from '../design-system/components/Card';
 import { CodeInput } from '../design-system/components/CodeInput';
 import { LinkButton } from '../design-system/components/LinkButton';
+import { ListRow } from '../design-system/components/ListRow';
 import { Column } from '../design-system/components/Stack';
 import { useToast } from '../design-system/components/Toast';
 import { ErrorNotice } from './ErrorNotice';
 
 interface OneTimeCodeFormProps {
+  /** The mobile number or email address that received the code, as it is displayed. */
+  recipient: string;
+  description: string;
+  onEdit: () => void;
   onSubmit: (code: string) => Promise<{ error?: unknown }>;
   onResend: () => Promise<{ error?: unknown }>;
 }
@@ -25,7 +33,13 @@ function useRemainingSeconds(sentTime: number): number {
 }
 
 /** Takes a code that was just sent. It submits on the last digit and offers a delayed resend. */
-export function OneTimeCodeForm({ onSubmit, onResend }: OneTimeCodeFormProps): ReactNode {
+export function OneTimeCodeForm({
+  recipient,
+  description,
+  onEdit,
+  onSubmit,
+  onResend,
+}: OneTimeCodeFormProps): ReactNode {
   const showToast = useToast();
   const [code, setCode] = useState('');
   const [error, setError] = useState<unknown>();
@@ -37,6 +51,7 @@ export function OneTimeCodeForm({ onSubmit, onResend }: OneTimeCodeFormProps): R
   async function sendRequest(request: Promise<{ error?: unknown }>): Promise<boolean> {
     setIsBusy(true);
     const result = await request;
+    if (getRequestError(result.error)?.code === 'CODE_INVALID') setCode('');
     setError(result.error);
     setIsBusy(false);
     return !result.error;
@@ -58,6 +73,14 @@ export function OneTimeCodeForm({ onSubmit, onResend }: OneTimeCodeFormProps): R
 
   return (
     <Column gap="lg">
+      <Card>
+        <ListRow
+          icon={recipient.includes('@') ? Mail : Smartphone}
+          title={recipient}
+          subtitle={description}
+          trailing={<LinkButton label="Edit" onPress={onEdit} />}
+        />
+      </Card>
       <CodeInput
         length={CODE_LENGTH}
         value={code}

@@ -36,7 +36,9 @@ export function RemoteImage({
   return (
     <View aria-hidden style={[styles.frame, style]}>
       {url && failedAttemptKey !== attemptKey ? (
+        // Without the key, iOS shows the previous image of a recycled list cell until `url` loads.
         <Image
+          key={url}
           source={{ uri: apiUrl + (rendition === 'thumbnail' ? getThumbnailUrl(url) : url) }}
           resizeMode={resizeMode}
           blurRadius={blurRadius}

@@ -1,25 +1,14 @@
 import { NavigationContext } from '@react-navigation/native';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState, Linking } from 'react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { createFakeCamera } from '../../dev/fakes/createFakeCamera';
+import { setAppState } from '../../test/nativeEvents';
 import { ServicesContext } from '../services/Services';
 import { ScannerView } from './ScannerView';
 
-const appStateListeners = new Set();
-
 beforeEach(() => {
   jest.useFakeTimers();
-  jest.mocked(AppState.addEventListener).mockImplementation((_type, listener) => {
-    appStateListeners.add(listener);
-    return { remove: () => appStateListeners.delete(listener) };
-  });
-  setAppState('active');
 });
-
-function setAppState(state) {
-  AppState.currentState = state;
-  act(() => appStateListeners.forEach(listener => listener(state)));
-}
 
 function renderScanner({ failure = undefined, isFocused = true, isPaused = false } = {}) {
   const camera = Object.assign(createFakeCamera(), { failure });

@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { use, type ReactNode } from 'react';
+import { use, useMemo, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gradient } from '../design-system/components/Gradient';
 import { ColorSchemeContext, createThemedStyles, useColors } from '../design-system/theme';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { useIsOffline } from '../store/hooks';
 import { OfflineBanner } from './OfflineBanner';
 
@@ -28,6 +29,18 @@ export function Screen({ cover, children }: ScreenProps): ReactNode {
   const isOffline = useIsOffline();
   const isUnderStatusBar = cover !== undefined && !isOffline;
   const brightness = isUnderStatusBar && cover !== 'themed' ? cover : use(ColorSchemeContext);
+  // The keyboard covers the home indicator, so the content needs no bottom inset above it.
+  const isAboveKeyboard = useIsKeyboardVisible() && isFocused;
+  const contentInsets = useMemo(
+    () => (isAboveKeyboard ? { ...insets, bottom: 0 } : insets),
+    [insets, isAboveKeyboard],
+  );
+  const padding = {
+    paddingTop: isUnderStatusBar ? 0 : insets.top,
+    // Android ignores the portrait lock on large screens, where a cutout can be at either side.
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
 
   // Android draws edge to edge and no longer resizes the window, so both platforms need padding.
   return (
@@ -36,9 +49,9 @@ export function Screen({ cover, children }: ScreenProps): ReactNode {
       {isFocused && (
         <StatusBar barStyle={brightness === 'dark' ? 'light-content' : 'dark-content'} />
       )}
-      <View style={[styles.content, !isUnderStatusBar && { paddingTop: insets.top }]}>
+      <View style={[styles.content, padding]}>
         {isOffline && <OfflineBanner />}
-        {children}
+        <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>
       </View>
     </KeyboardAvoidingView>
   );

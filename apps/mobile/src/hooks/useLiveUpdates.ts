@@ -8,7 +8,7 @@ import { useIsForeground } from './useIsForeground';
 
 const STALE_TAGS: Record<LiveEvent['type'], Tag[]> = {
   // Events are not replayed, so anything may have changed while the channel was down.
-  connected: ['Orders', 'StaffQueue', 'Parking', 'Notifications'],
+  connected: ['Orders', 'StaffQueue', 'Coupons', 'Parking', 'Notifications', 'Events'],
   orderUpdated: ['Home', 'Orders', 'Coupons', 'Loyalty'],
   queueUpdated: ['StaffQueue'],
   couponsUpdated: ['Coupons', 'Cart'],

@@ -1,9 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, useState } from 'react';
-import { RefreshControl, type ScrollViewProps, type ViewStyle } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Platform, RefreshControl, type ScrollViewProps, type ViewStyle } from 'react-native';
 import { useColors } from '../design-system/theme';
 import { sizes, spacing } from '../design-system/tokens/layout';
+import { useBottomOffset } from '../design-system/useBottomOffset';
 
 export interface ScrollOptions {
   /** Enables pull to refresh. The spinner shows until the returned promise settles. */
@@ -14,7 +14,7 @@ export interface ScrollOptions {
 
 type ScrollProps = Pick<
   ScrollViewProps,
-  'refreshControl' | 'keyboardShouldPersistTaps' | 'scrollEventThrottle'
+  'refreshControl' | 'keyboardDismissMode' | 'keyboardShouldPersistTaps' | 'scrollEventThrottle'
 > & {
   contentContainerStyle: ViewStyle;
 };
@@ -22,7 +22,7 @@ type ScrollProps = Pick<
 /** Returns the props that every vertical scroll view and list of a screen shares. */
 export function useScrollProps({ onRefresh, hasFloatingBar = false }: ScrollOptions): ScrollProps {
   const colors = useColors();
-  const insets = useSafeAreaInsets();
+  const bottomOffset = useBottomOffset();
   const isInTab = use(BottomTabBarHeightContext) !== undefined;
   const [isRefreshing, setIsRefreshing] = useState(false);
   const barHeight = isInTab || hasFloatingBar ? sizes.tabBar + spacing.md : 0;
@@ -34,11 +34,13 @@ export function useScrollProps({ onRefresh, hasFloatingBar = false }: ScrollOpti
   }
 
   return {
+    // Android's back button closes the keyboard. iOS has no such control.
+    keyboardDismissMode: Platform.OS === 'ios' ? 'on-drag' : 'none',
     keyboardShouldPersistTaps: 'handled',
     scrollEventThrottle: 16,
     contentContainerStyle: {
       paddingHorizontal: spacing.gutter,
-      paddingBottom: insets.bottom + barHeight + spacing.lg,
+      paddingBottom: bottomOffset + barHeight + spacing.lg,
     },
     refreshControl: onRefresh && (
       <RefreshControl

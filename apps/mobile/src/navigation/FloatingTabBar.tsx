@@ -6,7 +6,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import TicketPercent from 'lucide-react-native/icons/ticket-percent';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withSpring } from 'react-native-reanimated';
 import { Gradient } from '../design-system/components/Gradient';
 import { Icon } from '../design-system/components/Icon';
@@ -15,6 +15,7 @@ import { Touchable } from '../design-system/components/Touchable';
 import { createThemedStyles, useColors } from '../design-system/theme';
 import { radius, shadows, sizes, spacing } from '../design-system/tokens/layout';
 import { motion } from '../design-system/tokens/motion';
+import { useBottomOffset } from '../design-system/useBottomOffset';
 import type { TabParams } from './params';
 
 const TAB_ICONS: Record<keyof TabParams, LucideIcon> = {
@@ -25,9 +26,15 @@ const TAB_ICONS: Record<keyof TabParams, LucideIcon> = {
   Profile: UserRound,
 };
 
-export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+/** React Native maps the tab role to no iOS trait, so VoiceOver gets it as the tab's value. */
+function describeTabPosition(index: number, tabCount: number): string | undefined {
+  return Platform.OS === 'ios' ? `tab, ${index + 1} of ${tabCount}` : undefined;
+}
+
+export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const colors = useColors();
   const styles = useStyles();
+  const bottomOffset = useBottomOffset();
   const { index: activeIndex, routes } = state;
   const [tabWidth, setTabWidth] = useState(0);
   const position = useDerivedValue(() => withSpring(activeIndex, motion.spring));
@@ -41,7 +48,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
   }
 
   return (
-    <View style={[styles.bar, { bottom: Math.max(insets.bottom, spacing.md) }]}>
+    <View style={[styles.bar, { bottom: bottomOffset }]}>
       <View
         role="tablist"
         style={styles.tabs}
@@ -57,6 +64,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
               key={route.key}
               role="tab"
               aria-selected={index === activeIndex}
+              aria-valuetext={describeTabPosition(index, routes.length)}
               onPress={() => selectTab(route)}
               style={styles.tab}
             >

@@ -1,11 +1,13 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { PortalProvider } from '@gorhom/portal';
 import type { ReactNode } from 'react';
 import { useGetProfileQuery } from '../api/users';
+import { CrashBoundary } from '../components/CrashBoundary';
+import { SheetProvider } from '../design-system/components/SheetProvider';
 import { useColors } from '../design-system/theme';
+import { useAnnouncement } from '../design-system/useAnnouncement';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import type { RootState } from '../store/createStore';
-import { useAppSelector } from '../store/hooks';
+import { useAppSelector, useIsOffline } from '../store/hooks';
 import { RootStack, type SessionStage } from './RootStack';
 import { useDeepLinks } from './useDeepLinks';
 
@@ -21,23 +23,27 @@ function selectSessionStage({ session: { user } }: RootState): SessionStage {
 export function RootNavigator(): ReactNode {
   const { background } = useColors();
   const stage = useAppSelector(selectSessionStage);
-  const linking = useDeepLinks(stage === 'shopper' || stage === 'staff');
+  const deepLinkProps = useDeepLinks(stage);
   useGetProfileQuery(
     {},
     { skip: stage === 'signedOut', refetchOnMountOrArgChange: PROFILE_MAX_AGE_SECONDS },
   );
   useLiveUpdates();
+  useAnnouncement(useIsOffline() ? 'You’re offline' : undefined);
 
   // The key unmounts a stage's screens at once, before they can render without their user or mall.
+  // useDeepLinks is outside the boundary, so that a restart does not reopen the link that crashed.
   return (
-    <NavigationContainer
-      key={stage}
-      linking={linking}
-      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
-    >
-      <PortalProvider>
-        <RootStack stage={stage} />
-      </PortalProvider>
-    </NavigationContainer>
+    <CrashBoundary>
+      <NavigationContainer
+        key={stage}
+        {...deepLinkProps}
+        theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
+      >
+        <SheetProvider>
+          <RootStack stage={stage} />
+        </SheetProvider>
+      </NavigationContainer>
+    </CrashBoundary>
   );
 }

@@ -55,6 +55,7 @@ import { StaffInventoryScreen } from '../screens/staff/StaffInventoryScreen';
 import { StaffOrdersScreen } from '../screens/staff/StaffOrdersScreen';
 import { StaffScannerScreen } from '../screens/staff/StaffScannerScreen';
 import { StaffStockScreen } from '../screens/staff/StaffStockScreen';
+import { ignoreStaleActions } from './ignoreStaleActions';
 import type { StackParams } from './params';
 import { ShopperTabs } from './ShopperTabs';
 
@@ -148,6 +149,7 @@ export function RootStack({ stage }: { stage: SessionStage }): ReactNode {
     : undefined;
   return (
     <Stack.Navigator
+      UNSTABLE_router={ignoreStaleActions}
       screenOptions={{ headerShown: false, cardStyle: { flex: 1 }, cardStyleInterpolator }}
     >
       {SCREENS_BY_STAGE[stage]}

@@ -1,58 +1,37 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import {
+  getPathFromState,
+  type LinkingOptions,
+  type NavigationState,
+} from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { Linking } from 'react-native';
+import { useAppSelector } from '../store/hooks';
+import { LINK_CONFIGS } from './linkConfigs';
 import type { StackParams } from './params';
+import type { SessionStage } from './RootStack';
 
-const LINK_CONFIG: LinkingOptions<StackParams>['config'] = {
-  initialRouteName: 'Main',
-  screens: {
-    Main: {
-      screens: { Home: '', Deals: 'deals', Mall: 'mall', Orders: 'orders', Profile: 'profile' },
-    },
-    MallPicker: 'malls',
-    Search: 'search',
-    Category: 'categories/:category(food|grocery|gadgets|fashion|essentials|services)',
-    StoreList: 'stores',
-    Store: 'stores/:storeId',
-    Product: 'products/:productId',
-    PopularProducts: 'popular',
-    Favorites: 'favorites',
-    Promos: 'promos',
-    Promo: 'promos/:promoId',
-    Cart: 'cart',
-    OrderStatus: 'orders/:orderId',
-    Receipt: 'orders/:orderId/receipt',
-    MyCoupons: 'coupons',
-    Loyalty: 'loyalty',
-    LoyaltyHistory: 'loyalty/history',
-    MemberOffers: 'loyalty/offers',
-    Parking: 'parking',
-    ParkingReceipts: 'parking/receipts',
-    ParkingReceipt: 'parking/receipts/:sessionId',
-    Events: 'events',
-    Event: 'events/:eventId',
-    EventTicket: 'events/:eventId/ticket',
-    MyRegistrations: 'registrations',
-    Communities: 'communities',
-    Community: 'communities/:communityId',
-    Addresses: 'addresses',
-    Notifications: 'notifications',
-    NotificationSettings: 'notifications/settings',
-    PaymentHistory: 'payments',
-    Help: 'help',
-    DataExport: 'account/data',
-    DeleteAccount: 'account/delete',
-    Legal: 'legal/:document(terms|privacy)',
-    StaffScanner: 'staff/scan',
-    StaffInventory: 'staff/inventory',
-    StaffAccount: 'staff/account',
-  },
-};
+const LINK_PREFIX = 'pasyal://';
 
-/** Returns the `pasyal://` link options. A link that arrives before `isEnabled` opens once it is true. */
-export function useDeepLinks(isEnabled: boolean): LinkingOptions<StackParams> {
-  // Undefined until the link that started the app has been used; null when no link is waiting.
+interface DeepLinkProps {
+  linking: LinkingOptions<StackParams>;
+  onStateChange: (state: NavigationState | undefined) => void;
+}
+
+/**
+ * Returns the NavigationContainer props that open links. After sign-in they open the link that
+ * arrived while signed out, or else the screen on which the previous token expired.
+ */
+export function useDeepLinks(stage: SessionStage): DeepLinkProps {
+  const config = LINK_CONFIGS[stage];
+  const isEnabled = config !== undefined;
+  const hasTokenExpired = useAppSelector(state => state.session.signOutReason === 'tokenExpired');
+  // Undefined until the link that started the app has been used; null when no link is pending.
   const pendingUrlRef = useRef<string | null>(undefined);
+  const currentUrlRef = useRef<string | null>(null);
+
+  useEffect(() => {
+    if (hasTokenExpired && currentUrlRef.current) pendingUrlRef.current = currentUrlRef.current;
+  }, [hasTokenExpired]);
 
   useEffect(() => {
     if (isEnabled) return undefined;
@@ -63,15 +42,19 @@ export function useDeepLinks(isEnabled: boolean): LinkingOptions<StackParams> {
   }, [isEnabled]);
 
   async function takePendingUrl(): Promise<string | null> {
-    const url = pendingUrlRef.current;
+    const pendingUrl = pendingUrlRef.current;
     pendingUrlRef.current = null;
-    return url === undefined ? Linking.getInitialURL() : url;
+    currentUrlRef.current = pendingUrl === undefined ? await Linking.getInitialURL() : pendingUrl;
+    return currentUrlRef.current;
+  }
+
+  function storeCurrentUrl(state: NavigationState | undefined): void {
+    if (state && config)
+      currentUrlRef.current = getPathFromState(state, config).replace(/^\//, LINK_PREFIX);
   }
 
   return {
-    enabled: isEnabled,
-    prefixes: ['pasyal://'],
-    config: LINK_CONFIG,
-    getInitialURL: takePendingUrl,
+    linking: { enabled: isEnabled, prefixes: [LINK_PREFIX], config, getInitialURL: takePendingUrl },
+    onStateChange: storeCurrentUrl,
   };
 }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, pressButton, pressControl } from '../actions';
+import { pressButton, pressControl } from '../actions';
 import { server, useAppServer } from '../appServer';
-import { renderApp } from '../renderApp';
+import { renderApp, signIn } from '../renderApp';
 
 useAppServer();
 
@@ -10,10 +10,7 @@ it('shows the mall that a new user picks after signing in on Home', async () => 
   await server.createMall({ name: 'Pasyal Makati', lng: 121.02 });
   renderApp();
 
-  await fillField('Mobile number', '917 123 4567');
-  await pressButton('Send code');
-  await screen.findByRole('heading', { name: 'Enter your code' });
-  await fillField('6-digit code', await server.getLatestCode());
+  await signIn('917 123 4567');
   await screen.findByRole('heading', { name: 'Choose your mall' });
   await pressControl('radio', /Pasyal Makati/);
   await pressButton('Shop at Pasyal Makati');

@@ -38,7 +38,8 @@ it('blocks a headcount of 2 when the ninth spot is taken while the form is open'
 
   fireEvent.press(screen.getByRole('button', { name: 'Register 2 people' }));
 
-  expect(await screen.findByText('Only 1 spot left. Try a smaller group.')).toBeOnTheScreen();
+  await screen.findByRole('button', { name: 'Register 2 people', disabled: true, busy: false });
+  expect(screen.getByText('Only 1 spot left. Try a smaller group.')).toBeOnTheScreen();
 });
 
 it('registers a headcount of 1 for the last spot', async () => {

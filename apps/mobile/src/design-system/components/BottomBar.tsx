@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme';
 import { radius, shadows, spacing } from '../tokens/layout';
+import { useBottomOffset } from '../useBottomOffset';
 import { Column } from './Stack';
 
 /** Holds a screen's main action below its scroll view, clear of the home indicator. */
 export function BottomBar({ children }: { children: ReactNode }): ReactNode {
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
+  const paddingBottom = useBottomOffset();
   return (
     <Column gap="sm" style={[useStyles().bar, { paddingBottom }]}>
       {children}

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useColors } from '../theme';
 import type { Tone } from '../tokens/colors';
 import { radius, spacing } from '../tokens/layout';
+import { useAnnouncement } from '../useAnnouncement';
 import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -26,11 +27,18 @@ export function Notice({
   children,
 }: NoticeProps): ReactNode {
   const backgroundColor = useColors().tone[tone];
+  const isError = tone === 'error';
+  useAnnouncement(isError ? title : undefined);
+
   return (
-    <Row gap="md" aria-live="polite" style={[styles.notice, { backgroundColor }]}>
+    <Row
+      gap="md"
+      aria-live={isError ? 'off' : 'polite'}
+      style={[styles.notice, { backgroundColor }]}
+    >
       <Icon icon={icon} color={tone} />
       <Column fill align="flex-start">
-        <Text variant="label" color={tone} role={tone === 'error' ? 'alert' : undefined}>
+        <Text variant="label" color={tone} role={isError ? 'alert' : undefined}>
           {title}
         </Text>
         {message !== undefined && (

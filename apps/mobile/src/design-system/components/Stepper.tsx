@@ -2,7 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { createThemedStyles, useColors } from '../theme';
 import { radius, sizes } from '../tokens/layout';
 import { Gradient } from './Gradient';
@@ -38,13 +38,18 @@ export function Stepper({
   const canDecrease = !disabled && value > min;
   const canIncrease = !disabled && value < max;
 
+  function changeValue(nextValue: number): void {
+    AccessibilityInfo.announceForAccessibility(String(nextValue));
+    onChange(nextValue);
+  }
+
   return (
     <View style={[styles.stepper, isAccented && styles.accented]}>
       {isAccented && <Gradient colors={colors.accentGradient} borderRadius={radius.pill} />}
       <Touchable
         aria-label={`${isRemoval ? 'Remove' : 'Decrease'} ${label}`}
         disabled={!canDecrease}
-        onPress={() => onChange(value - 1)}
+        onPress={() => changeValue(value - 1)}
       >
         <View style={[styles.button, !canDecrease && styles.disabled]}>
           <Icon icon={isRemoval ? Trash : Minus} color={color} size={17} />
@@ -54,7 +59,7 @@ export function Stepper({
         variant="bodyBold"
         color={color}
         align="center"
-        aria-live="polite"
+
         maxFontSizeMultiplier={1.5}
         style={styles.value}
       >
@@ -63,7 +68,7 @@ export function Stepper({
       <Touchable
         aria-label={`Increase ${label}`}
         disabled={!canIncrease}
-        onPress={() => onChange(value + 1)}
+        onPress={() => changeValue(value + 1)}
       >
         <View style={[styles.button, !canIncrease && styles.disabled]}>
           <Icon icon={Plus} color={color} size={17} />

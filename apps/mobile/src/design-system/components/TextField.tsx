@@ -4,6 +4,7 @@ import { TextInput, type StyleProp, type TextInputProps, type ViewStyle } from '
 import { ColorSchemeContext, createThemedStyles, useColors } from '../theme';
 import { radius, sizes, spacing } from '../tokens/layout';
 import { fonts } from '../tokens/typography';
+import { useAnnouncement } from '../useAnnouncement';
 import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -38,6 +39,7 @@ export function TextField({
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const message = error ?? hint;
+  useAnnouncement(error);
 
   return (
     <Column style={styles.field}>
@@ -58,6 +60,7 @@ export function TextField({
         {leading}
         <TextInput
           aria-label={label}
+          accessibilityHint={message}
           placeholderTextColor={colors.text.tertiary}
           cursorColor={colors.accent}
           keyboardAppearance={use(ColorSchemeContext)}
@@ -80,7 +83,6 @@ export function TextField({
           variant="caption"
           color={error ? 'error' : 'tertiary'}
           role={error ? 'alert' : undefined}
-          aria-live="polite"
         >
           {message}
         </Text>

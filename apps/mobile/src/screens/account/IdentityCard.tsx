@@ -5,13 +5,13 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Gradient } from '../../design-system/components/Gradient';
+import { BrandPanel } from '../../design-system/components/BrandPanel';
 import { Icon } from '../../design-system/components/Icon';
-import { Column } from '../../design-system/components/Stack';
+import { Column, Row } from '../../design-system/components/Stack';
 import { Text } from '../../design-system/components/Text';
 import { Touchable } from '../../design-system/components/Touchable';
 import { palette } from '../../design-system/tokens/colors';
-import { radius, spacing } from '../../design-system/tokens/layout';
+import { radius } from '../../design-system/tokens/layout';
 import { useUser } from '../../store/hooks';
 
 export function IdentityCard(): ReactNode {
@@ -21,46 +21,36 @@ export function IdentityCard(): ReactNode {
     <Touchable
       aria-label={`Edit profile: ${name ?? formatMobileNumber(authId)}`}
       onPress={() => navigation.navigate('EditProfile')}
-      style={styles.card}
     >
-      <Gradient
-        colors={palette.brandGradient}
-        glow={{ color: palette.skyGlow, x: 0.9, y: 0.2 }}
-        borderRadius={radius.banner}
-      />
-      <Column align="center" justify="center" style={styles.avatar}>
-        {name ? (
-          <Text variant="title" color="white" allowFontScaling={false}>
-            {getInitials(name)}
-          </Text>
-        ) : (
-          <Icon icon={UserRound} color="white" size={28} />
-        )}
-      </Column>
-      <Column fill>
-        <Text variant="heading" color="white">
-          {name ?? 'Add your name'}
-        </Text>
-        <Text variant="small" color="whiteMuted">
-          {formatMobileNumber(authId)}
-        </Text>
-      </Column>
-      <Column style={styles.editIcon}>
-        <Icon icon={Pencil} color="white" size={16} />
-      </Column>
+      <BrandPanel>
+        <Row gap="md">
+          <Column align="center" justify="center" style={styles.avatar}>
+            {name ? (
+              <Text variant="title" color="white" allowFontScaling={false}>
+                {getInitials(name)}
+              </Text>
+            ) : (
+              <Icon icon={UserRound} color="white" size={28} />
+            )}
+          </Column>
+          <Column fill>
+            <Text variant="heading" color="white">
+              {name ?? 'Add your name'}
+            </Text>
+            <Text variant="small" color="whiteMuted">
+              {formatMobileNumber(authId)}
+            </Text>
+          </Column>
+          <Column style={styles.editIcon}>
+            <Icon icon={Pencil} color="white" size={16} />
+          </Column>
+        </Row>
+      </BrandPanel>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: 18,
-    borderRadius: radius.banner,
-    backgroundColor: palette.royalBlue,
-  },
   avatar: {
     width: 68,
     height: 68,

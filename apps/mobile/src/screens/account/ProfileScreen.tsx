@@ -3,15 +3,14 @@ import Bell from 'lucide-react-native/icons/bell';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Download from 'lucide-react-native/icons/download';
-import FileText from 'lucide-react-native/icons/file-text';
 import Heart from 'lucide-react-native/icons/heart';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TicketPercent from 'lucide-react-native/icons/ticket-percent';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { Header } from '../../components/Header';
+import { LegalRows } from '../../components/LegalRows';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SignOutButton } from '../../components/SignOutButton';
@@ -68,16 +67,7 @@ export function ProfileScreen(): ReactNode {
         <SectionHeader title="Help and privacy" />
         <Card>
           <ListRow icon={LifeBuoy} title="Help" onPress={() => navigation.navigate('Help')} />
-          <ListRow
-            icon={FileText}
-            title="Terms"
-            onPress={() => navigation.navigate('Legal', { document: 'terms' })}
-          />
-          <ListRow
-            icon={ShieldCheck}
-            title="Privacy Notice"
-            onPress={() => navigation.navigate('Legal', { document: 'privacy' })}
-          />
+          <LegalRows />
           <ListRow
             icon={Download}
             title="Download my data"

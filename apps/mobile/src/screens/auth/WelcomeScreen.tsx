@@ -1,4 +1,5 @@
 import type { SignInMethod } from '@pasyal/core/contracts/auth';
+import { DELETION_GRACE_DAYS } from '@pasyal/core/contracts/privacy';
 import Mail from 'lucide-react-native/icons/mail';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState, type ReactNode } from 'react';
@@ -39,7 +40,7 @@ function Introduction(): ReactNode {
       <Notice
         tone="info"
         title="Your account will be deleted"
-        message="Changed your mind? Sign in within 14 days to keep it."
+        message={`Changed your mind? Sign in within ${DELETION_GRACE_DAYS} days to keep it.`}
       />
     );
   }

@@ -66,7 +66,7 @@ export function DealStack({ stack, isCompact, onOpenTerms }: DealStackProps): Re
           deal={deal}
           isCompact={isCompact}
           isClaimable={isClaimable}
-          warning={warning}
+          warning={index === 0 ? warning : undefined}
           onAction={swipeTopCard}
           onOpenTerms={() => onOpenTerms(deal)}
         />

@@ -3,8 +3,6 @@ import type { Deal } from '@pasyal/core/contracts/promotions';
 import { isFullyClaimed } from '@pasyal/core/rules/coupons';
 import { nanoid } from '@reduxjs/toolkit';
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
-import { getErrorMessage } from '../../api/getErrorMessage';
 import {
   useClaimCouponMutation,
   useListDealsInfiniteQuery,
@@ -83,7 +81,6 @@ export function useDealStack(filter: { mallId: string; category?: DealCategory }
     if (error) {
       setSubmittedIds(dealIds => dealIds.filter(dealId => dealId !== deal.id));
       setRestoredCard({ dealId: deal.id, key: nanoid(), error });
-      AccessibilityInfo.announceForAccessibility(getErrorMessage(error));
       if (getRequestError(error)?.code === 'COUPON_FULLY_CLAIMED') await query.refetch();
     } else {
       showToast(`${deal.discountPct}% off at ${deal.brand.name} is yours`);

@@ -59,7 +59,7 @@ export function LinkCardForm({ offerCount }: { offerCount: number }): ReactNode 
           name="cardNumber"
           label="Card number"
           placeholder="0000 0000 0000 0000"
-          hint="No card yet? Ask at any Pasyal service desk."
+          hint="No card yet? Ask at any Pasyal mall desk."
           icon={CreditCard}
           keyboardType="number-pad"
           autoComplete="off"

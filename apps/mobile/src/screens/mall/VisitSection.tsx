@@ -41,7 +41,7 @@ export function VisitSection({ mall: { deskPhone } }: { mall: Mall }): ReactNode
         {deskPhone ? (
           <ListRow
             icon={Phone}
-            title="Call the customer desk"
+            title="Call the mall desk"
             subtitle={deskPhone}
             onPress={() => callPhone(deskPhone)}
           />

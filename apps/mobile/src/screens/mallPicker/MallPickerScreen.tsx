@@ -12,6 +12,7 @@ import { EmptyState } from '../../design-system/components/EmptyState';
 import { SearchField } from '../../design-system/components/SearchField';
 import { SegmentedControl } from '../../design-system/components/SegmentedControl';
 import { SkeletonBlock } from '../../design-system/components/Skeleton';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import type { ScreenProps } from '../../navigation/params';
 import { useServices } from '../../services/Services';
 import { useUser } from '../../store/hooks';
@@ -39,6 +40,7 @@ function filterMalls(malls: ListedMall[], searchText: string): ListedMall[] {
 export function MallPickerScreen({ navigation }: ScreenProps<'MallPicker'>): ReactNode {
   const { preferredMall } = useUser();
   const hasMap = useServices().MapView !== undefined;
+  const isKeyboardVisible = useIsKeyboardVisible();
   const { query, location } = useNearbyMalls();
   const [searchText, setSearchText] = useState('');
   const [view, setView] = useState<'list' | 'map'>('list');
@@ -48,7 +50,7 @@ export function MallPickerScreen({ navigation }: ScreenProps<'MallPicker'>): Rea
 
   /** The first choice needs no navigation: it starts the shopper's stack. */
   function closePicker(): void {
-    if (preferredMall && navigation.isFocused()) navigation.goBack();
+    if (preferredMall) navigation.goBack();
   }
 
   function renderMalls(): ReactNode {
@@ -102,7 +104,9 @@ export function MallPickerScreen({ navigation }: ScreenProps<'MallPicker'>): Rea
           value={searchText}
           onChangeText={setSearchText}
         />
-        {hasMap && <SegmentedControl options={VIEW_OPTIONS} value={view} onChange={setView} />}
+        {hasMap && !isKeyboardVisible && (
+          <SegmentedControl options={VIEW_OPTIONS} value={view} onChange={setView} />
+        )}
       </Header>
       <QueryView
         query={query}

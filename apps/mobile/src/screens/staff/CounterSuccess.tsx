@@ -3,6 +3,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactNode } from 'react';
 import { Button } from '../../design-system/components/Button';
 import { Notice } from '../../design-system/components/Notice';
+import { useAnnouncement } from '../../design-system/useAnnouncement';
 
 interface CounterSuccessProps {
   title: string;
@@ -12,6 +13,7 @@ interface CounterSuccessProps {
 
 /** Ends a pickup or a coupon redemption in its sheet. */
 export function CounterSuccess({ title, message, onScanNext }: CounterSuccessProps): ReactNode {
+  useAnnouncement(`${title}. ${message}`);
   return (
     <>
       <Notice tone="success" icon={CircleCheck} title={title} message={message} />

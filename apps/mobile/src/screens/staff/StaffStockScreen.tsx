@@ -83,6 +83,7 @@ function StockForm({ item }: { item: InventoryItem }): ReactNode {
             hint="Don’t count units that are already in an order."
             icon={Package}
             keyboardType="number-pad"
+            returnKeyType="done"
             maxLength={7}
             selectTextOnFocus
           />

@@ -1,20 +1,11 @@
-import { EventEmitter } from 'node:events';
 import { setImmediate } from 'node:timers/promises';
-import { AppState, Linking, Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
+import { nativeEvents } from '../../../test/nativeEvents';
 import { openPaymentPage } from './openPaymentPage';
 
 const PAYMENT_URL = 'https://gateway.example/pay/1';
 
-let nativeEvents;
-
 beforeEach(() => {
-  nativeEvents = new EventEmitter();
-  for (const module of [AppState, Linking]) {
-    jest.mocked(module.addEventListener).mockImplementation((type, listener) => {
-      nativeEvents.on(type, listener);
-      return { remove: () => nativeEvents.off(type, listener) };
-    });
-  }
   jest.mocked(Linking.openURL).mockResolvedValue(true);
 });
 
