@@ -14,7 +14,8 @@ export const STAFF_AUTH_ID = '+639185550101';
 
 async function submitForm(admin: AdminConsole, noun: string) {
   await admin.clickButton(`Add ${noun}`);
-  await expect(admin.page).not.toHaveURL(/\/create/);
+  // The URL changes first, and until the form is gone it blocks the next navigation.
+  await expect(admin.page.locator('form')).toHaveCount(0);
 }
 
 export async function addMall(admin: AdminConsole) {

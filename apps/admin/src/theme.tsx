@@ -41,6 +41,13 @@ const popupStyle = {
   boxShadow: '0 12px 32px rgba(15, 23, 42, 0.14)',
 };
 
+/** Makes a select or a picker among a page's actions look like the buttons beside it. */
+export const HEADER_FIELD_STYLE = {
+  '& .MuiOutlinedInput-root': { borderRadius: '14px', fontSize: 14, fontWeight: 700 },
+  '& fieldset': { borderColor: colors.border },
+  '& input::placeholder': { color: colors.text },
+};
+
 export const theme = createTheme({
   palette: {
     primary: { main: colors.royalBlue },

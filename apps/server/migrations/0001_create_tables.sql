@@ -621,7 +621,7 @@ CREATE INDEX "brands_archived_idx" ON "brands" USING btree ("id") WHERE archived
 CREATE INDEX "brands_search_idx" ON "brands" USING gin (build_brand_vector("name", "tagline")) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "products_store_idx" ON "products" USING btree ("store_id");--> statement-breakpoint
 CREATE INDEX "products_name_idx" ON "products" USING btree ("name","id") WHERE archived_at is null;--> statement-breakpoint
-CREATE INDEX "products_name_search_idx" ON "products" USING gin (array_to_tsvector(split_search_words("name"))) WHERE archived_at is null;--> statement-breakpoint
+CREATE INDEX "products_name_search_idx" ON "products" USING gin (array_to_tsvector(split_search_words("name")));--> statement-breakpoint
 CREATE UNIQUE INDEX "stores_mall_brand_key" ON "stores" USING btree ("mall_id","brand_id") WHERE archived_at is null;--> statement-breakpoint
 CREATE INDEX "stores_category_idx" ON "stores" USING btree ("mall_id","category");--> statement-breakpoint
 CREATE INDEX "stores_brand_idx" ON "stores" USING btree ("brand_id");--> statement-breakpoint
@@ -657,7 +657,7 @@ CREATE UNIQUE INDEX "orders_idempotency_key" ON "orders" USING btree ("user_id",
 CREATE INDEX "orders_user_idx" ON "orders" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "orders_mall_idx" ON "orders" USING btree ("mall_id","created_at");--> statement-breakpoint
 CREATE INDEX "orders_created_idx" ON "orders" USING btree ("created_at","id","mall_id","payment_method","payment_status","total","cancelled_amount");--> statement-breakpoint
-CREATE INDEX "orders_status_idx" ON "orders" USING btree ("status","created_at");--> statement-breakpoint
+CREATE INDEX "orders_status_idx" ON "orders" USING btree ("status","created_at","mall_id");--> statement-breakpoint
 CREATE INDEX "orders_payment_method_idx" ON "orders" USING btree ("payment_method","created_at","mode");--> statement-breakpoint
 CREATE INDEX "orders_user_active_idx" ON "orders" USING btree ("user_id","created_at") WHERE status in ('pending', 'accepted', 'ready', 'out_for_delivery');--> statement-breakpoint
 CREATE INDEX "orders_contact_phone_idx" ON "orders" USING btree ("contact_phone");--> statement-breakpoint

@@ -16,9 +16,11 @@ import {
   adminLoyaltyEntryEndpoints,
 } from '@pasyal/core/contracts/admin/loyalty';
 import { adminMallEndpoints } from '@pasyal/core/contracts/admin/malls';
+import { adminOrderEndpoints } from '@pasyal/core/contracts/admin/orders';
 import { adminParkingTicketEndpoints } from '@pasyal/core/contracts/admin/parkingTickets';
 import { adminProductEndpoints } from '@pasyal/core/contracts/admin/products';
 import { adminPromoEndpoints } from '@pasyal/core/contracts/admin/promos';
+import { adminRefundEndpoints } from '@pasyal/core/contracts/admin/refunds';
 import { adminStaffEndpoints } from '@pasyal/core/contracts/admin/staff';
 import { adminStoreEndpoints } from '@pasyal/core/contracts/admin/stores';
 import { adminVoucherEndpoints } from '@pasyal/core/contracts/admin/vouchers';
@@ -28,6 +30,8 @@ export type Operation = 'list' | 'get' | 'create' | 'update' | 'delete';
 
 /** The endpoints that the data provider calls for each react-admin resource. */
 const RESOURCE_ENDPOINTS: Record<string, Partial<Record<Operation, Endpoint>>> = {
+  orders: adminOrderEndpoints,
+  refunds: adminRefundEndpoints,
   malls: adminMallEndpoints,
   brands: adminBrandEndpoints,
   stores: adminStoreEndpoints,

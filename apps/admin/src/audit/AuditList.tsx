@@ -10,14 +10,14 @@ import {
   Typography,
 } from '@mui/material';
 import type { AuditEntry } from '@pasyal/core/contracts/admin/audit';
-import { formatTime } from '@pasyal/core/rules/manilaTime';
 import { History, X } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
 import { useListContext, useResourceDefinitions } from 'react-admin';
 import { Link as RouterLink } from 'react-router-dom';
 import { Badge } from '../components/Badge';
+import { DateTimeCell } from '../components/DateTimeCell';
 import { RecordName } from '../components/RecordName';
-import { formatDate, formatDateTime } from '../formatDates';
+import { formatDateTime } from '../formatDates';
 import { RecordFilter, SearchFilter, SelectFilter } from '../lists/filters';
 import { ListPage } from '../lists/ListPage';
 import { RecordTable, type Column } from '../lists/RecordTable';
@@ -109,9 +109,7 @@ const COLUMNS: Column<AuditEntry>[] = [
   {
     label: 'When',
     sortField: 'createdAt',
-    render: ({ createdAt }) => (
-      <RecordName name={formatDate(createdAt)} detail={formatTime(createdAt)} />
-    ),
+    render: entry => <DateTimeCell instant={entry.createdAt} />,
   },
   { label: 'Who', render: entry => entry.actorName },
   { label: 'Action', render: entry => <Badge {...getActionBadge(entry.action)} /> },

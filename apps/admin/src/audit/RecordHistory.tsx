@@ -6,6 +6,7 @@ import { useEndpointQuery } from '../api/endpointHooks';
 import { ErrorNotice } from '../components/ErrorNotice';
 import { Section } from '../components/Section';
 import { formatDateTime } from '../formatDates';
+import { getListPath } from '../lists/getListPath';
 import { tones } from '../theme';
 import { getActionBadge, summarizeChanges } from './auditText';
 
@@ -36,9 +37,8 @@ export function RecordHistory({ recordId }: { recordId: string }): ReactElement 
     perPage: ENTRY_COUNT,
   });
   const entries = data?.items ?? [];
-  const listQuery = new URLSearchParams({ filter: JSON.stringify({ recordId }) });
   const listLink = (
-    <Link component={RouterLink} to={`/audit-entries?${listQuery}`} variant="body2">
+    <Link component={RouterLink} to={getListPath('audit-entries', { recordId })} variant="body2">
       Audit log
     </Link>
   );

@@ -87,6 +87,7 @@ function formatValue(path: string, value: unknown): string {
     return /(Ids|Urls)$/.test(path) ? `${value.length} selected` : value.join(', ');
   if (typeof value !== 'string' || value === '') return 'None';
   if (/(Id|Url)$/.test(path)) return 'Selected';
+  if (path.endsWith('.status')) return convertToWords(value);
   return timestampSchema.safeParse(value).success ? formatDateTime(value) : value;
 }
 

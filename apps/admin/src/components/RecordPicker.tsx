@@ -1,4 +1,10 @@
-import { Autocomplete, debounce, TextField, type TextFieldProps } from '@mui/material';
+import {
+  Autocomplete,
+  debounce,
+  InputAdornment,
+  TextField,
+  type TextFieldProps,
+} from '@mui/material';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useDataProvider, useGetOne, useGetRecordRepresentation, type RaRecord } from 'react-admin';
@@ -19,6 +25,8 @@ interface Props extends Pick<
   onChange: (id: string | null) => void;
   /** The accessible name of a picker without a visible `label`. */
   ariaLabel?: string;
+  /** Shown before the text. */
+  icon?: ReactElement;
   /** Empties the field after each choice, for a picker that adds to a list. */
   clearsOnSelect?: boolean;
 }
@@ -30,6 +38,7 @@ export function RecordPicker({
   value,
   onChange,
   ariaLabel,
+  icon,
   clearsOnSelect,
   sx,
   ...fieldProps
@@ -80,6 +89,14 @@ export function RecordPicker({
           {...fieldProps}
           slotProps={{
             ...params.slotProps,
+            input: {
+              ...params.slotProps.input,
+              startAdornment: icon && (
+                <InputAdornment position="start" sx={{ ml: 0.75, mr: 0 }}>
+                  {icon}
+                </InputAdornment>
+              ),
+            },
             htmlInput: { ...params.slotProps.htmlInput, 'aria-label': ariaLabel },
           }}
         />

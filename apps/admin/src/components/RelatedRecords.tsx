@@ -2,6 +2,7 @@ import { Button, Stack } from '@mui/material';
 import { Plus } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
 import { Link as RouterLink } from 'react-router-dom';
+import { getListPath } from '../lists/getListPath';
 import { Section } from './Section';
 
 interface Props {
@@ -24,11 +25,10 @@ export function RelatedRecords({
   createLabel,
   children,
 }: Props): ReactElement {
-  const listQuery = new URLSearchParams({ filter: JSON.stringify(filter) });
   return (
     <Section title={title} description={description}>
       <Stack direction="row" spacing={1} sx={{ flexWrap: 'wrap', '& > *': { flexGrow: 1 } }}>
-        <Button variant="outlined" component={RouterLink} to={`/${resource}?${listQuery}`}>
+        <Button variant="outlined" component={RouterLink} to={getListPath(resource, filter)}>
           View all
         </Button>
         <Button

@@ -4,6 +4,8 @@ import { useId, type ReactElement, type ReactNode } from 'react';
 interface Props {
   title: string;
   description?: ReactNode;
+  /** Shown before the title. */
+  image?: ReactNode;
   action?: ReactNode;
   /** Lets a table reach the card's edges. */
   disablePadding?: boolean;
@@ -14,6 +16,7 @@ interface Props {
 export function Section({
   title,
   description,
+  image,
   action,
   disablePadding,
   children,
@@ -21,8 +24,13 @@ export function Section({
   const titleId = useId();
   return (
     <Card component="section" aria-labelledby={titleId} sx={{ minWidth: 0 }}>
-      <Stack direction="row" spacing={2} sx={{ alignItems: 'center', p: 2.5, pb: 2 }}>
-        <Box sx={{ flex: 1, minWidth: 0 }}>
+      <Stack
+        direction="row"
+        spacing={1.5}
+        sx={{ alignItems: 'center', flexWrap: 'wrap', p: 2.5, pb: 2 }}
+      >
+        {image}
+        <Box sx={{ flex: '1 1 140px', minWidth: 0, overflowWrap: 'anywhere' }}>
           <Typography id={titleId} variant="h2">
             {title}
           </Typography>

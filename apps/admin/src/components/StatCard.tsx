@@ -11,7 +11,11 @@ interface Props {
 
 export function StatCard({ label, value, badge }: Props): ReactElement {
   return (
-    <Card role="group" aria-label={label} sx={{ flex: '1 1 160px', px: 2.5, py: 2 }}>
+    <Card
+      role="group"
+      aria-label={label}
+      sx={{ flex: '1 1 160px', minWidth: 'min-content', px: 2.5, py: 2 }}
+    >
       <Typography variant="body2" color="textSecondary">
         {label}
       </Typography>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { TextInput, type InputProps } from './inputs';
 
 // Without a maximum, browsers accept a year of six digits.
-const DATE_LIMITS = { htmlInput: { max: '2999-12-31' } };
+export const DATE_LIMITS = { htmlInput: { max: '2999-12-31' } };
 const DATE_TIME_LIMITS = { htmlInput: { max: '2999-12-31T23:59' } };
 
 export function StartDateInput(props: InputProps): ReactElement {

@@ -1,12 +1,11 @@
 import { InputAdornment, MenuItem, TextField } from '@mui/material';
-import { Search } from 'lucide-react';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { localDateSchema } from '@pasyal/core/contracts/fields';
+import { useState, type ReactElement } from 'react';
 import { useListContext } from 'react-admin';
 import { RecordPicker } from '../components/RecordPicker';
+import { SearchField } from '../components/SearchField';
+import { DATE_LIMITS } from '../forms/timeInputs';
 import { colors } from '../theme';
-
-const SEARCH_DELAY_MS = 250;
-const MAX_SEARCH_LENGTH = 100;
 
 /** Returns the surrounding list's filter named `source`. An empty string means no filter. */
 function useFilter(source: string): [string, (value: string) => void] {
@@ -18,36 +17,7 @@ function useFilter(source: string): [string, (value: string) => void] {
 /** Sets the list's `q`. */
 export function SearchFilter({ label }: { label: string }): ReactElement {
   const [q, setQ] = useFilter('q');
-  // Null once the list has caught up, so that "Clear filters" and Back also change the field.
-  const [pendingText, setPendingText] = useState<string | null>(null);
-  if (pendingText === q) setPendingText(null);
-
-  const applySearch = useEffectEvent(setQ);
-  useEffect(() => {
-    if (pendingText === null) return;
-    const timer = setTimeout(() => applySearch(pendingText), SEARCH_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [pendingText]);
-
-  return (
-    <TextField
-      type="search"
-      placeholder={label}
-      value={pendingText ?? q}
-      onChange={event => setPendingText(event.target.value)}
-      sx={{ flex: '1 1 240px' }}
-      slotProps={{
-        htmlInput: { 'aria-label': label, maxLength: MAX_SEARCH_LENGTH },
-        input: {
-          startAdornment: (
-            <InputAdornment position="start">
-              <Search size={18} />
-            </InputAdornment>
-          ),
-        },
-      }}
-    />
-  );
+  return <SearchField label={label} value={q} onChange={setQ} />;
 }
 
 interface FilterProps {
@@ -108,4 +78,46 @@ export function RecordFilter({
 
 export function MallFilter(): ReactElement {
   return <RecordFilter source="mallId" resource="malls" label="Mall" emptyLabel="All malls" />;
+}
+
+/** Offers the stores of the mall that a MallFilter beside it has chosen. */
+export function StoreFilter(): ReactElement {
+  const [mallId] = useFilter('mallId');
+  return (
+    <RecordFilter
+      source="storeId"
+      resource="stores"
+      filter={mallId ? { mallId } : undefined}
+      label="Store"
+      emptyLabel="All stores"
+    />
+  );
+}
+
+export function DateFilter({ source, label }: Omit<FilterProps, 'emptyLabel'>): ReactElement {
+  const [value, setValue] = useFilter(source);
+  // While the year is typed, the browser reports dates such as 0002-01-08.
+  const [typedText, setTypedText] = useState<string | null>(null);
+
+  function changeDate(text: string): void {
+    setTypedText(text);
+    if (text === '' || localDateSchema.safeParse(text).success) setValue(text);
+  }
+
+  return (
+    <TextField
+      type="date"
+      value={typedText ?? value}
+      onChange={event => changeDate(event.target.value)}
+      onBlur={() => setTypedText(null)}
+      sx={{ flex: '0 1 210px' }}
+      slotProps={{
+        htmlInput: { ...DATE_LIMITS.htmlInput, 'aria-label': label },
+        input: {
+          startAdornment: <InputAdornment position="start">{label}</InputAdornment>,
+          sx: { color: value ? colors.text : colors.textTertiary },
+        },
+      }}
+    />
+  );
 }

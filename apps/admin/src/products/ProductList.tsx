@@ -2,11 +2,10 @@ import type { ListedAdminProduct } from '@pasyal/core/contracts/admin/products';
 import { formatCount, formatInteger } from '@pasyal/core/rules/text';
 import { Package } from 'lucide-react';
 import type { ReactElement } from 'react';
-import { useListContext } from 'react-admin';
 import { Amount } from '../components/Amount';
 import { Badge, type BadgeProps } from '../components/Badge';
 import { RecordName, Thumbnail } from '../components/RecordName';
-import { MallFilter, RecordFilter, SearchFilter, SelectFilter } from '../lists/filters';
+import { MallFilter, SearchFilter, SelectFilter, StoreFilter } from '../lists/filters';
 import { ListPage } from '../lists/ListPage';
 import type { Column } from '../lists/RecordTable';
 
@@ -49,18 +48,11 @@ const COLUMNS: Column<ListedAdminProduct>[] = [
 ];
 
 function ProductFilters(): ReactElement {
-  const { mallId } = useListContext().filterValues as { mallId?: string };
   return (
     <>
       <SearchFilter label="Search by name or SKU" />
       <MallFilter />
-      <RecordFilter
-        source="storeId"
-        resource="stores"
-        filter={{ mallId }}
-        label="Store"
-        emptyLabel="All stores"
-      />
+      <StoreFilter />
       <SelectFilter
         source="soldOut"
         label="Status"

@@ -48,7 +48,8 @@ export function matchPresence(column: Column, isPresent: boolean | undefined): S
 
 /** Matches each word of `q` as a word prefix. `column` needs a GIN index on this expression. */
 export function matchIndexedWords(q: string, column: Column): SQL {
-  const query = sql`select string_agg(word || ':*', ' & ') from unnest(split_search_words(${q})) as word`;
+  // A subquery would hide the words from the planner, which chooses an index by their frequency.
+  const query = sql`nullif(array_to_string(split_search_words(${q}), ':* & '), '') || ':*'`;
   return sql`array_to_tsvector(split_search_words(${column})) @@ (${query})::tsquery`;
 }
 

@@ -16,7 +16,7 @@ export interface PricedSubOrder {
 export interface PricedOrder {
   paymentMethod: PaymentMethod;
   deliveryFee: number;
-  dispatchedAt: Date | null;
+  dispatchedAt: Date | string | null;
   subOrders: PricedSubOrder[];
 }
 

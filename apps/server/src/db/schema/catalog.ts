@@ -124,9 +124,11 @@ export const products = pgTable(
     index('products_name_idx')
       .on(table.name, table.id)
       .where(sql`archived_at is null`),
-    index('products_name_search_idx')
-      .using('gin', sql`array_to_tsvector(split_search_words(${table.name}))`)
-      .where(sql`archived_at is null`),
+    // Not partial, because the planner ignores the word statistics of a partial index.
+    index('products_name_search_idx').using(
+      'gin',
+      sql`array_to_tsvector(split_search_words(${table.name}))`,
+    ),
   ],
 );
 export type ProductRow = typeof products.$inferSelect;

@@ -95,7 +95,7 @@ export const orders = pgTable(
       table.total,
       table.cancelledAmount,
     ),
-    index('orders_status_idx').on(table.status, table.createdAt),
+    index('orders_status_idx').on(table.status, table.createdAt, table.mallId),
     index('orders_payment_method_idx').on(table.paymentMethod, table.createdAt, table.mode),
     index('orders_user_active_idx')
       .on(table.userId, table.createdAt)

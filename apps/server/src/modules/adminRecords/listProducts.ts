@@ -3,8 +3,7 @@ import {
   adminProductEndpoints,
   type ListedAdminProduct,
 } from '@pasyal/core/contracts/admin/products';
-import { and, count, eq, exists, inArray, isNull, notExists, sql, type SQL } from 'drizzle-orm';
-import { union } from 'drizzle-orm/pg-core';
+import { and, count, eq, exists, inArray, isNull, notExists, or, sql, type SQL } from 'drizzle-orm';
 import { matchFilter, matchIndexedWords, selectList } from '../../db/adminLists';
 import type { Queryable } from '../../db/database';
 import { brands, products, stores, variants } from '../../db/schema/catalog';
@@ -24,26 +23,26 @@ const EMPTY_TOTALS: VariantTotals = {
   stock: 0,
 };
 
-function buildCondition(db: Queryable, { q, mallId, storeId, soldOut }: Filters): SQL | undefined {
+async function matchNameOrSku(db: Queryable, q: string): Promise<SQL | undefined> {
+  // As a subquery under `or`, this would make the planner test every product.
+  const skuMatches = await db
+    .select({ productId: variants.productId })
+    .from(variants)
+    .where(and(sql`upper(${variants.sku}) = upper(${q})`, isNull(variants.archivedAt)));
+  const productIds = skuMatches.map(variant => variant.productId);
+  return or(inArray(products.id, productIds), matchIndexedWords(q, products.name));
+}
+
+async function buildCondition(
+  db: Queryable,
+  { q, mallId, storeId, soldOut }: Filters,
+): Promise<SQL | undefined> {
   const conditions = [
     isNull(products.archivedAt),
     matchFilter(products.mallId, mallId),
     matchFilter(products.storeId, storeId),
   ];
-  if (q !== '') {
-    // With `or` in place of the union, the planner tests every product in name order.
-    const matchingIds = union(
-      db
-        .select({ id: products.id })
-        .from(products)
-        .where(and(...conditions, matchIndexedWords(q, products.name))),
-      db
-        .select({ id: variants.productId })
-        .from(variants)
-        .where(and(sql`upper(${variants.sku}) = upper(${q})`, isNull(variants.archivedAt))),
-    );
-    conditions.push(inArray(products.id, matchingIds));
-  }
+  if (q !== '') conditions.push(await matchNameOrSku(db, q));
   if (soldOut !== undefined) {
     const soldOutVariants = db
       .select({ id: variants.id })
@@ -90,7 +89,7 @@ export async function listProducts({
     .innerJoin(stores, eq(stores.id, products.storeId))
     .innerJoin(brands, eq(brands.id, stores.brandId))
     .innerJoin(malls, eq(malls.id, products.mallId))
-    .where(and(buildCondition(db, input), matchFilter(stores.mallId, input.mallId)));
+    .where(and(await buildCondition(db, input), matchFilter(stores.mallId, input.mallId)));
   const { items, hasNextPage } = await selectList(query, input, [name, id]);
   const totalsById = await getVariantTotals(
     db,
