@@ -7,6 +7,7 @@ import { authProvider } from './auth/authProvider';
 import { SignInPage } from './auth/SignInPage';
 import { LoadingState } from './components/LoadingState';
 import { DispatchPage } from './dispatch/DispatchPage';
+import { ImportDetailPage } from './imports/ImportDetailPage';
 import { ImportPage } from './imports/ImportPage';
 import { ConsoleLayout } from './layout/ConsoleLayout';
 import { CrashPage, NotFoundPage } from './layout/errorPages';
@@ -55,6 +56,7 @@ export function App(): ReactElement {
       <CustomRoutes>
         <Route path="/dispatch" element={<DispatchPage />} />
         <Route path="/imports" element={<ImportPage />} />
+        <Route path="/imports/:id" element={<ImportDetailPage />} />
       </CustomRoutes>
     </Admin>
   );

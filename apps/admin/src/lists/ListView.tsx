@@ -1,11 +1,11 @@
-import { Box, Button, Stack, Typography } from '@mui/material';
-import { formatCount, formatInteger } from '@pasyal/core/rules/text';
-import { ChevronLeft, ChevronRight, SearchX } from 'lucide-react';
+import { Box, Button, Stack } from '@mui/material';
+import { SearchX } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
 import { ListBase, useListContext, type SortPayload } from 'react-admin';
 import { EmptyState, type EmptyStateProps } from '../components/EmptyState';
 import { ErrorState } from '../components/ErrorState';
 import { LoadingState } from '../components/LoadingState';
+import { Pagination } from './Pagination';
 import { RecordTable, type Column } from './RecordTable';
 
 interface ContentProps<Row> {
@@ -28,47 +28,6 @@ export interface ListViewProps<Row> extends ContentProps<Row> {
   perPage?: number;
 }
 
-function Pagination({ rowCount }: { rowCount: number }): ReactElement {
-  const { page, perPage, setPage, hasNextPage, hasPreviousPage } = useListContext();
-  const offset = (page - 1) * perPage;
-  const hasOtherPages = hasNextPage || hasPreviousPage;
-  return (
-    <Stack
-      direction="row"
-      spacing={1}
-      sx={{ alignItems: 'center', px: 2.5, py: 1.5, borderTop: 1, borderColor: 'divider' }}
-    >
-      <Typography role="status" variant="body2" color="textSecondary" sx={{ flex: 1 }}>
-        {hasOtherPages
-          ? `Results ${formatInteger(offset + 1)} to ${formatInteger(offset + rowCount)}`
-          : formatCount(rowCount, 'result')}
-      </Typography>
-      {hasOtherPages && (
-        <>
-          <Button
-            size="small"
-            variant="outlined"
-            startIcon={<ChevronLeft />}
-            disabled={!hasPreviousPage}
-            onClick={() => setPage(page - 1)}
-          >
-            Previous
-          </Button>
-          <Button
-            size="small"
-            variant="outlined"
-            endIcon={<ChevronRight />}
-            disabled={!hasNextPage}
-            onClick={() => setPage(page + 1)}
-          >
-            Next
-          </Button>
-        </>
-      )}
-    </Stack>
-  );
-}
-
 function ListContent<Row extends { id: string }>({
   empty,
   ...tableProps
@@ -80,7 +39,13 @@ function ListContent<Row extends { id: string }>({
     return (
       <Box aria-busy={list.isFetching}>
         <RecordTable {...tableProps} rows={list.data} sort={list.sort} onSort={list.setSort} />
-        <Pagination rowCount={list.data.length} />
+        <Pagination
+          page={list.page}
+          perPage={list.perPage}
+          rowCount={list.data.length}
+          hasNextPage={list.hasNextPage === true}
+          setPage={list.setPage}
+        />
       </Box>
     );
   if (Object.keys(list.filterValues as object).length === 0) return <EmptyState {...empty} />;

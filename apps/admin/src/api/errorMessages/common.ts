@@ -1,8 +1,7 @@
 import type { ErrorDetails } from '@pasyal/core/contracts/errors';
 import { formatCount } from '@pasyal/core/rules/text';
+import { formatMegabytes } from '../../formatMegabytes';
 import type { ErrorMessages } from '../RequestError';
-
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 function formatRetryMinutes({ retryAfterSeconds = 60 }: ErrorDetails): string {
   return formatCount(Math.ceil(retryAfterSeconds / 60), 'minute');
@@ -18,7 +17,7 @@ export const COMMON_ERROR_MESSAGES: ErrorMessages = {
   FORBIDDEN: 'This account isn’t an admin. Ask an admin to add you under Staff.',
   NOT_FOUND: 'This record no longer exists. It may have been deleted.',
   PAYLOAD_TOO_LARGE: ({ maxBytes }) =>
-    `That is too large. The limit is ${Number((Number(maxBytes) / BYTES_PER_MEGABYTE).toFixed(1))} MB.`,
+    `That is too large. The limit is ${formatMegabytes(Number(maxBytes))}.`,
   IMAGE_TOO_LARGE: 'That image has too many pixels. Use one of up to 50 megapixels.',
   IMAGE_UNSUPPORTED: 'Use a JPEG, PNG or WebP image.',
   RATE_LIMITED: details => `Too many tries. Try again in ${formatRetryMinutes(details)}.`,

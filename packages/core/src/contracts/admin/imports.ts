@@ -10,9 +10,10 @@ export const MAX_IMPORT_ROW_COUNT = 150_000;
 export const MAX_IMPORT_ERROR_COUNT = 1_000;
 export const IMPORT_RETENTION_DAYS = 7;
 export const IMPORT_PAGE_SIZE = 10;
+export const MAX_COPY_TARGET_COUNT = 100;
 
-const kindSchema = z.enum(['stores', 'products', 'loyaltyCards']);
-export type ImportKind = z.infer<typeof kindSchema>;
+export const importKindSchema = z.enum(['stores', 'products', 'loyaltyCards']);
+export type ImportKind = z.infer<typeof importKindSchema>;
 
 export const IMPORT_KIND_LABELS: Record<ImportKind, string> = {
   stores: 'Stores',
@@ -46,7 +47,7 @@ export type ImportError = z.infer<typeof importErrorSchema>;
 
 const listedImportSchema = z.object({
   id: idSchema,
-  kind: kindSchema,
+  kind: importKindSchema,
   name: z.string(),
   status: statusSchema,
   progressPct: z.int(),
@@ -95,7 +96,7 @@ export const importEndpoints = {
     access: 'admin',
     summary: 'Upload a CSV or .xlsx file, which a job then checks',
     maxUploadBytes: MAX_IMPORT_BYTES,
-    request: z.object({ kind: kindSchema, fileName: createTextSchema(255).min(1) }),
+    request: z.object({ kind: importKindSchema, fileName: createTextSchema(255).min(1) }),
     response: recordIdSchema,
   }),
   get: defineEndpoint({
@@ -154,7 +155,10 @@ export const importEndpoints = {
     summary: 'Create an import that copies the products of one store to stores of the same brand',
     request: z.object({
       storeId: idSchema,
-      targetStoreIds: z.array(idSchema).min(1, 'Choose at least one mall').max(100),
+      targetStoreIds: z
+        .array(idSchema)
+        .min(1, 'Choose at least one mall')
+        .max(MAX_COPY_TARGET_COUNT),
       /** Otherwise, new products start with no stock. Existing products always keep theirs. */
       copiesStock: z.boolean(),
     }),
@@ -164,14 +168,14 @@ export const importEndpoints = {
     ...csvDownload,
     path: '/admin/import-templates/:kind',
     summary: 'Download the header row for one kind of import',
-    request: z.object({ kind: kindSchema }),
+    request: z.object({ kind: importKindSchema }),
   }),
   downloadExport: defineEndpoint({
     ...csvDownload,
     path: '/admin/exports/:kind',
     summary: 'Download records in the format that an import reads',
     request: z.object({
-      kind: kindSchema,
+      kind: importKindSchema,
       /** Loyalty cards belong to no mall or store, so both filters leave them as they are. */
       mallId: idSchema.optional(),
       storeId: idSchema.optional(),
