@@ -40,3 +40,20 @@ export async function createDatabase(
 export async function dropDatabase(databaseName: string): Promise<void> {
   await executeOnServer(sql`drop database if exists ${sql.identifier(databaseName)} with (force)`);
 }
+
+/** Closes every connection to `databaseName`, and refuses new ones until `callback` settles. */
+export async function runDuringOutage<Result>(
+  databaseName: string,
+  callback: () => PromiseLike<Result>,
+): Promise<Result> {
+  const database = sql.identifier(databaseName);
+  await executeOnServer(sql`alter database ${database} allow_connections false`);
+  try {
+    await executeOnServer(
+      sql`select pg_terminate_backend(pid) from pg_stat_activity where datname = ${databaseName}`,
+    );
+    return await callback();
+  } finally {
+    await executeOnServer(sql`alter database ${database} allow_connections true`);
+  }
+}

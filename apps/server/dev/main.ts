@@ -10,6 +10,7 @@ import { connectDatabase } from '../src/db/database';
 import { migrateDatabase } from '../src/db/migrateDatabase';
 import { exitOnStartupError } from '../src/errors';
 import { startLiveEventServer } from '../src/http/liveEventServer';
+import { jobs } from '../src/jobs/schedule';
 import { startWorker } from '../src/jobs/startWorker';
 import { createLogger } from '../src/logger';
 import { MIGRATIONS_DIRECTORY } from '../src/paths';
@@ -67,7 +68,7 @@ async function startDevServer(): Promise<void> {
   const httpServer = createServer(app);
   await once(httpServer.listen(PORT, HOST), 'listening');
   await startLiveEventServer(context, httpServer);
-  await startWorker(context);
+  startWorker(context, jobs);
 
   console.log(`API ready at ${PUBLIC_URL}`);
   console.log('Test logins (each code is printed here and shown beside the preview):');

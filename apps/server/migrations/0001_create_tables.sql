@@ -65,7 +65,8 @@ CREATE TABLE "carts" (
 	"mode" "order_mode" DEFAULT 'delivery' NOT NULL,
 	"address_id" uuid,
 	"user_coupon_id" uuid,
-	"voucher_id" uuid
+	"voucher_id" uuid,
+	"version" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "brands" (

@@ -28,3 +28,13 @@ it('refuses a provider that is half configured', () => {
     'PAYMENT_GATEWAY_SECRET',
   );
 });
+
+it('treats an empty variable as unset', () => {
+  expect(parseConfig({ ...ENVIRONMENT, PORT: '' }).PORT).toBe(3000);
+});
+
+it('refuses an AUTH_SECRET that repeats one character', () => {
+  expect(() => parseConfig({ ...ENVIRONMENT, AUTH_SECRET: 'x'.repeat(32) })).toThrow(
+    'AUTH_SECRET: expected a random value',
+  );
+});

@@ -51,7 +51,8 @@ export type Config = z.infer<typeof configSchema>;
 
 /** Throws a StartupError that names each missing or invalid variable, without its value. */
 export function parseConfig(environment: NodeJS.ProcessEnv): Config {
-  const result = configSchema.safeParse(environment);
+  const nonEmptyVariables = Object.entries(environment).filter(([, value]) => value !== '');
+  const result = configSchema.safeParse(Object.fromEntries(nonEmptyVariables));
   if (result.success) return result.data;
   const problems = result.error.issues.map(issue => `${issue.path.join('.')}: ${issue.message}`);
   throw new StartupError(`Invalid configuration. ${problems.join('; ')}`);

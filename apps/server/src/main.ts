@@ -1,14 +1,16 @@
 import { once } from 'node:events';
+import { access, constants, mkdir } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import { createApp } from './app';
 import { parseConfig } from './config';
 import type { AppContext } from './context';
 import { connectDatabase } from './db/database';
 import { migrateDatabase } from './db/migrateDatabase';
-import { exitOnStartupError } from './errors';
+import { exitOnStartupError, StartupError } from './errors';
 import { drainServer } from './http/drainServer';
 import { startLiveEventServer } from './http/liveEventServer';
 import { createMetricsServer } from './http/metricsServer';
+import { jobs } from './jobs/schedule';
 import { startWorker } from './jobs/startWorker';
 import { createLogger } from './logger';
 import { ADMIN_DIRECTORY, MIGRATIONS_DIRECTORY } from './paths';
@@ -17,9 +19,27 @@ import { createProviders } from './providers/createProviders';
 /** Longer than the 60 seconds for which load balancers commonly reuse an idle connection. */
 const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 
+/** Turns a rejection of `step` into a StartupError that names the variables to correct. */
+async function checkSetting(variableNames: string, step: Promise<unknown>): Promise<void> {
+  await step.catch((error: Error) => {
+    throw new StartupError(`Invalid configuration. ${variableNames}: ${error.message}`);
+  });
+}
+
+async function createWritableDirectory(directory: string): Promise<void> {
+  await mkdir(directory, { recursive: true });
+  await access(directory, constants.W_OK);
+}
+
+/** The listeners stay: a signal to a process group arrives twice, directly and through npm. */
+function waitForStopSignal(): Promise<unknown> {
+  return new Promise(resolve => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+}
+
 async function runServer(): Promise<void> {
   const config = parseConfig(process.env);
   const logger = createLogger(config.LOG_LEVEL);
+  await checkSetting('MEDIA_DIRECTORY', createWritableDirectory(config.MEDIA_DIRECTORY));
   const db = await connectDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE, logger);
   await migrateDatabase(db, MIGRATIONS_DIRECTORY);
   const context: AppContext = {
@@ -35,14 +55,19 @@ async function runServer(): Promise<void> {
 
   const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createApp(context));
   if (config.METRICS_PORT !== undefined) {
-    createMetricsServer(httpServer, db).listen(config.METRICS_PORT, config.METRICS_HOST);
+    const metricsServer = createMetricsServer(httpServer, db);
+    metricsServer.listen(config.METRICS_PORT, config.METRICS_HOST);
+    await checkSetting('METRICS_HOST or METRICS_PORT', once(metricsServer, 'listening'));
   }
+  const stopSignal = waitForStopSignal();
+  httpServer.listen(config.PORT, config.HOST);
+  await checkSetting('HOST or PORT', once(httpServer, 'listening'));
   const liveEventServer = await startLiveEventServer(context, httpServer);
-  const worker = await startWorker(context);
-  await once(httpServer.listen(config.PORT, config.HOST), 'listening');
+  const worker = startWorker(context, jobs);
   logger.info({ address: httpServer.address() }, 'server started');
 
-  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  await stopSignal;
+  logger.info('server stopping');
   liveEventServer.stop();
   await Promise.all([drainServer(httpServer), worker.stop()]);
   await db.$client.end();

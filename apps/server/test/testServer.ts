@@ -26,6 +26,7 @@ export interface TestContext extends AppContext {
   paymentGateway: FakePaymentGateway;
   messageSender: FakeMessageSender;
   logLines: string[];
+  databaseName: string;
 }
 
 let testContext: TestContext;
@@ -65,6 +66,7 @@ export async function startTestServer() {
     db,
     logger,
     logLines,
+    databaseName,
     publicUrl,
     authSecret: 'test-auth-secret',
     trustedProxyCount: 0,

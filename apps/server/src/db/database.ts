@@ -5,6 +5,7 @@ import type { Logger } from 'pino';
 import { StartupError } from '../errors';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 /** One connection with an open transaction. See `runTransaction`. */
@@ -20,6 +21,9 @@ export function createPool(databaseUrl: string, poolSize: number, logger: Logger
     connectionString: databaseUrl,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Without TCP keep-alive, a LISTEN connection never detects a host that is gone.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   });
   const logConnectionError = (error: Error): void =>
     logger.warn({ error }, 'database connection lost');

@@ -26,6 +26,8 @@ export const carts = pgTable('carts', {
   addressId: uuid().references(() => addresses.id, { onDelete: 'set null' }),
   userCouponId: uuid().references(() => userCoupons.id, { onDelete: 'set null' }),
   voucherId: uuid().references(() => vouchers.id, { onDelete: 'set null' }),
+  /** Increases whenever lines are saved, so that a writer detects a simultaneous one. */
+  version: integer().notNull().default(0),
 });
 
 export const cartLines = pgTable(

@@ -13,9 +13,10 @@ import {
   type Queryable,
   type Transaction,
 } from '../../db/database';
-import { addresses, users, type AddressRow } from '../../db/schema/users';
+import { addresses, type AddressRow } from '../../db/schema/users';
 import { ApiError, requireFound } from '../../errors';
 import { getMall } from '../malls/malls';
+import { lockUser } from '../users/lockUser';
 
 function serializeAddress({ userId, ...address }: AddressRow): Address {
   return address;
@@ -31,7 +32,7 @@ function selectAddresses(db: Queryable, userId: string): Promise<AddressRow[]> {
 
 /** Locks the user's row, so that concurrent writes keep the limit and the single default. */
 async function lockAddresses(tx: Transaction, userId: string): Promise<AddressRow[]> {
-  await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update');
+  await lockUser(tx, userId);
   return selectAddresses(tx, userId);
 }
 

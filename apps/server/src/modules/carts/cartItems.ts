@@ -1,4 +1,4 @@
-import { MAX_CART_LINE_COUNT, MAX_LINE_QTY } from '@pasyal/core/contracts/carts';
+import { MAX_LINE_QTY } from '@pasyal/core/contracts/carts';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import { definePreparedQuery, type Queryable } from '../../db/database';
@@ -72,8 +72,6 @@ const selectCartItems = definePreparedQuery(db =>
     .innerJoin(brands, eq(brands.id, stores.brandId))
     .where(eq(cartLines.userId, sql.placeholder('userId')))
     .orderBy(cartLines.sequenceNumber)
-    // Simultaneous additions can each pass the check of the line limit.
-    .limit(MAX_CART_LINE_COUNT)
     .prepare('select_cart_items'),
 );
 

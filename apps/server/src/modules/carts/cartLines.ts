@@ -4,6 +4,7 @@ import {
   definePreparedQuery,
   runTransaction,
   type Database,
+  type Queryable,
   type Transaction,
 } from '../../db/database';
 import { cartLines, carts } from '../../db/schema/carts';
@@ -16,10 +17,15 @@ interface SavedLine {
   note: string;
 }
 
+interface SavedCart {
+  version: number;
+  lines: SavedLine[];
+}
+
 interface LineChanges {
   userId: string;
   mallId: string;
-  currentLines: SavedLine[];
+  savedCart: SavedCart;
   lines: (SavedLine & { seenPriceCentavos: number })[];
   replaceCart: boolean;
   now: Date;
@@ -29,9 +35,13 @@ const userIdPlaceholder = sql.placeholder('userId');
 
 const selectLines = definePreparedQuery(db =>
   db
-    .select({ variantId: cartLines.variantId, qty: cartLines.qty, note: cartLines.note })
-    .from(cartLines)
-    .where(eq(cartLines.userId, userIdPlaceholder))
+    .select({
+      version: carts.version,
+      line: { variantId: cartLines.variantId, qty: cartLines.qty, note: cartLines.note },
+    })
+    .from(carts)
+    .leftJoin(cartLines, eq(cartLines.userId, carts.userId))
+    .where(eq(carts.userId, userIdPlaceholder))
     .prepare('select_cart_lines'),
 );
 
@@ -57,17 +67,20 @@ const resetCart = definePreparedQuery(db =>
     .prepare('reset_cart'),
 );
 
-/** Locks the cart and writes the lines. For a cart of another mall it writes and returns nothing. */
+/** Locks the cart and writes the lines. For another mall or version it writes and returns nothing. */
 const upsertLines = definePreparedQuery(db => {
   const mallId = sql.placeholder('mallId');
   const lockedCart = db.$with('locked_cart').as(
     db
       .insert(carts)
-      .values({ userId: userIdPlaceholder, mallId })
+      .values({ userId: userIdPlaceholder, mallId, version: 1 })
       .onConflictDoUpdate({
         target: carts.userId,
-        set: { mallId: sql`excluded.mall_id` },
-        setWhere: or(isNull(carts.mallId), eq(carts.mallId, mallId)),
+        set: { mallId: sql`excluded.mall_id`, version: sql`${carts.version} + 1` },
+        setWhere: and(
+          eq(carts.version, sql.placeholder('version')),
+          or(isNull(carts.mallId), eq(carts.mallId, mallId)),
+        ),
       })
       .returning({ userId: carts.userId }),
   );
@@ -81,8 +94,9 @@ const upsertLines = definePreparedQuery(db => {
   return db.with(lockedCart, savedLines).select().from(lockedCart).prepare('upsert_cart_lines');
 });
 
-export function listSavedLines(db: Database, userId: string): Promise<SavedLine[]> {
-  return selectLines(db).execute({ userId });
+export async function getSavedCart(db: Queryable, userId: string): Promise<SavedCart> {
+  const rows = await selectLines(db).execute({ userId });
+  return { version: rows[0]?.version ?? 0, lines: rows.flatMap(row => row.line ?? []) };
 }
 
 /** Serializes the cart changes and checkouts of one user until `tx` ends. */
@@ -120,23 +134,29 @@ async function changeMall(
   await tx.update(carts).set({ mallId }).where(eq(carts.userId, userId));
 }
 
-function assertLineLimit({ currentLines, lines }: LineChanges): void {
-  const lineCount = new Set([...currentLines, ...lines].map(line => line.variantId)).size;
-  if (lineCount > MAX_CART_LINE_COUNT)
-    throw new ApiError('CART_FULL', `line count ${lineCount} exceeds ${MAX_CART_LINE_COUNT}`);
+function fitsLineLimit(savedCart: SavedCart, lines: SavedLine[]): boolean {
+  const variantIds = new Set([...savedCart.lines, ...lines].map(line => line.variantId));
+  return variantIds.size <= MAX_CART_LINE_COUNT;
 }
 
-/** Inserts each of `changes.lines`, or overwrites the cart's line of the same variant. */
+/**
+ * Inserts each of `changes.lines`, or overwrites the cart's line of the same variant. That takes one
+ * statement, unless the cart is full, is of another mall, or has changed since `changes.savedCart`.
+ */
 export async function saveCartLines(db: Database, changes: LineChanges): Promise<void> {
-  const { userId, mallId, lines, now } = changes;
-  assertLineLimit(changes);
+  const { userId, mallId, savedCart, lines, now } = changes;
   const values = { userId, mallId, now, linesJson: JSON.stringify(lines) };
-  const [cartOfSameMall] = await upsertLines(db).execute(values);
-  if (cartOfSameMall) return;
+  if (fitsLineLimit(savedCart, lines)) {
+    const [writtenCart] = await upsertLines(db).execute({ ...values, version: savedCart.version });
+    if (writtenCart) return;
+  }
 
   await runTransaction(db, async tx => {
     await lockCart(tx, userId);
     await changeMall(tx, changes);
-    await upsertLines(tx).execute(values);
+    const lockedCart = await getSavedCart(tx, userId);
+    if (!fitsLineLimit(lockedCart, lines))
+      throw new ApiError('CART_FULL', `line count exceeds ${MAX_CART_LINE_COUNT}`);
+    await upsertLines(tx).execute({ ...values, version: lockedCart.version });
   });
 }

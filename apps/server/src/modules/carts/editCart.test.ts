@@ -23,6 +23,14 @@ import { useTestServer } from '../../../test/useTestServer';
 
 useTestServer();
 
+async function createLines(store, lineCount: number) {
+  const product = await createProduct(store);
+  const variants = await Promise.all(
+    Array.from({ length: lineCount }, () => createVariant(product)),
+  );
+  return variants.map(variant => ({ variantId: variant.id }));
+}
+
 function setLine(
   client: TestClient,
   { variantId }: { variantId: string },
@@ -118,13 +126,35 @@ describe('setCartLine', () => {
 
   it('returns CART_FULL above MAX_CART_LINE_COUNT lines', async () => {
     const { client, userId, storeA, lineA } = await createOrderingFixture();
-    const product = await createProduct(storeA);
-    const variants = await Promise.all(
-      Array.from({ length: MAX_CART_LINE_COUNT }, () => createVariant(product)),
-    );
-    await fillCart({ userId, lines: variants.map(variant => ({ variantId: variant.id })) });
+    await fillCart({ userId, lines: await createLines(storeA, MAX_CART_LINE_COUNT) });
 
     expect((await setLine(client, lineA)).body.code).toBe('CART_FULL');
+  });
+
+  it('accepts one of five simultaneous additions to a cart of 99 lines', async () => {
+    const { client, userId, storeA } = await createOrderingFixture();
+    await fillCart({ userId, lines: await createLines(storeA, 99) });
+    const lines = await createLines(storeA, 5);
+
+    const responses = await Promise.all(lines.map(line => setLine(client, line)));
+
+    expect(responses.map(response => response.status).sort()).toEqual([200, 409, 409, 409, 409]);
+  });
+
+  it('keeps every simultaneous addition below the line limit', async () => {
+    const { client, storeA } = await createOrderingFixture();
+    const lines = await createLines(storeA, 5);
+
+    await Promise.all(lines.map(line => setLine(client, line)));
+
+    expect((await client.get('/cart')).body.itemCount).toBe(5);
+  });
+
+  it('replaces a full cart of another mall', async () => {
+    const { client, userId, lineA } = await createOrderingFixture();
+    await fillCart({ userId, lines: await createLines(await createStore(), MAX_CART_LINE_COUNT) });
+
+    expect((await setLine(client, lineA, { qty: 1, replaceCart: true })).body.itemCount).toBe(1);
   });
 });
 

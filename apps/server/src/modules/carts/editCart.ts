@@ -9,7 +9,7 @@ import { addresses } from '../../db/schema/users';
 import { ApiError, requireFound } from '../../errors';
 import { findAddedVoucher, findClaimedCoupon } from './cartDiscounts';
 import { getAvailableQty, getUnitPrice, listCatalogItems, type CatalogItem } from './cartItems';
-import { emptyCart, listSavedLines, lockCart, saveCartLines } from './cartLines';
+import { emptyCart, getSavedCart, lockCart, saveCartLines } from './cartLines';
 import { getCart } from './priceCart';
 
 type LineInput = InputOf<typeof cartEndpoints.setCartLine>;
@@ -51,18 +51,18 @@ async function writeLine(
   }
 
   const now = clock.now();
-  const [items, currentLines] = await Promise.all([
+  const [items, savedCart] = await Promise.all([
     listCatalogItems(db, [variantId]),
-    listSavedLines(db, userId),
+    getSavedCart(db, userId),
   ]);
   const item = requireFound(items[0], `variantId ${variantId}`);
-  const line = currentLines.find(candidate => candidate.variantId === item.variantId);
+  const line = savedCart.lines.find(candidate => candidate.variantId === item.variantId);
   // A shopper can always lower a quantity or edit a note, also to resolve an issue of the line.
   if (qty > (line?.qty ?? 0)) assertOrderable(item, qty, now);
 
   const note = input.note ?? line?.note ?? '';
   const lines = [{ variantId, qty, note, seenPriceCentavos: getUnitPrice(item) }];
-  await saveCartLines(db, { userId, mallId: item.mallId, currentLines, lines, replaceCart, now });
+  await saveCartLines(db, { userId, mallId: item.mallId, savedCart, lines, replaceCart, now });
 }
 
 export async function setCartLine(

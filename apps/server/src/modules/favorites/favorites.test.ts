@@ -100,3 +100,12 @@ it('returns FAVORITES_FULL at 500 favorites', async () => {
 
   expect((await client.put(`/favorites/${product.id}`)).body.code).toBe('FAVORITES_FULL');
 });
+
+it('stops at 500 favorites under simultaneous additions', async () => {
+  await createFavorites(499);
+  const newProducts = await Promise.all(Array.from({ length: 5 }, () => createProduct(store)));
+
+  await Promise.all(newProducts.map(product => client.put(`/favorites/${product.id}`)));
+
+  expect((await client.get('/favorites/ids')).body).toHaveLength(500);
+});

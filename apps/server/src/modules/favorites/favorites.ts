@@ -3,12 +3,13 @@ import { MAX_FAVORITE_COUNT } from '@pasyal/core/contracts/favorites';
 import type { Page, PageRequest } from '@pasyal/core/contracts/fields';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
-import { definePreparedQuery, type Queryable } from '../../db/database';
+import { definePreparedQuery, runTransaction, type Queryable } from '../../db/database';
 import { createPage, matchOlderThanCursor } from '../../db/pagination';
 import { favorites } from '../../db/schema/favorites';
 import { productListings } from '../../db/schema/listings';
 import { ApiError, requireFound } from '../../errors';
 import { getProductSummaries } from '../catalog/productSummaries';
+import { lockUser } from '../users/lockUser';
 
 // The join on listings omits hidden products. Their favorites return when they are visible again.
 const isListingOfFavorite = eq(productListings.productId, favorites.productId);
@@ -56,15 +57,18 @@ export async function addFavorite(
     .where(eq(productListings.productId, productId));
   const listing = requireFound(row, `productId ${productId}`);
 
-  const favoriteIds = await listFavoriteIds(db, userId);
-  if (favoriteIds.includes(listing.productId)) return;
-  if (favoriteIds.length >= MAX_FAVORITE_COUNT) {
-    throw new ApiError('FAVORITES_FULL', `userId ${userId} has ${MAX_FAVORITE_COUNT} favorites`);
-  }
-  await db
-    .insert(favorites)
-    .values({ userId, productId, createdAt: clock.now() })
-    .onConflictDoNothing();
+  await runTransaction(db, async tx => {
+    await lockUser(tx, userId);
+    const favoriteIds = await listFavoriteIds(tx, userId);
+    if (favoriteIds.includes(listing.productId)) return;
+    if (favoriteIds.length >= MAX_FAVORITE_COUNT) {
+      throw new ApiError('FAVORITES_FULL', `userId ${userId} has ${MAX_FAVORITE_COUNT} favorites`);
+    }
+    await tx
+      .insert(favorites)
+      .values({ userId, productId, createdAt: clock.now() })
+      .onConflictDoNothing();
+  });
 }
 
 export async function removeFavorite(

@@ -9,7 +9,7 @@ import {
   listCatalogItems,
   type CatalogItem,
 } from '../carts/cartItems';
-import { listSavedLines, saveCartLines } from '../carts/cartLines';
+import { getSavedCart, saveCartLines } from '../carts/cartLines';
 import { getCart } from '../carts/priceCart';
 import { loadOrder, requireOwner } from './orderRecords';
 
@@ -52,8 +52,8 @@ export async function reorder(
       seenPriceCentavos: getUnitPrice(item),
     }));
   if (lines.length > 0) {
-    const currentLines = await listSavedLines(db, userId);
-    await saveCartLines(db, { userId, mallId, currentLines, lines, replaceCart, now });
+    const savedCart = await getSavedCart(db, userId);
+    await saveCartLines(db, { userId, mallId, savedCart, lines, replaceCart, now });
   }
   return {
     cart: await getCart(context, userId),
