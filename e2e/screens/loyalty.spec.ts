@@ -5,7 +5,7 @@ test('loyalty card', async ({ phone, shopper }) => {
   await phone.captureStates('loyalty', {
     user: shopper,
     link: 'loyalty',
-    text: 'Sariwa Market, in store',
+    text: 'Sariwa Grocer, in store',
   });
   await phone.captureAtSize('loyalty-full', { height: 1_400 });
   await phone.pressButton('Unlink card');

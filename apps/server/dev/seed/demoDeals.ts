@@ -37,10 +37,10 @@ export const DEMO_COUPONS: Record<DealCategory, DemoCoupon[]> = {
     ['Takbo Athletics', 35, 'new kicks', 120_000, 'running-shoe', 12, { quantities: [86, 150] }],
     ['Kidlat Digital', 10, 'your next gadget', 200_000, 'headphone', 16, { quantities: [204, 300] }],
     ['Habi Manila', 30, 'handwoven styles', 90_000, 'dress', 19, { quantities: [44, 60], isMainMallOnly: true }],
-    ['Sariwa Market', 15, 'your groceries', 25_000, 'mango', 21, { quantities: [640, 1_000] }],
+    ['Sariwa Grocer', 15, 'your groceries', 25_000, 'mango', 21, { quantities: [640, 1_000] }],
     ['Balahibo Pet Shop', 25, 'treats and toys', 20_000, 'dog-face', 27, { quantities: [121, 250] }],
     ['Kidlat Digital', 20, 'gaming gear', 150_000, 'video-game', 30, { quantities: [0, 50] }],
-    ['Sariwa Market', 10, 'Noche Buena', 30_000, 'cheese-wedge', -2, { claimCode: 'S5GV9Q3M', isUsed: true }],
+    ['Sariwa Grocer', 10, 'Noche Buena', 30_000, 'cheese-wedge', -2, { claimCode: 'S5GV9Q3M', isUsed: true }],
     ['Takbo Athletics', 20, 'year-end styles', 80_000, 'running-shirt', -12, { claimCode: 'K2YF6D8A' }],
   ],
   entertainment: [
@@ -87,7 +87,7 @@ export const DEMO_MEMBER_OFFERS: [brandName: string, title: string, terms: strin
 ];
 
 export const DEMO_LEDGER: [description: string, points: number, ageHours: number][] = [
-  ['Sariwa Market, in store', 14, 19],
+  ['Sariwa Grocer, in store', 14, 19],
   ['Takbo Athletics, in store', 17, 68],
   ['Redeemed for a movie ticket', -300, 137],
   ['Birthday bonus', 250, 314],

@@ -44,11 +44,11 @@ export const DEMO_PROMOS: Record<PromoKind, DemoPromo[]> = {
     },
     {
       title: 'Fresh picks, delivered today',
-      body: 'Fruit, vegetables and seafood arrive at Sariwa Market every morning. Order before 7 PM within 10 km of the mall and cook with them tonight.',
+      body: 'Fruit, vegetables and seafood arrive at Sariwa Grocer every morning. Order before 7 PM within 10 km of the mall and cook with them tonight.',
       emoji: 'mango',
       color: '#0F766E',
       days: [-1, 28],
-      brandNames: ['Sariwa Market'],
+      brandNames: ['Sariwa Grocer'],
     },
   ],
   sale: [

@@ -2,7 +2,7 @@ import type { DemoBrand } from './DemoBrand';
 
 export const GROCERIES: DemoBrand[] = [
   {
-    name: 'Sariwa Market',
+    name: 'Sariwa Grocer',
     tagline: 'Supermarket',
     color: '#15803D',
     location: 'Lower Ground Level',
