@@ -18,9 +18,9 @@ export function createApp(context: AppContext): Express {
   app.use(createRequestLogger(context.logger));
   // helmet's default resource policy blocks media on pages of another origin.
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
-  app.use(compression());
-
   app.use(createRouter(context, routes));
+
+  app.use(compression());
   app.use(
     '/media',
     express.static(context.mediaStorage.directory, { immutable: true, maxAge: '1y' }),

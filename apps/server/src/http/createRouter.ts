@@ -5,6 +5,7 @@ import { ApiError } from '../errors';
 import { authorizeRequest } from './authorizeRequest';
 import type { Route } from './defineRoute';
 import { createBodyParser } from './requestBody';
+import { sendJson } from './sendJson';
 
 function parseInput(endpoint: Endpoint, request: Request): Record<string, unknown> {
   const fields = hasRequestBody(endpoint) ? (request.body as object | undefined) : request.query;
@@ -33,7 +34,7 @@ export function createRouter(context: AppContext, routes: Route[]): Router {
       // Clients run their countdowns on the Date header, because a phone's clock can be wrong.
       response.set({ 'Cache-Control': 'no-store', Date: context.clock.now().toUTCString() });
       if (body === undefined) response.status(204).end();
-      else response.json(body);
+      else sendJson(request, response, body);
     });
   }
   return router;
