@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { createSignedOutClient } from '../test/clients';
+import { createMall, createProduct, createStore } from '../test/helpers/catalog';
 import { useTestServer } from '../test/useTestServer';
 import { routes } from './routes';
 
@@ -19,6 +20,21 @@ it('sends its own clock in the Date header', async () => {
   expect((await createSignedOutClient().get('/malls')).get('Date')).toBe(
     'Fri, 08 Jan 2027 04:00:00 GMT',
   );
+});
+
+it.each([
+  ['gzip, deflate', 'gzip'],
+  ['identity', undefined],
+])('answers Accept-Encoding %s with Content-Encoding %s', async (acceptEncoding, expected) => {
+  const store = await createStore(await createMall());
+  const product = await createProduct(store, { description: 'a'.repeat(2_000) });
+
+  const response = await createSignedOutClient()
+    .get(`/products/${product.id}`)
+    .set('Accept-Encoding', acceptEncoding);
+
+  expect(response.get('Content-Encoding')).toBe(expected);
+  expect(response.body.description).toHaveLength(2_000);
 });
 
 it('returns NOT_FOUND for an unknown path', async () => {

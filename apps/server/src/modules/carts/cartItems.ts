@@ -2,6 +2,7 @@ import { MAX_LINE_QTY } from '@pasyal/core/contracts/carts';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import { definePreparedQuery, type Queryable } from '../../db/database';
+import { matchAnyId } from '../../db/matchAnyId';
 import { cartLines } from '../../db/schema/carts';
 import { brandColumns, brands, products, stores, variants } from '../../db/schema/catalog';
 import { malls } from '../../db/schema/malls';
@@ -57,8 +58,7 @@ const selectCatalogItems = definePreparedQuery(db =>
     .innerJoin(stores, eq(stores.id, products.storeId))
     .innerJoin(brands, eq(brands.id, stores.brandId))
     .innerJoin(malls, eq(malls.id, stores.mallId))
-    // The subquery hides the array's length, which would make PostgreSQL plan each execution anew.
-    .where(sql`${variants.id} = any((select ${sql.placeholder('variantIds')}::uuid[])::uuid[])`)
+    .where(matchAnyId(variants.id, 'variantIds'))
     .prepare('select_catalog_items'),
 );
 

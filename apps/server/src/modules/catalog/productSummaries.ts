@@ -4,6 +4,7 @@ import { getStoreState } from '@pasyal/core/rules/storeHours';
 import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { definePreparedQuery } from '../../db/database';
+import { matchAnyId } from '../../db/matchAnyId';
 import { brands, products, stores, variants } from '../../db/schema/catalog';
 import { malls } from '../../db/schema/malls';
 import { isStoreVisible } from './conditions';
@@ -60,13 +61,7 @@ const selectProductSummaries = definePreparedQuery(db => {
     .innerJoin(brands, eq(brands.id, stores.brandId))
     .innerJoin(malls, eq(malls.id, stores.mallId))
     .crossJoinLateral(cheapest)
-    .where(
-      and(
-        sql`${products.id} = any(${sql.placeholder('productIds')})`,
-        isNull(products.archivedAt),
-        isStoreVisible,
-      ),
-    )
+    .where(and(matchAnyId(products.id, 'productIds'), isNull(products.archivedAt), isStoreVisible))
     .prepare('select_product_summaries');
 });
 

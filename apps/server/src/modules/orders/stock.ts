@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { definePreparedQuery, type Transaction } from '../../db/database';
+import { matchAnyId } from '../../db/matchAnyId';
 import { variants } from '../../db/schema/catalog';
 import { ApiError } from '../../errors';
 
@@ -13,7 +14,7 @@ const selectVariantsForUpdate = definePreparedQuery(db =>
   db
     .select({ id: variants.id, stock: variants.stock, soldOut: variants.soldOut })
     .from(variants)
-    .where(sql`${variants.id} = any(${sql.placeholder('variantIds')})`)
+    .where(matchAnyId(variants.id, 'variantIds'))
     .orderBy(variants.id)
     .for('no key update')
     .prepare('select_variants_for_update'),
