@@ -23,7 +23,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'app', testDir: 'app', use: phone },
-    { name: 'admin', testDir: 'admin', use: { viewport: { width: 1440, height: 900 } } },
+    { name: 'admin', testDir: 'admin', use: phone },
     { name: 'screenshots', testDir: 'screens', use: phone },
   ],
   webServer: [

@@ -43,14 +43,16 @@ test('"View all" drops an earlier filter of the order list', async ({ admin, ser
   await expect(admin.page.getByRole('status')).toHaveText('1 result');
 });
 
-test('shows the figures of the chosen mall', async ({ admin, server }) => {
+test('keeps to the chosen mall when the period changes', async ({ admin, server }) => {
   await createDelivery(server);
   const { variant } = await server.createProduct(await server.createStore());
   await server.createOrder({ lines: [{ variantId: variant.id }] });
   await admin.signIn();
 
   await admin.chooseOption('Mall', 'Pasyal Bay City');
+  await admin.chooseOption('Period', 'Last 7 days');
 
+  await expect(admin.getByRole('combobox', 'Period')).toHaveText('Last 7 days');
   await expect(admin.getByRole('group', 'Net sales')).toHaveText('Net sales₱1,079');
 });
 

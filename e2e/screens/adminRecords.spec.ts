@@ -72,6 +72,7 @@ test('admin form states', async ({ admin, mall }) => {
   await admin.waitForText('Kusina Luntian, Pasyal Bay City');
   await admin.captureScreen('products-invalid');
   await admin.clickLink('Products');
+  await admin.waitForText('Discard your changes?');
   await admin.captureScreen('products-discard');
   await admin.clickDialogButton('Discard changes');
 

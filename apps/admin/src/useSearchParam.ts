@@ -5,7 +5,8 @@ export function useSearchParam(name: string): [string | undefined, (value: strin
   const [params, setParams] = useSearchParams();
 
   function setValue(value: string | null): void {
-    const nextParams = new URLSearchParams(params);
+    // `params` lags behind the URL until the router's transition has rendered.
+    const nextParams = new URLSearchParams(window.location.hash.split('?')[1]);
     if (value === null) nextParams.delete(name);
     else nextParams.set(name, value);
     setParams(nextParams, { replace: true });

@@ -20,7 +20,7 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   return (
-    <Stack sx={{ alignItems: 'center', px: 3, py: 8, textAlign: 'center' }}>
+    <Stack sx={{ alignItems: 'center', px: 3, py: 8, textAlign: 'center', textWrap: 'balance' }}>
       <Box
         sx={{
           ...tones[tone],

@@ -4,6 +4,7 @@ import { formatInteger } from '@pasyal/core/rules/text';
 import { Bike, CookingPot, PackageCheck, type LucideIcon } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { Badge } from '../components/Badge';
+import { CardSkeleton } from '../components/CardSkeleton';
 import { colors, tones, type Tone } from '../theme';
 import { DeliveryCard } from './DeliveryCard';
 
@@ -42,7 +43,7 @@ const STAGES: Stage[] = [
 const BOARD_STYLE = {
   display: 'grid',
   gap: 2,
-  gridTemplateColumns: 'repeat(auto-fit, minmax(min(300px, 100%), 1fr))',
+  gridTemplateColumns: 'repeat(auto-fit, minmax(min(280px, 100%), 1fr))',
 };
 
 const COLUMN_STYLE = { minWidth: 0, p: 1, borderRadius: '26px', bgcolor: colors.muted };
@@ -110,8 +111,8 @@ export function DispatchBoardSkeleton(): ReactElement {
       {STAGES.map(stage => (
         <Stack key={stage.queueName} spacing={1} sx={COLUMN_STYLE}>
           <Skeleton variant="rounded" width={150} height={16} sx={{ m: 1.5 }} />
-          <Skeleton variant="rounded" height={320} sx={{ borderRadius: '20px' }} />
-          <Skeleton variant="rounded" height={320} sx={{ borderRadius: '20px' }} />
+          <CardSkeleton height={320} />
+          <CardSkeleton height={320} />
         </Stack>
       ))}
     </Box>

@@ -171,7 +171,10 @@ export function ReadOnlyField(
       slotProps={{
         input: {
           readOnly: true,
-          sx: { bgcolor: colors.muted, '& fieldset': { borderColor: colors.border } },
+          sx: {
+            bgcolor: colors.muted,
+            '&:not(.Mui-focused) .MuiOutlinedInput-notchedOutline': { borderColor: colors.border },
+          },
         },
       }}
     />

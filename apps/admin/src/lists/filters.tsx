@@ -40,7 +40,7 @@ export function SelectFilter({
       select
       value={value}
       onChange={event => setValue(event.target.value)}
-      sx={{ flex: '0 1 180px' }}
+      sx={{ flex: '1 1 150px', maxWidth: { sm: 190 } }}
       slotProps={{
         select: { displayEmpty: true, sx: { color: value ? colors.text : colors.textTertiary } },
         htmlInput: { 'aria-label': label },
@@ -71,7 +71,7 @@ export function RecordFilter({
       placeholder={emptyLabel}
       value={value || null}
       onChange={id => setValue(id ?? '')}
-      sx={{ flex: '0 1 230px' }}
+      sx={{ flex: '2 1 150px', maxWidth: { sm: 230 } }}
     />
   );
 }

@@ -64,7 +64,7 @@ const FILTERS = (
         flexWrap: 'wrap',
         gap: 'inherit',
         width: '100%',
-        '&& > *': { flexGrow: 1 },
+        '&& > *': { flexGrow: 1, maxWidth: 'none' },
       }}
     >
       <SelectFilter

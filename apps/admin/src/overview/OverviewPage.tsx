@@ -1,8 +1,9 @@
-import { Box, MenuItem, Skeleton, Stack, TextField } from '@mui/material';
+import { Box, MenuItem, Stack, TextField } from '@mui/material';
 import { reportEndpoints } from '@pasyal/core/contracts/admin/reports';
 import { addLocalDays, formatInManila, getLocalDate } from '@pasyal/core/rules/manilaTime';
 import type { ReactElement } from 'react';
 import { usePolledQuery } from '../api/endpointHooks';
+import { CardSkeleton } from '../components/CardSkeleton';
 import { MallPicker } from '../components/MallPicker';
 import { Page } from '../components/Page';
 import { QueryView } from '../components/QueryView';
@@ -48,22 +49,17 @@ function PeriodSelect(props: {
 
 function OverviewSkeleton(): ReactElement {
   return (
-    <Stack
-      role="progressbar"
-      aria-label="Loading"
-      spacing={2}
-      sx={{ '& .MuiSkeleton-root': { borderRadius: '20px' } }}
-    >
+    <Stack role="progressbar" aria-label="Loading" spacing={2}>
       <Stack direction="row" spacing={2}>
         {Array.from({ length: 4 }, (_, index) => (
-          <Skeleton key={index} variant="rounded" height={94} sx={{ flex: 1 }} />
+          <CardSkeleton key={index} height={92} />
         ))}
       </Stack>
       <Box sx={CHART_ROW_STYLE}>
-        <Skeleton variant="rounded" height={344} />
-        <Skeleton variant="rounded" height={344} />
+        <CardSkeleton height={342} />
+        <CardSkeleton height={342} />
       </Box>
-      <Skeleton variant="rounded" height={346} />
+      <CardSkeleton height={344} />
     </Stack>
   );
 }
