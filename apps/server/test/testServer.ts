@@ -93,17 +93,25 @@ export async function startTestServer() {
   };
 }
 
-/** Deletes every row and replaces the fakes, so that no test depends on another. */
-export async function resetTestServer() {
-  const { db, logLines, publicUrl } = testContext;
-  const { rows } = await db.$client.query(
+export async function listTableNames() {
+  const { rows } = await testContext.db.$client.query(
     "select tablename from pg_tables where schemaname = 'public'",
   );
+  return rows.map(row => row.tablename);
+}
+
+export async function deleteAllRows() {
   // Foreign keys are checked at the end of the statement. This is much faster than `truncate`.
-  const deletions = rows.map(
-    ({ tablename }) => `"deleted_${tablename}" as (delete from "${tablename}")`,
+  const deletions = (await listTableNames()).map(
+    name => `"deleted_${name}" as (delete from "${name}")`,
   );
-  await db.$client.query(`with ${deletions.join(', ')} select`);
+  await testContext.db.$client.query(`with ${deletions.join(', ')} select`);
+}
+
+/** Deletes every row and replaces the fakes, so that no test depends on another. */
+export async function resetTestServer() {
+  const { logLines, publicUrl } = testContext;
+  await deleteAllRows();
   Object.assign(testContext, createFakes(publicUrl));
   logLines.length = 0;
 }

@@ -7,7 +7,7 @@ const SOCKET_ERROR_CODE_PATTERN =
   /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN)$/;
 /** The errors that pg and pg-pool create themselves have no code. */
 const DRIVER_MESSAGE_PATTERN =
-  /^Connection terminated|^timeout exceeded when trying to connect|is not queryable$/;
+  /^Connection terminated|^timeout exceeded when trying to connect|^Query read timeout|is not queryable$/;
 
 /** Returns true if a query failed because of the database's state, so that a retry can succeed. */
 export function isDatabaseUnavailable(error: unknown): boolean {

@@ -31,6 +31,12 @@ it.each([
   expect((await getDuringOutage(path)).status).toBe(status);
 });
 
+it('is not ready while the database does not answer', async () => {
+  getTestContext().db.$client.once('acquire', client => client.connection.stream.pause());
+
+  expect((await createSignedOutClient().get('/ready')).status).toBe(503);
+});
+
 it('is ready again after an outage', async () => {
   await getDuringOutage('/ready');
 

@@ -1,20 +1,16 @@
-import { sql } from 'drizzle-orm';
 import { Router } from 'express';
 import type { Database } from '../db/database';
-import { ApiError } from '../errors';
+
+/** The timeout covers a database host that keeps the connection open and does not answer. */
+const READINESS_QUERY = { text: 'select 1', query_timeout: 3_000 };
 
 /** `/health` reports that the process is alive, and `/ready` that it can reach the database. */
 export function createHealthRouter(db: Database): Router {
   return Router()
     .get('/health', (_request, response) => response.json({ status: 'ok' }))
     .get('/ready', async (_request, response) => {
-      try {
-        await db.execute(sql`select 1`);
-      } catch (error) {
-        throw new ApiError('SERVICE_UNAVAILABLE', 'database is unreachable', undefined, {
-          cause: error,
-        });
-      }
+      // pg writes its callback into the object that it receives.
+      await db.$client.query({ ...READINESS_QUERY });
       response.json({ status: 'ok' });
     });
 }
