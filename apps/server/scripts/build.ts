@@ -17,7 +17,11 @@ const { '@pasyal/core': _coreVersion, ...dependencies } = serverPackage.dependen
 
 async function writeManifest(): Promise<void> {
   const { name, version, type, engines } = rootPackage;
-  const scripts = { start: 'node server/main.js', 'create-admin': 'node server/createAdmin.js' };
+  // Without `exec`, npm forwards SIGTERM to a shell, which exits and leaves the server running.
+  const scripts = {
+    start: 'exec node server/main.js',
+    'create-admin': 'node server/createAdmin.js',
+  };
   const manifest = { name, version, private: true, type, engines, scripts, dependencies };
   await writeFile(join(OUTPUT_DIRECTORY, 'package.json'), JSON.stringify(manifest, null, 2));
 

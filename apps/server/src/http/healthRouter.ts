@@ -9,8 +9,7 @@ export function createHealthRouter(db: Database): Router {
   return Router()
     .get('/health', (_request, response) => response.json({ status: 'ok' }))
     .get('/ready', async (_request, response) => {
-      // pg writes its callback into the object that it receives.
-      await db.$client.query({ ...READINESS_QUERY });
+      await db.$client.query(READINESS_QUERY);
       response.json({ status: 'ok' });
     });
 }
