@@ -29,7 +29,7 @@ export function ColumnGuide({ kind }: { kind: ImportKind }): ReactElement {
   return (
     <Section
       title="Columns"
-      description="In any order. What you leave out stays as it is."
+      description="In any order. Leave out a column to keep its values."
       disablePadding
       action={
         <DownloadButton

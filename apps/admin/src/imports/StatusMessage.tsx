@@ -34,7 +34,7 @@ export function StatusMessage({
         <EmptyState
           Icon={Import}
           title="Saving your changes"
-          text="You can leave this page. Shoppers can keep ordering meanwhile."
+          text="You can leave this page. Shoppers can keep ordering."
         >
           <ProgressBar label="Importing" valuePct={progressPct} />
         </EmptyState>
@@ -45,7 +45,7 @@ export function StatusMessage({
           Icon={CircleCheck}
           tone="success"
           title="Import complete"
-          text="Every change is saved, and the audit log has a record of this import."
+          text="Every change is saved. The import is in the audit log."
         >
           <Button variant="contained" component={RouterLink} to={`/${IMPORT_KINDS[kind].resource}`}>
             View {IMPORT_KIND_LABELS[kind].toLowerCase()}
@@ -69,7 +69,7 @@ export function StatusMessage({
           Icon={CircleAlert}
           tone="error"
           title="We couldn’t finish this import"
-          text="Nothing was imported. Check again, and split the file if it keeps happening."
+          text="Something went wrong on our side, and nothing was imported. Check again, or split the file if it keeps happening."
         >
           {recheckButton}
         </EmptyState>

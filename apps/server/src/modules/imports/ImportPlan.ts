@@ -1,8 +1,11 @@
 import { getIssueMessage } from '@pasyal/core/contracts/admin/getIssueMessage';
 import { MAX_IMPORT_ERROR_COUNT } from '@pasyal/core/contracts/admin/imports';
+import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import type { z } from 'zod';
 import { normalizeLineBreaks } from './cells/textCells';
+
+const ID_COUNTER_LENGTH = 6;
 
 /** Keyed by the fields of `IMPORT_COLUMNS`. */
 export type FieldValues = Record<string, unknown>;
@@ -28,9 +31,10 @@ interface RowError {
 }
 
 function isSameValue(first: unknown, second: unknown): boolean {
+  if (first === second) return true;
   if (typeof first !== 'string' || typeof second !== 'string')
     return isDeepStrictEqual(first, second);
-  return first === second || normalizeLineBreaks(first) === normalizeLineBreaks(second);
+  return normalizeLineBreaks(first) === normalizeLineBreaks(second);
 }
 
 /** Collects what a file would change and what is wrong with it. */
@@ -39,6 +43,13 @@ export class ImportPlan<Target extends FieldValues = FieldValues> {
   readonly errorsByCell = new Map<string, RowError>();
   readonly notices: string[] = [];
   unchangedCount = 0;
+  private readonly idPrefix = randomUUID().slice(0, -ID_COUNTER_LENGTH);
+  private idCount = 0;
+
+  /** Returns consecutive UUIDs, so that inserting them touches few pages of each index. */
+  createId(): string {
+    return this.idPrefix + (this.idCount++).toString(16).padStart(ID_COUNTER_LENGTH, '0');
+  }
 
   /** Keeps only the first error of a cell, because later ones follow from it. */
   addError(rowNumber: number, field: string | null, message: string): void {

@@ -16,6 +16,7 @@ import { OutdatedPlanError } from './recordVersions';
 import { deleteBatches, listBatchKeys, loadBatch, takeBatch } from './storedBatches';
 
 const UNIQUE_VIOLATION = '23505';
+const CONCURRENT_BATCH_COUNT = 2;
 
 async function writeChanges(
   db: Database,
@@ -64,13 +65,17 @@ export async function finishImport(db: Database, importRow: ImportRow): Promise<
   const { id, kind, createCount, updateCount } = importRow;
   const importer = IMPORTERS[kind];
   const keys = importer.finishBatch ? await listBatchKeys(db, id) : [];
-  for (const key of keys.filter(({ action }) => action === 'update')) {
-    await reportProgress(
-      db,
-      id,
-      (createCount + key.batchIndex * BATCH_SIZE) / (createCount + updateCount),
+  const pendingKeys = keys.filter(({ action }) => action === 'update');
+  while (pendingKeys[0]) {
+    const finishedCount = createCount + pendingKeys[0].batchIndex * BATCH_SIZE;
+    await reportProgress(db, id, finishedCount / (createCount + updateCount));
+    await Promise.all(
+      pendingKeys
+        .splice(0, CONCURRENT_BATCH_COUNT)
+        .map(key =>
+          runTransaction(db, async tx => importer.finishBatch?.(tx, await takeBatch(tx, key))),
+        ),
     );
-    await runTransaction(db, async tx => importer.finishBatch?.(tx, await takeBatch(tx, key)));
   }
   await runTransaction(db, async tx => {
     await transitionImport(tx, id, ['finishing'], { status: 'completed', progressPct: 100 });

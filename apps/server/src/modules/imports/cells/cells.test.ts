@@ -29,6 +29,10 @@ describe('pesosCell', () => {
     },
   );
 
+  it('names scientific notation', () => {
+    expect(pesosCell.parseCell('1.30E+03').message).toContain('shortened this number');
+  });
+
   it('names the ambiguity of 1.299', () => {
     expect(pesosCell.parseCell('1.299').message).toBe(
       'The period could mark thousands or decimals. Write 1299 if it marks thousands',
@@ -133,9 +137,12 @@ describe('cardNumberCell', () => {
     expect(cardNumberCell.parseCell('7000000000000010').message).toContain('only 15 digits');
   });
 
-  it('refuses a number cell that ends in 0 even if it passes the Luhn check', () => {
-    expect(cardNumberCell.parseCell(7000000000000070).message).toContain('only 15 digits');
-  });
+  it.each([7000000000000070, '7,000,000,000,000,070', '7000000000000070.00'])(
+    'refuses the number %j although it passes the Luhn check',
+    cell => {
+      expect(cardNumberCell.parseCell(cell).message).toContain('only 15 digits');
+    },
+  );
 
   it('reads valid text that ends in 0', () => {
     expect(cardNumberCell.parseCell('7000000000000070')).toBe('7000000000000070');

@@ -2,6 +2,7 @@ import { formatPesos } from '@pasyal/core/rules/money';
 import { formatInteger } from '@pasyal/core/rules/text';
 import { parseCentavos, parseNumber } from '@pasyal/core/rules/typedNumbers';
 import { InvalidCell, type Cell, type CellType } from './CellType';
+import { parseText } from './textCells';
 
 /** A spreadsheet displays this many digits. Later ones are floating-point noise. */
 const SIGNIFICANT_DIGIT_COUNT = 15;
@@ -12,9 +13,9 @@ const AMBIGUOUS_PERIOD_PATTERN = /^[1-9]\d{0,2}\.\d{3}$/;
 /** Returns `cell` as the console's forms accept it: with a decimal period and without spaces. */
 function normalizeNumber(cell: Cell): string | InvalidCell {
   if (typeof cell === 'number') return String(Number(cell.toPrecision(SIGNIFICANT_DIGIT_COUNT)));
-  const text = String(cell)
-    .trim()
-    .replace(/(?<=\d)\s(?=\d{3}\b)/g, '');
+  const cellText = parseText(cell);
+  if (cellText instanceof InvalidCell) return cellText;
+  const text = cellText.trim().replace(/(?<=\d)\s(?=\d{3}\b)/g, '');
   if (AMBIGUOUS_PERIOD_PATTERN.test(text)) {
     const wholeNumber = text.replace('.', '');
     return new InvalidCell(

@@ -2,7 +2,6 @@ import { IMPORT_COLUMNS } from '@pasyal/core/contracts/admin/importColumns';
 import { MAX_ADJUSTMENT_POINTS, newCardSchema } from '@pasyal/core/contracts/admin/loyalty';
 import { formatInteger } from '@pasyal/core/rules/text';
 import { inArray } from 'drizzle-orm';
-import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import type { Queryable } from '../../../db/database';
 import { loyaltyCards, type LoyaltyCardRow } from '../../../db/schema/loyalty';
@@ -36,7 +35,7 @@ function planCard(
     );
   plan.addTarget(
     rowNumber,
-    { ...fields, id: current?.id ?? randomUUID(), version: current?.version ?? null },
+    { ...fields, id: current?.id ?? plan.createId(), version: current?.version ?? null },
     current,
   );
 }

@@ -1,7 +1,6 @@
 import { getIssueMessage } from '@pasyal/core/contracts/admin/getIssueMessage';
 import { IMPORT_COLUMNS } from '@pasyal/core/contracts/admin/importColumns';
 import { editableProductSchema, MAX_VARIANT_COUNT } from '@pasyal/core/contracts/admin/products';
-import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import type { z } from 'zod';
 import type { ImportPlan } from '../ImportPlan';
@@ -131,7 +130,7 @@ export function planProduct(
 
   const { variants, ...productFields } = data;
   const sharedTarget = {
-    productId: product?.id ?? randomUUID(),
+    productId: product?.id ?? plan.createId(),
     version: product?.version ?? null,
     storeId: store.id,
     mallId: store.mallId,
@@ -147,7 +146,7 @@ export function planProduct(
     const { current, row } = sources[index] ?? {};
     if (!row) continue;
     const target = {
-      variantId: current?.variantId ?? randomUUID(),
+      variantId: current?.variantId ?? plan.createId(),
       sortIndex: current?.sortIndex ?? index,
       variantName: name,
       sku,

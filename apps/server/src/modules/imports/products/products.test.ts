@@ -204,7 +204,6 @@ describe('exports', () => {
     '1.2E+5',
     '#N/A',
     'a "b", c;\nd',
-    'a\r\nb',
     'Piña 🍍',
   ])('changes nothing when it imports an export with the text %j', async text => {
     await createProduct(store, {
@@ -236,6 +235,12 @@ describe('exports', () => {
     const preview = await client.previewFile(await client.exportFile());
 
     expect(preview).toMatchObject({ errors: [], notices: [], unchangedCount: 2 });
+  });
+
+  it('changes nothing when it imports a description with Windows line breaks', async () => {
+    await createProduct(store, { description: 'Thin crust\r\nServes 4' });
+
+    expect((await client.previewFile(await client.exportFile())).unchangedCount).toBe(1);
   });
 
   it('exports only the chosen mall', async () => {

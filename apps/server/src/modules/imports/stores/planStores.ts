@@ -1,7 +1,6 @@
 import { brandNameSchema } from '@pasyal/core/contracts/admin/brands';
 import { editableStoreSchema } from '@pasyal/core/contracts/admin/stores';
 import { formatCount } from '@pasyal/core/rules/text';
-import { randomUUID } from 'node:crypto';
 import type { Queryable } from '../../../db/database';
 import type { ImportPlan, ParsedRow } from '../ImportPlan';
 import type { CurrentStore, StoreValues } from './currentStores';
@@ -36,7 +35,7 @@ export async function planStores(
   const newBrands = new Map<string, NamedRecord>();
 
   function getNewBrand(name: string): NamedRecord {
-    const brand = newBrands.get(normalizeName(name)) ?? { id: randomUUID(), name };
+    const brand = newBrands.get(normalizeName(name)) ?? { id: plan.createId(), name };
     newBrands.set(normalizeName(name), brand);
     return brand;
   }
@@ -55,7 +54,7 @@ export async function planStores(
     const brand = currentBrand ?? getNewBrand(fields.brand);
     const target = {
       ...fields,
-      id: current?.id ?? randomUUID(),
+      id: current?.id ?? plan.createId(),
       version: current?.version ?? null,
       mallId: mall.id,
       mall: mall.name,
