@@ -18,6 +18,15 @@ test('profile', async ({ phone, shopper }) => {
   await phone.captureScreen('edit-profile-invalid');
   await phone.pressButton('Close');
   await phone.captureScreen('edit-profile-discard');
+  await phone.pressButton('Keep editing');
+  await phone.fillField('Mobile number', '0917 555 0199');
+  await phone.setDeviceOption('Network', 'Airplane mode');
+  await phone.captureScreen('edit-profile-offline');
+  await phone.setDeviceOption('Network', 'Online');
+  // The request never reaches the server, so the button stays busy.
+  await phone.page.route(`${phone.apiUrl}/me`, () => {});
+  await phone.pressButton('Save');
+  await phone.captureScreen('edit-profile-submitting');
 });
 
 test('help and privacy', async ({ phone, server, shopper }) => {

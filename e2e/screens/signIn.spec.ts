@@ -16,6 +16,7 @@ test('sign-in', async ({ phone }) => {
   await phone.pressButton('Try again');
   await phone.fillField('6-digit code', '482');
   await phone.captureScreen('code-default');
+  await phone.captureAtSize('code-narrow', NARROW_SIZE);
   await phone.fillField('6-digit code', '482000');
   await phone.waitForText('Wrong or expired code');
   await phone.captureScreen('code-error');
@@ -37,4 +38,16 @@ test('mall picker', async ({ phone, server, shopper }) => {
   await phone.pressButton(/switch mall/);
   await phone.waitForText('Location is off');
   await phone.captureScreen('mall-picker-denied');
+});
+
+test('expired token', async ({ phone, server, mall }) => {
+  await phone.openApp({
+    user: await server.createUser({ preferredMallId: mall.id }),
+    link: 'account/data',
+  });
+  await phone.waitForText('Everything we keep about you');
+  await server.setClock('2027-06-01T12:00:00+08:00');
+  await phone.pressButton('Download');
+  await phone.waitForText('You’ve been signed out');
+  await phone.captureScreen('welcome-token-expired');
 });

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
+import { pressButton } from '../../test/actions';
 import { server, useAppServer } from '../../test/appServer';
 import { setAppState } from '../../test/nativeEvents';
 import { createTestServices, renderSignedInApp } from '../../test/renderApp';
@@ -61,4 +62,20 @@ it('reopens the push channel in the foreground', () => {
   setAppState('active');
 
   expect(services.pushChannel.register).toHaveBeenCalledTimes(2);
+});
+
+it('keeps a closed screen for offline use after a return to the foreground', async () => {
+  await pressButton('Notification settings');
+  await screen.findByText('Points you earn');
+  await pressButton('Back');
+  await waitFor(() =>
+    expect(screen.queryAllByText('Points you earn', { hidden: true })).toHaveLength(0),
+  );
+  setAppState('background');
+  services.network.setConnected(false);
+
+  setAppState('active');
+
+  await pressButton('Notification settings');
+  expect(await screen.findByText('Points you earn')).toBeOnTheScreen();
 });

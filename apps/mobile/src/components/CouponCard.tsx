@@ -7,9 +7,13 @@ import { Text } from '../design-system/components/Text';
 import { useColors } from '../design-system/theme';
 import { palette } from '../design-system/tokens/colors';
 import { radius, spacing } from '../design-system/tokens/layout';
+import type { TextVariant } from '../design-system/tokens/typography';
 
-/** The longest `amount` that fits the stub in large type, such as "₱100". */
-const MAX_LARGE_AMOUNT_LENGTH = 4;
+/** Returns the largest type in which `amount` fits the stub: "₱100", "₱10,000" or a longer one. */
+function getAmountVariant(amount: string, isCompact: boolean): TextVariant {
+  if (amount.length <= 4 && !isCompact) return 'title';
+  return amount.length <= 7 ? 'heading' : 'footnoteBold';
+}
 
 interface CouponCardProps extends ComponentProps<typeof Card> {
   /** The discount: "30%" or "₱50". */
@@ -58,7 +62,7 @@ export function CouponCard({
 }: CouponCardProps): ReactNode {
   const colors = useColors();
   const stubTextColor = isInactive ? 'neutral' : 'white';
-  const isLargeAmount = !isCompact && amount.length <= MAX_LARGE_AMOUNT_LENGTH;
+
   const numberOfLines = isCompact ? 1 : undefined;
 
   return (
@@ -73,7 +77,7 @@ export function CouponCard({
         ]}
       >
         <Text
-          variant={isLargeAmount ? 'title' : 'heading'}
+          variant={getAmountVariant(amount, isCompact)}
           color={stubTextColor}
           align="center"
           maxFontSizeMultiplier={1.3}

@@ -20,6 +20,9 @@ import { Touchable } from '../design-system/components/Touchable';
 import { palette } from '../design-system/tokens/colors';
 import { radius, sizes, spacing } from '../design-system/tokens/layout';
 
+/** The largest balance that fits a 320 pt screen in the largest type. */
+const MAX_DISPLAY_POINTS = 999_999;
+
 interface CardButtonProps {
   label: string;
   icon?: LucideIcon;
@@ -54,12 +57,17 @@ function CardFrame({ cardNumber, footer, children }: CardFrameProps): ReactNode 
       <Row>
         <Icon icon={Sparkles} color="gold" />
         <Column fill>
-          <Text variant="bodyBold" color="white">
+          <Text variant="bodyBold" color="white" maxFontSizeMultiplier={1.5}>
             Pasyal Rewards
           </Text>
         </Column>
         {lastDigits !== undefined && (
-          <Text variant="small" color="white" aria-label={`Card ending in ${lastDigits}`}>
+          <Text
+            variant="small"
+            color="white"
+            maxFontSizeMultiplier={1.5}
+            aria-label={`Card ending in ${lastDigits}`}
+          >
             •••• {lastDigits}
           </Text>
         )}
@@ -83,7 +91,7 @@ function PointsBalance({ points }: { points: number }): ReactNode {
       aria-label={formatCount(points, 'point')}
       style={styles.balance}
     >
-      <Text variant="priceDisplay" color="gold">
+      <Text variant={points > MAX_DISPLAY_POINTS ? 'priceTitle' : 'priceDisplay'} color="gold">
         {formatInteger(points)}
       </Text>
       <Text color="white">{points === 1 ? 'point' : 'points'}</Text>

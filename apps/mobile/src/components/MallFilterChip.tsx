@@ -1,4 +1,5 @@
 import type { Mall } from '@pasyal/core/contracts/malls';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
 import { useListMallsQuery } from '../api/malls';
@@ -39,7 +40,12 @@ export function MallFilterChip({ mall, onChange }: MallFilterProps): ReactNode {
 
   return (
     <>
-      <Chip icon={MapPin} label={mall.name} onPress={() => setIsOpen(true)} />
+      <Chip
+        icon={MapPin}
+        trailingIcon={ChevronDown}
+        label={mall.name}
+        onPress={() => setIsOpen(true)}
+      />
       <Sheet isOpen={isOpen} title="Filter by mall" onClose={() => setIsOpen(false)}>
         <MallOptions mall={mall} onChange={selectMall} />
       </Sheet>

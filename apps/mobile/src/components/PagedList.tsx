@@ -84,6 +84,7 @@ export function PagedList<Item extends { id: string }>({
       keyboardDismissMode="on-drag"
       contentContainerStyle={{
         ...contentContainerStyle,
+        flexGrow: 1,
         paddingHorizontal: spacing.gutter - CELL_MARGIN,
       }}
       data={items}

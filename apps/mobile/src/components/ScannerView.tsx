@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
-import { Linking, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Button } from '../design-system/components/Button';
 import { Card } from '../design-system/components/Card';
@@ -34,10 +34,9 @@ interface FailureCardProps {
   failure: ScannerFailure;
   /** Called when the user has left the app, for example to Settings, and is back. */
   onReturn: () => void;
-  style?: StyleProp<ViewStyle>;
 }
 
-function FailureCard({ failure, onReturn, style }: FailureCardProps): ReactNode {
+function FailureCard({ failure, onReturn }: FailureCardProps): ReactNode {
   const isForeground = useIsForeground();
   // Android also returns to the foreground after its permission dialog. A retry then would loop.
   const hasLeftRef = useRef(false);
@@ -49,7 +48,7 @@ function FailureCard({ failure, onReturn, style }: FailureCardProps): ReactNode 
   }, [isForeground, onReturn]);
 
   return (
-    <Card style={[styles.container, styles.failureCard, style]}>
+    <Card style={[styles.container, styles.failureCard]}>
       <IllustrationTile name="camera" tint="amber" size={96} borderRadius={radius.pill} />
       <Column gap="xs">
         <Text variant="heading" role="heading" align="center">
@@ -78,16 +77,10 @@ interface ScannerViewProps {
   onScan: (code: string) => void;
   /** Keeps the preview running and reports no code, for example during a lookup. */
   isPaused?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** A viewfinder that takes the free space of its parent, or the reason why there is none. */
-export function ScannerView({
-  hint,
-  onScan,
-  isPaused = false,
-  style,
-}: ScannerViewProps): ReactNode {
+export function ScannerView({ hint, onScan, isPaused = false }: ScannerViewProps): ReactNode {
   const { CodeScanner } = useServices();
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
@@ -102,9 +95,9 @@ export function ScannerView({
     if (!isRepeat) onScan(code);
   }
 
-  if (failure) return <FailureCard failure={failure} onReturn={clearFailure} style={style} />;
+  if (failure) return <FailureCard failure={failure} onReturn={clearFailure} />;
   return (
-    <View style={[styles.container, styles.viewfinder, style]}>
+    <View style={[styles.container, styles.viewfinder]}>
       <CodeScanner
         isActive={isFocused && isForeground}
         onScan={handleFrame}

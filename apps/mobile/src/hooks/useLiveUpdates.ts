@@ -29,7 +29,7 @@ export function useLiveUpdates(): void {
     if (!token || !isDeviceConnected || !isForeground) return undefined;
     const unsubscribe = pushChannel.onMessage(event => {
       dispatch(api.util.invalidateTags(STALE_TAGS[event.type]));
-      if (event.type === 'notificationCreated') showToast(event.title);
+      if (event.type === 'notificationCreated') showToast(event.title, 'notification');
     });
     const unregister = pushChannel.register(token);
     return () => {

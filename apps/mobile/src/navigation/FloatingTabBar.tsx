@@ -8,6 +8,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withSpring } from 'react-native-reanimated';
+import { Scrim } from '../components/Scrim';
 import { Gradient } from '../design-system/components/Gradient';
 import { Icon } from '../design-system/components/Icon';
 import { Text } from '../design-system/components/Text';
@@ -47,40 +48,55 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactN
     if (!event.defaultPrevented) navigation.navigate(route.name);
   }
 
+  const fadeHeight = bottomOffset + sizes.tabBar;
   return (
-    <View style={[styles.bar, { bottom: bottomOffset }]}>
-      <View
-        role="tablist"
-        style={styles.tabs}
-        onLayout={({ nativeEvent }) => setTabWidth(nativeEvent.layout.width / routes.length)}
-      >
-        <Animated.View style={[styles.capsule, { width: tabWidth }, capsuleStyle]}>
-          <Gradient colors={colors.accentGradient} borderRadius={radius.card} />
-        </Animated.View>
-        {routes.map((route, index) => {
-          const color = index === activeIndex ? 'onAccent' : 'secondary';
-          return (
-            <Touchable
-              key={route.key}
-              role="tab"
-              aria-selected={index === activeIndex}
-              aria-valuetext={describeTabPosition(index, routes.length)}
-              onPress={() => selectTab(route)}
-              style={styles.tab}
-            >
-              <Icon icon={TAB_ICONS[route.name as keyof TabParams]} color={color} />
-              <Text variant="badge" color={color} maxFontSizeMultiplier={1.3}>
-                {route.name}
-              </Text>
-            </Touchable>
-          );
-        })}
+    <>
+      <View style={[styles.fade, { height: fadeHeight }]}>
+        <Scrim height={fadeHeight} color={colors.background} opacity={1} />
       </View>
-    </View>
+      <View style={[styles.bar, { bottom: bottomOffset }]}>
+        <View
+          role="tablist"
+          style={styles.tabs}
+          onLayout={({ nativeEvent }) => setTabWidth(nativeEvent.layout.width / routes.length)}
+        >
+          <Animated.View style={[styles.capsule, { width: tabWidth }, capsuleStyle]}>
+            <Gradient colors={colors.accentGradient} borderRadius={radius.card} />
+          </Animated.View>
+          {routes.map((route, index) => {
+            const color = index === activeIndex ? 'onAccent' : 'secondary';
+            return (
+              <Touchable
+                key={route.key}
+                role="tab"
+                aria-selected={index === activeIndex}
+                aria-valuetext={describeTabPosition(index, routes.length)}
+                onPress={() => selectTab(route)}
+                style={styles.tab}
+              >
+                <Icon icon={TAB_ICONS[route.name as keyof TabParams]} color={color} />
+                <Text variant="badge" color={color} maxFontSizeMultiplier={1.3}>
+                  {route.name}
+                </Text>
+              </Touchable>
+            );
+          })}
+        </View>
+      </View>
+    </>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
+  // Fades out the content that scrolls between the bar and the home indicator.
+  fade: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    transform: [{ scaleY: -1 }],
+    pointerEvents: 'none',
+  },
   bar: {
     position: 'absolute',
     left: spacing.md,

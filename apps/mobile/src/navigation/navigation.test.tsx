@@ -45,6 +45,16 @@ describe('a deep link', () => {
     expect(await screen.findByRole('tab', { name: 'Profile' })).toBeSelected();
   });
 
+  it('closes an open sheet', async () => {
+    await renderSignedInApp({ user, link: 'profile' });
+    await pressButton('Sign out');
+    await findHeading('Sign out?');
+
+    openLink('help');
+
+    expect(await findHeading('Help')).toBeOnTheScreen();
+  });
+
   it('opens after sign-in when it started the app', async () => {
     renderApp({ link: 'help' });
 

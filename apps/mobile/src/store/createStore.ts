@@ -5,7 +5,7 @@ import type { KeyValueStorage, Services } from '../services/Services';
 import { cartSlice } from './cartSlice';
 import { connectionSlice } from './connectionSlice';
 import { dealsSlice } from './dealsSlice';
-import { keepPriorityEntries, selectPersistedQueries } from './persistedCache';
+import { keepOfflineEntries, selectPersistedQueries } from './persistedCache';
 import { searchSlice } from './searchSlice';
 import { createSessionListener } from './sessionListener';
 import { sessionSlice } from './sessionSlice';
@@ -64,7 +64,7 @@ export function createStore(services: Services) {
         serializableCheck: false,
         immutableCheck: false,
       })
-        .prepend(createSessionListener(services.tokenStorage), keepPriorityEntries)
+        .prepend(createSessionListener(services.tokenStorage), keepOfflineEntries)
         .concat(api.middleware),
   });
 }

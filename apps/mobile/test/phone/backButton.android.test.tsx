@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { fillField, pressButton, pressControl } from '../actions';
 import { useAppServer } from '../appServer';
-import { emitDeviceEvent } from '../nativeEvents';
+import { emitDeviceEvent, openLink } from '../nativeEvents';
 import { renderSignedInApp } from '../renderApp';
-import { createShopper } from '../shopping';
+import { addCartItem, createShopper } from '../shopping';
 
 useAppServer();
 
@@ -14,9 +14,12 @@ function pressBackButton() {
   emitDeviceEvent('hardwareBackPress');
 }
 
+let user;
+
 beforeEach(async () => {
   exitApp.mockClear();
-  await renderSignedInApp({ user: await createShopper(), link: 'profile' });
+  user = await createShopper();
+  await renderSignedInApp({ user, link: 'profile' });
   await screen.findByRole('heading', { name: 'Profile' });
 });
 
@@ -46,6 +49,18 @@ it('asks before it discards typed text', async () => {
   pressBackButton();
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('skips Checkout and the cart after an order is placed', async () => {
+  await addCartItem(user);
+  openLink('cart');
+  await pressButton('Checkout');
+  await pressButton(/^Place order/);
+  await screen.findByRole('button', { name: 'View order' });
+
+  pressBackButton();
+
+  expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
 });
 
 it('returns from another tab to Home', () => {

@@ -46,7 +46,7 @@ describe('with insets of 47 above and 30 below', () => {
 
     await screen.findByRole('tab', { name: 'Home' });
 
-    expect(getRootView(FloatingTabBar)).toHaveStyle({
+    expect(screen.UNSAFE_getByType(FloatingTabBar).children.at(-1).children[0]).toHaveStyle({
       bottom: Platform.select({ ios: 30, android: 38 }),
     });
   });

@@ -13,6 +13,7 @@ interface AmountRowProps {
 /** One line of a bill or a receipt. */
 export function AmountRow({ label, value, kind = 'item' }: AmountRowProps): ReactNode {
   const isTotal = kind === 'total';
+  const valueVariant = value.includes('₱') ? 'amount' : 'smallMedium';
   return (
     <Row accessible role="group" aria-label={`${label}: ${value}`} justify="space-between" gap="md">
       <Text
@@ -23,7 +24,7 @@ export function AmountRow({ label, value, kind = 'item' }: AmountRowProps): Reac
         {label}
       </Text>
       <Text
-        variant={isTotal ? 'price' : 'amount'}
+        variant={isTotal ? 'price' : valueVariant}
         color={kind === 'credit' ? 'success' : 'primary'}
         align="right"
         style={styles.value}

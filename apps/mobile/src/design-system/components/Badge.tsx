@@ -37,7 +37,7 @@ export function Badge({ label, tone, icon, style }: BadgeProps): ReactNode {
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor }, style]}>
       {icon && <Icon icon={icon} color={color} size={13} />}
-      <Text variant="badge" color={color} style={styles.label}>
+      <Text variant="badge" color={color} maxFontSizeMultiplier={1.5} style={styles.label}>
         {label}
       </Text>
     </Row>

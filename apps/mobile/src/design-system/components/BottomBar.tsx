@@ -20,6 +20,10 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: spacing.gutter,
     borderTopLeftRadius: radius.banner,
     borderTopRightRadius: radius.banner,
+    // The shadow is invisible in the dark theme, where the border separates the bar from a card.
+    borderWidth: 1,
+    borderColor: colors.border,
+    margin: -1,
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },

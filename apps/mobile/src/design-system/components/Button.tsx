@@ -83,6 +83,7 @@ export function Button({
         variant={size === 'large' ? 'button' : 'label'}
         color={color}
         align="center"
+        numberOfLines={2}
         style={styles.label}
       >
         {label}

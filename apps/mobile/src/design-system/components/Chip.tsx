@@ -10,6 +10,7 @@ import { Touchable } from './Touchable';
 interface ChipProps {
   label: string;
   icon?: LucideIcon;
+  trailingIcon?: LucideIcon;
   /** Omit for a chip that is an action and not a choice. */
   isSelected?: boolean;
   /** `radio` is one of several exclusive choices; `checkbox` is an independent filter. */
@@ -17,7 +18,14 @@ interface ChipProps {
   onPress: () => void;
 }
 
-export function Chip({ label, icon, isSelected, role = 'radio', onPress }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  icon,
+  trailingIcon,
+  isSelected,
+  role = 'radio',
+  onPress,
+}: ChipProps): ReactNode {
   const styles = useStyles();
   const color = isSelected ? 'onAccent' : 'secondary';
   return (
@@ -32,6 +40,7 @@ export function Chip({ label, icon, isSelected, role = 'radio', onPress }: ChipP
         <Text variant="captionBold" color={color} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
+        {trailingIcon && <Icon icon={trailingIcon} color={color} size={15} />}
       </Row>
     </Touchable>
   );

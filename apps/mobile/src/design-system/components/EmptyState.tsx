@@ -50,6 +50,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xl,
     paddingBottom: spacing.xxxl,
   },
-  text: { alignSelf: 'stretch' },
-  action: { minWidth: 160 },
+  text: { width: '100%', maxWidth: 300 },
+  action: { minWidth: 180, paddingHorizontal: spacing.xl },
 });

@@ -13,6 +13,7 @@ import { Touchable } from './Touchable';
 
 export interface ListRowProps extends AccessibilityProps {
   title: string;
+  maxTitleLines?: number;
   subtitle?: string;
   icon?: LucideIcon;
   leading?: ReactNode;
@@ -24,6 +25,7 @@ export interface ListRowProps extends AccessibilityProps {
 
 export function ListRow({
   title,
+  maxTitleLines,
   subtitle,
   icon,
   leading,
@@ -38,7 +40,11 @@ export function ListRow({
       {icon && <IconTile icon={icon} tone={disabled ? 'neutral' : undefined} />}
       {leading}
       <Column fill>
-        <Text variant="bodyBold" color={disabled ? 'tertiary' : 'primary'}>
+        <Text
+          variant="bodyBold"
+          color={disabled ? 'tertiary' : 'primary'}
+          numberOfLines={maxTitleLines}
+        >
           {title}
         </Text>
         {subtitle ? (

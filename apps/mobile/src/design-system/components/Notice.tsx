@@ -7,6 +7,7 @@ import type { Tone } from '../tokens/colors';
 import { radius, spacing } from '../tokens/layout';
 import { useAnnouncement } from '../useAnnouncement';
 import { Icon } from './Icon';
+import { LinkButton } from './LinkButton';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
@@ -15,7 +16,8 @@ interface NoticeProps {
   title: string;
   message?: string;
   icon?: LucideIcon;
-  /** Further lines or an action, below the message. */
+  action?: { label: string; onPress: () => unknown };
+  /** Further lines, below the message. */
   children?: ReactNode;
 }
 
@@ -24,6 +26,7 @@ export function Notice({
   title,
   message,
   icon = CircleAlert,
+  action,
   children,
 }: NoticeProps): ReactNode {
   const backgroundColor = useColors().tone[tone];
@@ -47,6 +50,7 @@ export function Notice({
           </Text>
         )}
         {children}
+        {action && <LinkButton {...action} style={styles.action} />}
       </Column>
     </Row>
   );
@@ -54,4 +58,6 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: { paddingHorizontal: 14, paddingVertical: spacing.md, borderRadius: radius.field },
+  // The tap target is taller than its text.
+  action: { marginTop: -spacing.xs, marginBottom: -spacing.md },
 });

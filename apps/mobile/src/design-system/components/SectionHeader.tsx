@@ -13,7 +13,7 @@ interface SectionHeaderProps {
 export function SectionHeader({ title, action }: SectionHeaderProps): ReactNode {
   return (
     <Row style={styles.header}>
-      <Text variant="heading" role="heading" style={styles.title}>
+      <Text variant="heading" role="heading" maxFontSizeMultiplier={1.7} style={styles.title}>
         {title}
       </Text>
       {action && (

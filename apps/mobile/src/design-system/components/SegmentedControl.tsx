@@ -62,8 +62,14 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radius.field,
     backgroundColor: colors.track,
   },
-  target: { flex: 1, minHeight: sizes.tapTarget + 2, paddingVertical: spacing.xs },
-  segment: { flexGrow: 1, gap: 6, paddingHorizontal: spacing.xs, borderRadius: radius.tile },
+  // A row: in a column of automatic height, Yoga would grow the segment to the height of the screen.
+  target: {
+    flex: 1,
+    flexDirection: 'row',
+    minHeight: sizes.tapTarget + 2,
+    paddingVertical: spacing.xs,
+  },
+  segment: { flex: 1, gap: 6, paddingHorizontal: spacing.xs, borderRadius: radius.tile },
   selected: { backgroundColor: colors.card, boxShadow: shadows.card },
   label: { flexShrink: 1 },
 }));

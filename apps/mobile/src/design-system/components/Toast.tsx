@@ -1,3 +1,4 @@
+import Bell from 'lucide-react-native/icons/bell';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { createContext, use, useCallback, useEffect, useState, type ReactNode } from 'react';
@@ -11,7 +12,9 @@ import { Text } from './Text';
 
 const TOAST_DURATION_MS = 4_000;
 
-type ToastKind = 'success' | 'error';
+const TOAST_ICONS = { success: CircleCheck, error: CircleAlert, notification: Bell };
+
+type ToastKind = keyof typeof TOAST_ICONS;
 type ShowToast = (message: string, kind?: ToastKind) => void;
 
 const ToastContext = createContext<ShowToast | null>(null);
@@ -43,7 +46,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
       {children}
       {toast && (
         <Animated.View entering={FadeInUp} style={[styles.toast, { top: insets.top + spacing.xs }]}>
-          <Icon icon={toast.kind === 'error' ? CircleAlert : CircleCheck} color="onInverse" />
+          <Icon icon={TOAST_ICONS[toast.kind]} color="onInverse" />
           <Text variant="label" color="onInverse" style={styles.message}>
             {toast.message}
           </Text>

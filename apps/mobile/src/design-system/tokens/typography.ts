@@ -21,6 +21,7 @@ export const typography = {
   body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 22 },
   bodyMedium: { fontFamily: fonts.medium, fontSize: 15, lineHeight: 21 },
   label: { fontFamily: fonts.bold, fontSize: 14, lineHeight: 19 },
+  smallMedium: { fontFamily: fonts.medium, fontSize: 14, lineHeight: 20 },
   small: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
   captionBold: { fontFamily: fonts.bold, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },

@@ -34,10 +34,16 @@ export function IdentityCard(): ReactNode {
             )}
           </Column>
           <Column fill>
-            <Text variant="heading" color="white">
+            <Text variant="heading" color="white" numberOfLines={2} maxFontSizeMultiplier={1.5}>
               {name ?? 'Add your name'}
             </Text>
-            <Text variant="small" color="whiteMuted">
+            <Text
+              variant="small"
+              color="whiteMuted"
+              numberOfLines={1}
+              ellipsizeMode="middle"
+              maxFontSizeMultiplier={1.5}
+            >
               {formatMobileNumber(authId)}
             </Text>
           </Column>

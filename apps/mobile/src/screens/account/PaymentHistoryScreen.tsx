@@ -1,6 +1,5 @@
 import type { PaymentHistoryEntry } from '@pasyal/core/contracts/paymentHistory';
 import { formatDay } from '@pasyal/core/rules/manilaTime';
-import { formatPesos } from '@pasyal/core/rules/money';
 import { formatOrderNumber, PAYMENT_METHOD_LABELS } from '@pasyal/core/rules/orderLabels';
 import { useNavigation } from '@react-navigation/native';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
@@ -10,14 +9,11 @@ import type { ReactNode } from 'react';
 import { useListPaymentHistoryInfiniteQuery } from '../../api/account';
 import { Header } from '../../components/Header';
 import { PagedList } from '../../components/PagedList';
+import { PaymentCard } from '../../components/PaymentCard';
 import { Screen } from '../../components/Screen';
-import { Badge } from '../../design-system/components/Badge';
-import { Card } from '../../design-system/components/Card';
 import { EmptyState } from '../../design-system/components/EmptyState';
 import { IconTile } from '../../design-system/components/IconTile';
-import { SkeletonBlock } from '../../design-system/components/Skeleton';
-import { Column, Row } from '../../design-system/components/Stack';
-import { Text } from '../../design-system/components/Text';
+import { SkeletonCard } from '../../design-system/components/Skeleton';
 import { useNow } from '../../hooks/useNow';
 import type { ScreenProps } from '../../navigation/params';
 
@@ -40,33 +36,21 @@ function EntryCard({ entry }: { entry: PaymentHistoryEntry }): ReactNode {
   }
 
   return (
-    <Card onPress={openReceipt}>
-      <Row gap="md">
-        {isRefund ? (
+    <PaymentCard
+      leading={
+        isRefund ? (
           <IconTile icon={Undo} tone="success" />
         ) : (
           <IconTile icon={orderId ? ShoppingBag : SquareParking} />
-        )}
-        <Column fill gap="xs">
-          <Row wrap justify="space-between" gap="xs">
-            <Text variant="bodyBold">
-              {orderNumber ? `Order ${formatOrderNumber(orderNumber)}` : 'Parking'}
-            </Text>
-            <Text
-              variant="price"
-              color={isRefund ? 'success' : 'primary'}
-            >{`${isRefund ? '+' : ''}${formatPesos(amountCentavos)}`}</Text>
-          </Row>
-          <Row wrap justify="space-between" gap="xs">
-            <Text
-              variant="caption"
-              color="tertiary"
-            >{`${formatDay(occurredAt, now)} · ${PAYMENT_METHOD_LABELS[method]}`}</Text>
-            <Badge {...BADGES[kind]} />
-          </Row>
-        </Column>
-      </Row>
-    </Card>
+        )
+      }
+      title={orderNumber ? `Order ${formatOrderNumber(orderNumber)}` : 'Parking'}
+      caption={`${formatDay(occurredAt, now)} · ${PAYMENT_METHOD_LABELS[method]}`}
+      amountCentavos={amountCentavos}
+      isRefund={isRefund}
+      badge={BADGES[kind]}
+      onPress={openReceipt}
+    />
   );
 }
 
@@ -82,7 +66,7 @@ export function PaymentHistoryScreen({ navigation }: ScreenProps<'PaymentHistory
       <PagedList
         query={query}
         renderItem={renderEntry}
-        skeleton={<SkeletonBlock height={78} count={7} />}
+        skeleton={<SkeletonCard height={78} count={7} />}
         emptyState={
           <EmptyState
             illustration="card"

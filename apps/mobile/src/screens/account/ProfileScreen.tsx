@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Download from 'lucide-react-native/icons/download';
 import Heart from 'lucide-react-native/icons/heart';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import TicketPercent from 'lucide-react-native/icons/ticket-percent';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { Header } from '../../components/Header';
@@ -20,6 +18,7 @@ import { Card } from '../../design-system/components/Card';
 import { ListRow } from '../../design-system/components/ListRow';
 import { SectionHeader } from '../../design-system/components/SectionHeader';
 import { IdentityCard } from './IdentityCard';
+import { ProfileSummary } from './ProfileSummary';
 
 export function ProfileScreen(): ReactNode {
   const navigation = useNavigation();
@@ -28,6 +27,7 @@ export function ProfileScreen(): ReactNode {
       <Header kind="root" title="Profile" />
       <ScreenScrollView>
         <IdentityCard />
+        <ProfileSummary />
         <Card>
           <ListRow
             icon={MapPin}
@@ -39,16 +39,7 @@ export function ProfileScreen(): ReactNode {
             title="Favorites"
             onPress={() => navigation.navigate('Favorites')}
           />
-          <ListRow
-            icon={TicketPercent}
-            title="My coupons & vouchers"
-            onPress={() => navigation.navigate('MyCoupons')}
-          />
-          <ListRow
-            icon={CalendarDays}
-            title="My registrations"
-            onPress={() => navigation.navigate('MyRegistrations')}
-          />
+
           <ListRow
             icon={CreditCard}
             title="Payment history"

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useCoverInset } from '../../components/Screen';
 import { Gradient } from '../../design-system/components/Gradient';
 import { Illustration } from '../../design-system/components/Illustration';
@@ -9,9 +9,14 @@ import { Text } from '../../design-system/components/Text';
 import { palette } from '../../design-system/tokens/colors';
 import { radius, spacing } from '../../design-system/tokens/layout';
 
+/** The window height, divided by the font scale, below which the artwork would hide Send code. */
+const MIN_ARTWORK_WINDOW_HEIGHT = 740;
+
 /** `isCompact` keeps only the name, so that the form and its button fit above the keyboard. */
 export function WelcomeHero({ isCompact }: { isCompact: boolean }): ReactNode {
   const paddingTop = useCoverInset() + spacing.md;
+  const { height, fontScale } = useWindowDimensions();
+  const hasArtwork = height / fontScale >= MIN_ARTWORK_WINDOW_HEIGHT;
   return (
     <View style={[styles.hero, { paddingTop }, !isCompact && styles.expanded]}>
       <Gradient colors={palette.brandGradient} glow={{ color: palette.skyGlow, x: 0.5, y: 0.45 }} />
@@ -25,13 +30,15 @@ export function WelcomeHero({ isCompact }: { isCompact: boolean }): ReactNode {
       </Row>
       {!isCompact && (
         <>
-          <View style={styles.artwork}>
-            <Illustration name="noodles" size={68} style={styles.noodles} />
-            <Illustration name="milkTea" size={62} style={styles.milkTea} />
-            <Illustration name="bags" size={144} />
-            <Illustration name="ticket" size={60} style={styles.ticket} />
-            <Illustration name="headphones" size={60} style={styles.headphones} />
-          </View>
+          {hasArtwork && (
+            <View style={styles.artwork}>
+              <Illustration name="noodles" size={68} style={styles.noodles} />
+              <Illustration name="milkTea" size={62} style={styles.milkTea} />
+              <Illustration name="bags" size={144} />
+              <Illustration name="ticket" size={60} style={styles.ticket} />
+              <Illustration name="headphones" size={60} style={styles.headphones} />
+            </View>
+          )}
           <View accessible role="heading">
             <Text variant="display" color="white">
               The whole mall,
@@ -57,7 +64,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   logo: { borderRadius: 13, borderWidth: 1, borderColor: palette.whiteOverlay },
-  expanded: { flexGrow: 1, paddingBottom: spacing.xxl },
+  expanded: { flexGrow: 1, justifyContent: 'space-between', paddingBottom: spacing.xxl },
   artwork: { flexGrow: 1, minHeight: 150, alignItems: 'center', justifyContent: 'center' },
   noodles: { position: 'absolute', top: '12%', left: '3%', transform: [{ rotate: '-10deg' }] },
   milkTea: { position: 'absolute', top: '2%', right: '4%', transform: [{ rotate: '10deg' }] },

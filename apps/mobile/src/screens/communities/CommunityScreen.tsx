@@ -2,6 +2,7 @@ import type { Community, Post } from '@pasyal/core/contracts/communities';
 import type { EventSummary } from '@pasyal/core/contracts/events';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   useGetCommunityQuery,
   useListCommunityEventsInfiniteQuery,
@@ -37,8 +38,8 @@ function renderItem(item: Post | EventSummary): ReactNode {
 function CommunityHeader({ community }: { community: Community }): ReactNode {
   return (
     <CoverHeader imageUrl={community.coverUrl} illustration="speech">
-      <Row gap="md">
-        <Column fill>
+      <Row wrap justify="space-between">
+        <Column style={styles.title}>
           <Text variant="heading" role="heading">
             {community.name}
           </Text>
@@ -137,3 +138,5 @@ export function CommunityScreen({ route }: ScreenProps<'Community'>): ReactNode 
     </CoverScreen>
   );
 }
+
+const styles = StyleSheet.create({ title: { flexShrink: 1 } });

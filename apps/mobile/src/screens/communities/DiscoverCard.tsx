@@ -27,7 +27,7 @@ export function DiscoverCard({ community }: { community: Community }): ReactNode
         />
       </Touchable>
       <Column gap="sm">
-        <Row gap="md">
+        <Row wrap justify="space-between">
           <Touchable onPress={openCommunity} style={styles.title}>
             <Text variant="heading">{community.name}</Text>
             <Text variant="caption" color="tertiary">
@@ -49,5 +49,5 @@ export function DiscoverCard({ community }: { community: Community }): ReactNode
 const styles = StyleSheet.create({
   cover: { marginTop: -CARD_PADDING, marginHorizontal: -CARD_PADDING },
   coverImage: { aspectRatio: 2.7 },
-  title: { flex: 1, justifyContent: 'center', minHeight: sizes.tapTarget },
+  title: { flexShrink: 1, justifyContent: 'center', minHeight: sizes.tapTarget },
 });

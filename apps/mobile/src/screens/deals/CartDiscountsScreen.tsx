@@ -16,7 +16,7 @@ import { BottomBar } from '../../design-system/components/BottomBar';
 import { Button } from '../../design-system/components/Button';
 import { EmptyState } from '../../design-system/components/EmptyState';
 import { SectionHeader } from '../../design-system/components/SectionHeader';
-import { SkeletonBlock } from '../../design-system/components/Skeleton';
+import { SkeletonCard } from '../../design-system/components/Skeleton';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import type { ScreenProps } from '../../navigation/params';
 import { useIsOffline } from '../../store/hooks';
@@ -24,7 +24,7 @@ import { DiscountOptionCard } from './DiscountOptionCard';
 import { VoucherCodeForm } from './VoucherCodeForm';
 
 export function CartDiscountsScreen({ navigation }: ScreenProps<'CartDiscounts'>): ReactNode {
-  const showErrorToast = useErrorToast();
+  const showError = useErrorToast();
   const isOffline = useIsOffline();
   const { data: cart } = useGetCartQuery({});
   const query = useListDiscountOptionsQuery({});
@@ -35,7 +35,7 @@ export function CartDiscountsScreen({ navigation }: ScreenProps<'CartDiscounts'>
     selection: RequestOf<typeof cartEndpoints.updateCart>,
   ): Promise<void> {
     const { error } = await updateCart(selection);
-    if (error) showErrorToast(error);
+    if (error) showError(error);
   }
 
   function renderSection(title: string, options: (CouponOption | VoucherOption)[]): ReactNode {
@@ -71,7 +71,7 @@ export function CartDiscountsScreen({ navigation }: ScreenProps<'CartDiscounts'>
       <Header kind="modal" title="Coupons & vouchers" subtitle="Use one of each per order">
         <VoucherCodeForm onAdded={voucher => saveSelection({ voucherId: voucher.id })} />
       </Header>
-      <QueryView query={query} skeleton={<SkeletonBlock height={108} count={4} />}>
+      <QueryView query={query} skeleton={<SkeletonCard height={108} imageSize={72} count={4} />}>
         {({ coupons, vouchers }) => (
           <ScreenScrollView onRefresh={query.refetch}>
             {renderSection(

@@ -15,6 +15,7 @@ import { Icon } from '../../design-system/components/Icon';
 import { Illustration } from '../../design-system/components/Illustration';
 import { LinkButton } from '../../design-system/components/LinkButton';
 import { Notice } from '../../design-system/components/Notice';
+import { ProgressBar } from '../../design-system/components/ProgressBar';
 import { Column, Row } from '../../design-system/components/Stack';
 import { Text } from '../../design-system/components/Text';
 import { createThemedStyles } from '../../design-system/theme';
@@ -25,7 +26,7 @@ import type { SwipeAction } from './SwipeCard';
 
 const GLOW = { color: palette.gold, x: 0.78, y: 0.8 };
 /** From this share of claimed coupons, the remaining count is highlighted. */
-const LOW_STOCK_CLAIMED_PCT = 80;
+const LOW_STOCK_CLAIMED_FRACTION = 0.8;
 const COMPACT_IMAGE_SIZE = 104;
 const CLAIM_ACTION = { name: 'claim', label: 'Claim' };
 const SKIP_ACTION = { name: 'skip', label: 'Skip' };
@@ -85,9 +86,8 @@ function Artwork({ deal, isCompact }: Pick<DealPosterProps, 'deal' | 'isCompact'
 }
 
 function Availability({ deal }: { deal: Deal }): ReactNode {
-  const styles = useStyles();
-  const claimedPct = (deal.claimedQty / deal.totalQty) * 100;
-  const isLow = claimedPct >= LOW_STOCK_CLAIMED_PCT;
+  const claimedFraction = deal.claimedQty / deal.totalQty;
+  const color = claimedFraction >= LOW_STOCK_CLAIMED_FRACTION ? 'error' : 'accent';
   return (
     <Column gap="sm">
       <Row gap="xs">
@@ -97,13 +97,11 @@ function Availability({ deal }: { deal: Deal }): ReactNode {
             Until {formatInManila(deal.validTo, 'MMM d')}
           </Text>
         </Column>
-        <Text variant="captionBold" color={isLow ? 'error' : 'accent'}>
+        <Text variant="captionBold" color={color}>
           {formatInteger(deal.totalQty - deal.claimedQty)} of {formatInteger(deal.totalQty)} left
         </Text>
       </Row>
-      <View style={styles.track}>
-        <View style={[styles.progress, isLow && styles.lowProgress, { width: `${claimedPct}%` }]} />
-      </View>
+      <ProgressBar fraction={claimedFraction} color={color} />
     </Column>
   );
 }
@@ -193,7 +191,4 @@ const useStyles = createThemedStyles(colors => ({
     paddingBottom: CARD_PADDING,
     paddingHorizontal: spacing.md,
   },
-  track: { height: 6, borderRadius: radius.pill, backgroundColor: colors.track },
-  progress: { height: '100%', borderRadius: radius.pill, backgroundColor: colors.accent },
-  lowProgress: { backgroundColor: colors.text.error },
 }));

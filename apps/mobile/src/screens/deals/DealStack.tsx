@@ -79,7 +79,7 @@ export function DealStack({ stack, isCompact, onOpenTerms }: DealStackProps): Re
       <View style={styles.cards}>
         {deals.slice(0, VISIBLE_CARD_COUNT).map(renderCard).reverse()}
       </View>
-      <Row>
+      <Row wrap>
         <IconButton
           icon={Undo}
           label="Undo skip"

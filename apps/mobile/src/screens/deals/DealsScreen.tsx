@@ -1,12 +1,10 @@
 import { DEAL_CATEGORIES, type DealCategory } from '@pasyal/core/contracts/enums';
 import type { Mall } from '@pasyal/core/contracts/malls';
-import type { Deal } from '@pasyal/core/contracts/promotions';
 import { formatCount } from '@pasyal/core/rules/text';
 import { useNavigation } from '@react-navigation/native';
 import Tickets from 'lucide-react-native/icons/tickets';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { DealSheet } from '../../components/DealSheet';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Header } from '../../components/Header';
 import { MallFilterChip } from '../../components/MallFilterChip';
 import { QueryFallback } from '../../components/QueryView';
@@ -16,16 +14,32 @@ import { Button } from '../../design-system/components/Button';
 import { Chip } from '../../design-system/components/Chip';
 import { EmptyState } from '../../design-system/components/EmptyState';
 import { HorizontalScroll } from '../../design-system/components/HorizontalScroll';
+import { IconButton } from '../../design-system/components/IconButton';
 import { SkeletonBlock } from '../../design-system/components/Skeleton';
 import { Column } from '../../design-system/components/Stack';
 import { radius, sizes, spacing } from '../../design-system/tokens/layout';
 import { useMall } from '../../store/hooks';
 import { DEAL_CATEGORY_APPEARANCE } from './dealCategories';
 import { DealStack } from './DealStack';
+import { useDealSheet } from './useDealSheet';
 import { useDealStack, type DealStackState } from './useDealStack';
 
 /** The height below the header, tab bar included, that the full-size card needs. */
 const MIN_FULL_SIZE_HEIGHT = 600;
+/** The window width, divided by the font scale, that the title and a labeled button need. */
+const MIN_LABELED_BUTTON_WIDTH = 340;
+
+function MyCouponsButton(): ReactNode {
+  const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const props = {
+    icon: Tickets,
+    label: 'My coupons',
+    onPress: () => navigation.navigate('MyCoupons'),
+  };
+  if (width / fontScale < MIN_LABELED_BUTTON_WIDTH) return <IconButton color="accent" {...props} />;
+  return <Button variant="secondary" size="small" {...props} />;
+}
 
 function EndOfStack({ stack }: { stack: DealStackState }): ReactNode {
   const navigation = useNavigation();
@@ -56,20 +70,13 @@ function MallDeals({ initialMall }: { initialMall: Mall }): ReactNode {
   const [mall, setMall] = useState(initialMall);
   const [category, setCategory] = useState<DealCategory>();
   const [isCompact, setIsCompact] = useState(false);
-  // `deal` stays set while the sheet closes, and after a claim has removed its card.
-  const [sheet, setSheet] = useState<{ deal: Deal; isOpen: boolean }>();
+  const { openDealSheet, dealSheet } = useDealSheet();
   const stack = useDealStack({ mallId: mall.id, category });
   const { query, claimableCount } = stack;
 
   function renderBody(): ReactNode {
     if (stack.deals.length > 0) {
-      return (
-        <DealStack
-          stack={stack}
-          isCompact={isCompact}
-          onOpenTerms={deal => setSheet({ deal, isOpen: true })}
-        />
-      );
+      return <DealStack stack={stack} isCompact={isCompact} onOpenTerms={openDealSheet} />;
     }
     if (query.currentData && !query.hasNextPage) return <EndOfStack stack={stack} />;
     const skeleton = (
@@ -91,15 +98,7 @@ function MallDeals({ initialMall }: { initialMall: Mall }): ReactNode {
             ? `${claimableCount}${query.hasNextPage ? '+' : ''} new at ${mall.name}`
             : mall.name
         }
-        actions={
-          <Button
-            variant="secondary"
-            size="small"
-            icon={Tickets}
-            label="My coupons"
-            onPress={() => navigation.navigate('MyCoupons')}
-          />
-        }
+        actions={<MyCouponsButton />}
       >
         <Column style={styles.filters}>
           <HorizontalScroll>
@@ -126,7 +125,7 @@ function MallDeals({ initialMall }: { initialMall: Mall }): ReactNode {
       >
         <ScreenScrollView onRefresh={query.refetch}>{renderBody()}</ScreenScrollView>
       </Column>
-      {sheet && <DealSheet {...sheet} onClose={() => setSheet({ ...sheet, isOpen: false })} />}
+      {dealSheet}
     </Screen>
   );
 }

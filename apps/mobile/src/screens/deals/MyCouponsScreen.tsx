@@ -1,23 +1,23 @@
 import type { UserCouponStatus } from '@pasyal/core/contracts/enums';
-import type { Deal, MyCoupons, UserCoupon, UserVoucher } from '@pasyal/core/contracts/promotions';
+import type { MyCoupons, UserCoupon, UserVoucher } from '@pasyal/core/contracts/promotions';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useListMyCouponsQuery } from '../../api/promotions';
-import { DealSheet } from '../../components/DealSheet';
 import { Header } from '../../components/Header';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { EmptyState, type EmptyStateProps } from '../../design-system/components/EmptyState';
 import { SegmentedControl } from '../../design-system/components/SegmentedControl';
-import { SkeletonBlock } from '../../design-system/components/Skeleton';
+import { SkeletonCard } from '../../design-system/components/Skeleton';
 import { useToast } from '../../design-system/components/Toast';
 import { spacing } from '../../design-system/tokens/layout';
 import { useNow } from '../../hooks/useNow';
 import { useScrollProps } from '../../hooks/useScrollProps';
 import type { ScreenProps } from '../../navigation/params';
 import { MyCouponCard, MyVoucherCard } from './MyCouponCards';
+import { useDealSheet } from './useDealSheet';
 import { VoucherCodeForm } from './VoucherCodeForm';
 
 type ListItem = UserCoupon | UserVoucher;
@@ -63,8 +63,7 @@ export function MyCouponsScreen({ navigation }: ScreenProps<'MyCoupons'>): React
   const query = useListMyCouponsQuery({});
   const scrollProps = useScrollProps({ onRefresh: query.refetch });
   const [status, setStatus] = useState<UserCouponStatus>('claimed');
-  // The sheet is outside the list, so that it stays open when a redemption removes its row.
-  const [sheet, setSheet] = useState<{ deal: Deal; isOpen: boolean }>();
+  const { openDealSheet, dealSheet } = useDealSheet();
 
   const allItems = query.currentData ? listItems(query.currentData, now) : [];
   const items = allItems.filter(item => item.status === status);
@@ -84,7 +83,7 @@ export function MyCouponsScreen({ navigation }: ScreenProps<'MyCoupons'>): React
     return (
       <View style={styles.item}>
         {'deal' in item ? (
-          <MyCouponCard coupon={item} onOpen={() => setSheet({ deal: item.deal, isOpen: true })} />
+          <MyCouponCard coupon={item} onOpen={() => openDealSheet(item.deal)} />
         ) : (
           <MyVoucherCard key={item.id} voucher={item} />
         )}
@@ -98,7 +97,7 @@ export function MyCouponsScreen({ navigation }: ScreenProps<'MyCoupons'>): React
         <SegmentedControl options={tabs} value={status} onChange={setStatus} />
         <VoucherCodeForm onAdded={handleVoucherAdded} />
       </Header>
-      <QueryView query={query} skeleton={<SkeletonBlock height={114} count={4} />}>
+      <QueryView query={query} skeleton={<SkeletonCard height={114} imageSize={72} count={4} />}>
         {() =>
           items.length > 0 ? (
             <FlashList
@@ -122,7 +121,7 @@ export function MyCouponsScreen({ navigation }: ScreenProps<'MyCoupons'>): React
           )
         }
       </QueryView>
-      {sheet && <DealSheet {...sheet} onClose={() => setSheet({ ...sheet, isOpen: false })} />}
+      {dealSheet}
     </Screen>
   );
 }

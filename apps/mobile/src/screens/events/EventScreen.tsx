@@ -19,6 +19,7 @@ import { BottomBar } from '../../design-system/components/BottomBar';
 import { Button } from '../../design-system/components/Button';
 import { ListRow } from '../../design-system/components/ListRow';
 import { Notice } from '../../design-system/components/Notice';
+import { ProgressBar } from '../../design-system/components/ProgressBar';
 import { SectionHeader } from '../../design-system/components/SectionHeader';
 import { SkeletonBlock } from '../../design-system/components/Skeleton';
 import { Text } from '../../design-system/components/Text';
@@ -45,11 +46,14 @@ function EventDetails({ event, now }: EventSectionProps): ReactNode {
       />
       <ListRow icon={MapPin} title={event.venue} subtitle={event.mallName} />
       {(state === 'open' || state === 'full') && (
-        <ListRow
-          icon={Users}
-          title={state === 'full' ? 'Full' : formatAvailability(event)}
-          subtitle={`${formatInteger(event.registeredCount)} of ${formatInteger(event.capacity)} taken`}
-        />
+        <>
+          <ListRow
+            icon={Users}
+            title={state === 'full' ? 'Full' : formatAvailability(event)}
+            subtitle={`${formatInteger(event.registeredCount)} of ${formatInteger(event.capacity)} taken`}
+          />
+          <ProgressBar fraction={event.registeredCount / event.capacity} />
+        </>
       )}
     </CoverHeader>
   );
@@ -96,7 +100,7 @@ export function EventScreen({ route }: ScreenProps<'Event'>): ReactNode {
   const now = useNow();
   const skeleton = (
     <>
-      <CoverHeaderSkeleton cardHeight={228} />
+      <CoverHeaderSkeleton cardHeight={246} />
       <SkeletonBlock width="45%" height={24} />
       <SkeletonBlock height={16} count={4} />
     </>

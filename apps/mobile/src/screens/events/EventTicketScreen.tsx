@@ -2,6 +2,7 @@ import type { ListedRegistration } from '@pasyal/core/contracts/events';
 import { getEventState, isTicketUsable } from '@pasyal/core/rules/eventState';
 import { formatDayAndTime } from '@pasyal/core/rules/manilaTime';
 import { formatCode } from '@pasyal/core/rules/text';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useListRegistrationsQuery } from '../../api/events';
 import { EventRow } from '../../components/EventCard';
@@ -10,6 +11,7 @@ import { QueryFallback } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { AmountRow } from '../../design-system/components/AmountRow';
+import { Button } from '../../design-system/components/Button';
 import { Card } from '../../design-system/components/Card';
 import { NotchedDivider } from '../../design-system/components/Divider';
 import { EmptyState } from '../../design-system/components/EmptyState';
@@ -22,9 +24,11 @@ import { formatHeadcount } from './eventText';
 import { RegistrationActions } from './RegistrationActions';
 
 function Ticket({ registration }: { registration: ListedRegistration }): ReactNode {
+  const navigation = useNavigation();
   const now = useNow();
   const { event, name, headcount, ticketCode, checkedInAt } = registration;
   const state = getEventState(event, now);
+  const isUsable = isTicketUsable(event, now);
   const isChangeable = !checkedInAt && (state === 'open' || state === 'full');
 
   return (
@@ -40,7 +44,7 @@ function Ticket({ registration }: { registration: ListedRegistration }): ReactNo
       <Card>
         <EventRow event={event} />
         <NotchedDivider />
-        {isTicketUsable(event, now) && (
+        {isUsable && (
           <>
             <QrCode
               value={ticketCode}
@@ -57,6 +61,13 @@ function Ticket({ registration }: { registration: ListedRegistration }): ReactNo
         )}
       </Card>
       {isChangeable && <RegistrationActions registration={registration} />}
+      {!isUsable && (
+        <Button
+          variant="secondary"
+          label="Browse other events"
+          onPress={() => navigation.navigate('Events', undefined, { pop: true })}
+        />
+      )}
     </>
   );
 }

@@ -10,7 +10,7 @@ import { Screen } from '../../components/Screen';
 import { Chip } from '../../design-system/components/Chip';
 import { EmptyState } from '../../design-system/components/EmptyState';
 import { HorizontalScroll } from '../../design-system/components/HorizontalScroll';
-import { SkeletonBlock } from '../../design-system/components/Skeleton';
+import { SkeletonCard } from '../../design-system/components/Skeleton';
 import type { ScreenProps } from '../../navigation/params';
 import { useMall } from '../../store/hooks';
 
@@ -39,8 +39,9 @@ export function EventsScreen({ navigation }: ScreenProps<'Events'>): ReactNode {
       <PagedList
         query={eventsQuery}
         renderItem={renderEvent}
+        resetKey={mall.id}
         onRefresh={() => Promise.all([eventsQuery.refetch(), registrationsQuery.refetch()])}
-        skeleton={<SkeletonBlock height={94} count={6} />}
+        skeleton={<SkeletonCard height={94} imageSize={72} count={6} />}
         emptyState={
           <EmptyState
             illustration="calendar"

@@ -9,7 +9,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { EmptyState } from '../../design-system/components/EmptyState';
 import { SectionHeader } from '../../design-system/components/SectionHeader';
-import { SkeletonBlock } from '../../design-system/components/Skeleton';
+import { SkeletonBlock, SkeletonCard } from '../../design-system/components/Skeleton';
 import { useNow } from '../../hooks/useNow';
 import type { ScreenProps } from '../../navigation/params';
 
@@ -34,7 +34,7 @@ export function MyRegistrationsScreen({ navigation }: ScreenProps<'MyRegistratio
   const skeleton = (
     <>
       <SkeletonBlock width={110} height={28} />
-      <SkeletonBlock height={104} count={3} />
+      <SkeletonCard height={104} imageSize={72} count={3} />
     </>
   );
 

@@ -18,6 +18,7 @@ export function LedgerRow({ entry }: { entry: LoyaltyEntry }): ReactNode {
         <IconTile icon={isCredit ? Sparkles : Gift} tone={isCredit ? 'success' : 'neutral'} />
       }
       title={entry.description}
+      maxTitleLines={3}
       subtitle={formatDayAndTime(entry.createdAt, useNow())}
       trailing={
         <Text variant="price" color={isCredit ? 'success' : 'primary'}>

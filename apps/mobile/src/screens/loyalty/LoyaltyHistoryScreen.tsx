@@ -7,7 +7,8 @@ import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { Card } from '../../design-system/components/Card';
 import { EmptyState } from '../../design-system/components/EmptyState';
-import { SkeletonBlock } from '../../design-system/components/Skeleton';
+import { SkeletonBlock, SkeletonCard } from '../../design-system/components/Skeleton';
+import { radius } from '../../design-system/tokens/layout';
 import type { ScreenProps } from '../../navigation/params';
 import { LedgerRow } from './LedgerRow';
 import { MembersOnly } from './MembersOnly';
@@ -33,7 +34,12 @@ export function LoyaltyHistoryScreen({ navigation }: ScreenProps<'LoyaltyHistory
           onRefresh={() => Promise.all([cardQuery.refetch(), entriesQuery.refetch()])}
           header={card && <LoyaltyCardFace card={card} />}
           renderItem={renderEntry}
-          skeleton={<SkeletonBlock height={74} count={6} />}
+          skeleton={
+            <>
+              {!card && <SkeletonBlock height={121} borderRadius={radius.banner} />}
+              <SkeletonCard height={74} count={6} />
+            </>
+          }
           emptyState={
             <EmptyState
               illustration="coin"

@@ -7,7 +7,7 @@ import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../design-system/components/EmptyState';
 import { IconButton } from '../../design-system/components/IconButton';
-import { SkeletonBlock } from '../../design-system/components/Skeleton';
+import { SkeletonCard } from '../../design-system/components/Skeleton';
 import type { ScreenProps } from '../../navigation/params';
 import { MemberOfferCard } from './MemberOfferCard';
 import { MembersOnly } from './MembersOnly';
@@ -36,7 +36,7 @@ export function MemberOffersScreen({ navigation }: ScreenProps<'MemberOffers'>):
         <PagedList
           query={query}
           renderItem={renderOffer}
-          skeleton={<SkeletonBlock height={136} count={4} />}
+          skeleton={<SkeletonCard height={136} imageSize={46} count={4} />}
           emptyState={
             <EmptyState
               illustration="gift"

@@ -5,14 +5,14 @@ import { ConfirmSheet } from '../../design-system/components/ConfirmSheet';
 import { useErrorToast } from '../../hooks/useErrorToast';
 
 export function UnlinkCardButton(): ReactNode {
-  const showErrorToast = useErrorToast();
+  const showError = useErrorToast();
   const [unlinkCard] = useUnlinkLoyaltyCardMutation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   async function confirmUnlink(): Promise<void> {
     const { error } = await unlinkCard({});
     setIsSheetOpen(false);
-    if (error) showErrorToast(error);
+    if (error) showError(error);
   }
 
   return (

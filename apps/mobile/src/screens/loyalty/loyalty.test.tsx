@@ -78,7 +78,7 @@ it('lists member offers for a member', async () => {
   expect(await screen.findByText('Free upsize')).toBeOnTheScreen();
 });
 
-it('asks for a card in place of the member offers', async () => {
+it('asks for a card instead of the member offers', async () => {
   await renderSignedInApp({ user, link: 'loyalty/offers' });
 
   expect(await screen.findByRole('button', { name: 'Link your card' })).toBeOnTheScreen();

@@ -33,7 +33,7 @@ export function MallScreen(): ReactNode {
   const communitiesQuery = useListJoinedCommunitiesQuery({});
 
   function refreshAll(): Promise<unknown> {
-    dispatch(api.util.invalidateTags(['Loyalty', 'Parking']));
+    dispatch(api.util.invalidateTags(['Events', 'Loyalty', 'Parking']));
     return Promise.all([eventsQuery.refetch(), communitiesQuery.refetch()]);
   }
 

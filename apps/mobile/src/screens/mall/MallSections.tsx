@@ -12,7 +12,7 @@ import { IllustrationTile } from '../../design-system/components/Illustration';
 import { LinkButton } from '../../design-system/components/LinkButton';
 import { ListRow } from '../../design-system/components/ListRow';
 import { SectionHeader } from '../../design-system/components/SectionHeader';
-import { Skeleton, SkeletonBlock } from '../../design-system/components/Skeleton';
+import { Skeleton, SkeletonBlock, SkeletonCard } from '../../design-system/components/Skeleton';
 import { Row } from '../../design-system/components/Stack';
 
 const EVENT_COUNT = 2;
@@ -48,7 +48,7 @@ export function EventSection({ query }: { query: PagedQueryResult<EventSummary> 
       {!events && (
         <SectionFallback
           query={query}
-          skeleton={<SkeletonBlock height={94} count={EVENT_COUNT} />}
+          skeleton={<SkeletonCard height={94} imageSize={72} count={EVENT_COUNT} />}
         />
       )}
       {events?.length === 0 && (

@@ -17,7 +17,7 @@ interface ServiceTileProps {
 
 function ServiceTile({ label, illustration, onPress, isWide }: ServiceTileProps): ReactNode {
   return (
-    <Card onPress={onPress} style={[styles.tile, isWide && styles.wideTile]}>
+    <Card onPress={onPress} style={[styles.tile, isWide ? styles.wideTile : styles.regularTile]}>
       <Illustration name={illustration} size={40} />
       <Text
         variant="footnoteBold"
@@ -35,7 +35,7 @@ function ServiceTile({ label, illustration, onPress, isWide }: ServiceTileProps)
 export function ServiceTiles({ hasCommunities }: { hasCommunities: boolean }): ReactNode {
   const navigation = useNavigation();
   return (
-    <Row wrap align="stretch">
+    <Row align="stretch">
       <ServiceTile
         label="Parking"
         illustration="car"
@@ -65,12 +65,12 @@ export function ServiceTiles({ hasCommunities }: { hasCommunities: boolean }): R
 
 const styles = StyleSheet.create({
   tile: {
-    flex: 1,
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: spacing.xs,
     paddingVertical: 10,
   },
-  // Fits "Communities", the longest label, on a 320 pt screen.
-  wideTile: { minWidth: 92 },
+  regularTile: { flex: 1 },
+  // Fits "Communities", the longest label. Yoga would add a flex share on top of a minWidth.
+  wideTile: { width: 92 },
 });

@@ -15,7 +15,7 @@ import { usePhoneCall } from '../../hooks/usePhoneCall';
 
 export function VisitSection({ mall: { deskPhone } }: { mall: Mall }): ReactNode {
   const navigation = useNavigation();
-  const callPhone = usePhoneCall();
+  const callNumber = usePhoneCall();
   const now = useNow();
   const { data: registrations = [] } = useListRegistrationsQuery({});
   const ticketCount = registrations.filter(({ event }) => isTicketUsable(event, now)).length;
@@ -43,7 +43,7 @@ export function VisitSection({ mall: { deskPhone } }: { mall: Mall }): ReactNode
             icon={Phone}
             title="Call the mall desk"
             subtitle={deskPhone}
-            onPress={() => callPhone(deskPhone)}
+            onPress={() => callNumber(deskPhone)}
           />
         ) : null}
       </Card>

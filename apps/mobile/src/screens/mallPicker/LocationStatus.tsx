@@ -3,7 +3,6 @@ import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { Icon } from '../../design-system/components/Icon';
-import { LinkButton } from '../../design-system/components/LinkButton';
 import { Notice } from '../../design-system/components/Notice';
 import { Row } from '../../design-system/components/Stack';
 import { Text } from '../../design-system/components/Text';
@@ -28,8 +27,9 @@ export function LocationStatus({ location }: { location: LocationResult | undefi
       icon={LocateOff}
       title={isDenied ? 'Location is off' : 'We couldn’t find your location'}
       message="Malls are listed from A to Z. Everything else still works."
-    >
-      {isDenied && <LinkButton label="Open Settings" onPress={() => Linking.openSettings()} />}
-    </Notice>
+      action={
+        isDenied ? { label: 'Open Settings', onPress: () => Linking.openSettings() } : undefined
+      }
+    />
   );
 }

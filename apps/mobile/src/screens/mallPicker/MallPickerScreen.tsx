@@ -11,7 +11,7 @@ import { BottomBar } from '../../design-system/components/BottomBar';
 import { EmptyState } from '../../design-system/components/EmptyState';
 import { SearchField } from '../../design-system/components/SearchField';
 import { SegmentedControl } from '../../design-system/components/SegmentedControl';
-import { SkeletonBlock } from '../../design-system/components/Skeleton';
+import { SkeletonBlock, SkeletonCard } from '../../design-system/components/Skeleton';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import type { ScreenProps } from '../../navigation/params';
 import { useServices } from '../../services/Services';
@@ -113,7 +113,7 @@ export function MallPickerScreen({ navigation }: ScreenProps<'MallPicker'>): Rea
         skeleton={
           <>
             <SkeletonBlock width={130} height={18} />
-            <SkeletonBlock height={96} count={5} />
+            <SkeletonCard height={96} imageSize={62} count={5} />
           </>
         }
       >

@@ -12,7 +12,7 @@ export const TOPICS: Record<
 > = {
   orders: {
     label: 'Orders',
-    description: 'Progress, cancellations and refunds',
+    description: 'Progress and refunds',
     icon: ShoppingBag,
     tone: 'info',
   },
@@ -24,7 +24,7 @@ export const TOPICS: Record<
   },
   events: {
     label: 'Events',
-    description: 'Changes to events you registered for',
+    description: 'Changes to your events',
     icon: CalendarDays,
     tone: 'error',
   },

@@ -40,6 +40,8 @@ export function LabeledValue({ label, value }: { label: string; value: string })
       </Text>
       <Text
         variant={value.length > MAX_DISPLAY_LENGTH ? 'priceTitle' : 'priceDisplay'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
         style={styles.value}
       >
         {value}

@@ -5,7 +5,7 @@ import { Header } from '../../components/Header';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../design-system/components/EmptyState';
-import { SkeletonBlock } from '../../design-system/components/Skeleton';
+import { SkeletonCard } from '../../design-system/components/Skeleton';
 import type { ScreenProps } from '../../navigation/params';
 import { ReceiptCard } from './ReceiptCard';
 
@@ -21,7 +21,7 @@ export function ParkingReceiptsScreen({ navigation }: ScreenProps<'ParkingReceip
       <PagedList
         query={query}
         renderItem={renderReceipt}
-        skeleton={<SkeletonBlock height={79} count={5} />}
+        skeleton={<SkeletonCard height={79} imageSize={48} count={5} />}
         emptyState={
           <EmptyState
             illustration="receipt"

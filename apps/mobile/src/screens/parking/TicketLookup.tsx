@@ -59,9 +59,9 @@ export function TicketLookup({ ticketNo }: { ticketNo: string }): ReactNode {
     <QueryView query={query} skeleton={skeleton}>
       {quote =>
         quote.amountDueCentavos > 0 ? (
-          <UnpaidTicket mallId={mallId} quote={quote} />
+          <UnpaidTicket quote={quote} onRefresh={query.refetch} />
         ) : (
-          <PaidTicket quote={quote} />
+          <PaidTicket quote={quote} onRefresh={query.refetch} />
         )
       }
     </QueryView>

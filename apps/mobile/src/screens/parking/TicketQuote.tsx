@@ -21,6 +21,7 @@ import { NotchedDivider } from '../../design-system/components/Divider';
 import { Notice } from '../../design-system/components/Notice';
 import { usePaymentPage } from '../../hooks/usePaymentPage';
 import type { ScreenProps } from '../../navigation/params';
+import { useMall } from '../../store/hooks';
 import { getBaseFeeLabel } from './getBaseFeeLabel';
 import { LabeledValue, ParkingCard } from './ParkingCard';
 
@@ -55,9 +56,14 @@ function QuoteCard({ quote }: { quote: ParkingQuote }): ReactNode {
   );
 }
 
-export function PaidTicket({ quote }: { quote: ParkingQuote }): ReactNode {
+interface TicketProps {
+  quote: ParkingQuote;
+  onRefresh: () => unknown;
+}
+
+export function PaidTicket({ quote, onRefresh }: TicketProps): ReactNode {
   return (
-    <ScreenScrollView>
+    <ScreenScrollView onRefresh={onRefresh}>
       <QuoteCard quote={quote} />
       <Notice
         tone="success"
@@ -73,13 +79,8 @@ export function PaidTicket({ quote }: { quote: ParkingQuote }): ReactNode {
   );
 }
 
-export function UnpaidTicket({
-  mallId,
-  quote,
-}: {
-  mallId: string;
-  quote: ParkingQuote;
-}): ReactNode {
+export function UnpaidTicket({ quote, onRefresh }: TicketProps): ReactNode {
+  const mallId = useMall().id;
   const navigation = useNavigation<ScreenProps<'Parking'>['navigation']>();
   const openPaymentPage = usePaymentPage();
   const [startPayment, { error }] = useStartParkingPaymentMutation();
@@ -101,7 +102,7 @@ export function UnpaidTicket({
 
   return (
     <>
-      <ScreenScrollView>
+      <ScreenScrollView onRefresh={onRefresh}>
         <QuoteCard quote={quote} />
         {canPay && (
           <>

@@ -2,7 +2,8 @@ import type { StaffStore } from '@pasyal/core/contracts/inventory';
 import type { StaffOrder, StaffQueue } from '@pasyal/core/contracts/staffOrders';
 import { FlashList } from '@shopify/flash-list';
 import { Fragment, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { EmptyState, type EmptyStateProps } from '../../design-system/components/EmptyState';
 import { SectionHeader } from '../../design-system/components/SectionHeader';
 import { Column } from '../../design-system/components/Stack';
@@ -59,13 +60,10 @@ export function QueueList({ queue, status, store, onRefresh }: QueueListProps): 
   return (
     <>
       {orders.length === 0 ? (
-        <ScrollView
-          {...scrollProps}
-          contentContainerStyle={[scrollProps.contentContainerStyle, styles.emptyContent]}
-        >
+        <ScreenScrollView onRefresh={onRefresh}>
           {notice}
           <EmptyState {...EMPTY_STATES[status]} />
-        </ScrollView>
+        </ScreenScrollView>
       ) : (
         <FlashList
           {...scrollProps}
@@ -105,5 +103,4 @@ export function QueueList({ queue, status, store, onRefresh }: QueueListProps): 
 
 const styles = StyleSheet.create({
   cell: { paddingBottom: spacing.md },
-  emptyContent: { flexGrow: 1 },
 });

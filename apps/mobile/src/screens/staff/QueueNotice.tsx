@@ -2,7 +2,6 @@ import type { StaffStore } from '@pasyal/core/contracts/inventory';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSetStorePausedMutation } from '../../api/inventory';
-import { LinkButton } from '../../design-system/components/LinkButton';
 import { Notice } from '../../design-system/components/Notice';
 import { Text } from '../../design-system/components/Text';
 import { spacing } from '../../design-system/tokens/layout';
@@ -17,6 +16,10 @@ export function QueueNotice({ store }: { store: StaffStore }): ReactNode {
   const showError = useErrorToast();
   const [setStorePaused] = useSetStorePausedMutation();
   const { label, tone, reason } = describeStoreState(store, useNow());
+  const resumeAction = {
+    label: 'Resume orders',
+    onPress: () => setStorePaused({ paused: false }).unwrap().catch(showError),
+  };
 
   if (isOffline) {
     return (
@@ -28,14 +31,12 @@ export function QueueNotice({ store }: { store: StaffStore }): ReactNode {
   if (reason === undefined) return null;
   return (
     <View style={styles.notice}>
-      <Notice tone={tone} title={label} message={reason}>
-        {store.paused && (
-          <LinkButton
-            label="Resume orders"
-            onPress={() => setStorePaused({ paused: false }).unwrap().catch(showError)}
-          />
-        )}
-      </Notice>
+      <Notice
+        tone={tone}
+        title={label}
+        message={reason}
+        action={store.paused ? resumeAction : undefined}
+      />
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { Screen } from '../../components/Screen';
 import { EmptyState, type EmptyStateProps } from '../../design-system/components/EmptyState';
 import { SearchField } from '../../design-system/components/SearchField';
 import { SegmentedControl } from '../../design-system/components/SegmentedControl';
-import { SkeletonBlock } from '../../design-system/components/Skeleton';
+import { SkeletonCard } from '../../design-system/components/Skeleton';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useIsOffline } from '../../store/hooks';
 import { InventoryCard } from './InventoryCard';
@@ -75,7 +75,8 @@ export function StaffInventoryScreen(): ReactNode {
       <PagedList
         query={query}
         renderItem={renderItem}
-        skeleton={<SkeletonBlock height={121} count={5} />}
+        resetKey={`${filter}:${q}`}
+        skeleton={<SkeletonCard height={121} imageSize={48} count={5} />}
         emptyState={<EmptyState {...getEmptyState()} />}
       />
     </Screen>

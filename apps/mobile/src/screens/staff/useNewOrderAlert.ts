@@ -23,6 +23,6 @@ export function useNewOrderAlert(queue: StaffQueue | undefined): void {
     );
     if (newOrders.length === 0) return;
     Vibration.vibrate(VIBRATION_PATTERN);
-    showToast(formatCount(newOrders.length, 'new order'));
+    showToast(formatCount(newOrders.length, 'new order'), 'notification');
   }, [queue, showToast]);
 }
