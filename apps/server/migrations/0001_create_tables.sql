@@ -138,7 +138,8 @@ CREATE TABLE "communities" (
 	"name" text NOT NULL,
 	"description" text DEFAULT '' NOT NULL,
 	"icon_url" text,
-	"cover_url" text
+	"cover_url" text,
+	"member_count" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "memberships" (
@@ -617,6 +618,7 @@ CREATE INDEX "auth_tokens_user_idx" ON "auth_tokens" USING btree ("user_id");-->
 CREATE INDEX "auth_tokens_expiry_idx" ON "auth_tokens" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "cart_lines_user_variant_key" ON "cart_lines" USING btree ("user_id","variant_id");--> statement-breakpoint
 CREATE INDEX "cart_lines_variant_idx" ON "cart_lines" USING btree ("variant_id");--> statement-breakpoint
+CREATE INDEX "carts_address_idx" ON "carts" USING btree ("address_id") WHERE address_id is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "brands_name_key" ON "brands" USING btree (lower("name")) WHERE archived_at is null;--> statement-breakpoint
 CREATE INDEX "brands_archived_idx" ON "brands" USING btree ("id") WHERE archived_at is not null;--> statement-breakpoint
 CREATE INDEX "brands_search_idx" ON "brands" USING gin (build_brand_vector("name", "tagline")) WITH (fastupdate=off);--> statement-breakpoint
@@ -633,6 +635,8 @@ CREATE INDEX "variants_sold_out_idx" ON "variants" USING btree ("product_id") WH
 CREATE INDEX "memberships_community_idx" ON "memberships" USING btree ("community_id");--> statement-breakpoint
 CREATE INDEX "posts_community_idx" ON "posts" USING btree ("community_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "posts_created_idx" ON "posts" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "posts_event_idx" ON "posts" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "posts_body_search_idx" ON "posts" USING gin (array_to_tsvector(split_search_words("body")));--> statement-breakpoint
 CREATE UNIQUE INDEX "event_registrations_event_user_key" ON "event_registrations" USING btree ("event_id","user_id");--> statement-breakpoint
 CREATE INDEX "event_registrations_user_idx" ON "event_registrations" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "events_mall_idx" ON "events" USING btree ("mall_id","starts_at","id");--> statement-breakpoint
@@ -649,6 +653,8 @@ CREATE INDEX "loyalty_cards_phone_idx" ON "loyalty_cards" USING btree ("holder_p
 CREATE INDEX "loyalty_cards_email_idx" ON "loyalty_cards" USING btree ("holder_email");--> statement-breakpoint
 CREATE INDEX "loyalty_cards_name_search_idx" ON "loyalty_cards" USING gin (array_to_tsvector(split_search_words("holder_name")));--> statement-breakpoint
 CREATE INDEX "loyalty_entries_card_idx" ON "loyalty_entries" USING btree ("card_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "member_offers_expiry_idx" ON "member_offers" USING btree ("valid_to","id");--> statement-breakpoint
+CREATE INDEX "member_offers_brand_idx" ON "member_offers" USING btree ("brand_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "malls_name_key" ON "malls" USING btree (lower("name")) WHERE archived_at is null;--> statement-breakpoint
 CREATE INDEX "notifications_user_idx" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "order_lines_sub_order_idx" ON "order_lines" USING btree ("sub_order_id");--> statement-breakpoint
@@ -673,6 +679,7 @@ CREATE INDEX "parking_sessions_ticket_idx" ON "parking_sessions" USING btree ("t
 CREATE UNIQUE INDEX "parking_tickets_number_key" ON "parking_tickets" USING btree ("ticket_no","mall_id","entry_at");--> statement-breakpoint
 CREATE INDEX "parking_tickets_entry_idx" ON "parking_tickets" USING btree ("entry_at","id");--> statement-breakpoint
 CREATE INDEX "parking_tickets_mall_idx" ON "parking_tickets" USING btree ("mall_id","entry_at","id");--> statement-breakpoint
+CREATE INDEX "parking_tickets_open_idx" ON "parking_tickets" USING btree ("entry_at","id") WHERE exit_at is null;--> statement-breakpoint
 CREATE INDEX "payments_user_idx" ON "payments" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "payments_order_idx" ON "payments" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "payments_parking_session_idx" ON "payments" USING btree ("parking_session_id") WHERE parking_session_id is not null;--> statement-breakpoint

@@ -60,8 +60,12 @@ async function seedCommunity(
     mediaStorage,
     createCoverArtwork(coverEmojis, coverBackground),
   );
+  const memberCount = demoCommunity.isJoinedByShopper ? 1 : 0;
   const { id: communityId } = getOnlyRow(
-    await tx.insert(communities).values({ name, description, iconUrl, coverUrl }).returning(),
+    await tx
+      .insert(communities)
+      .values({ name, description, iconUrl, coverUrl, memberCount })
+      .returning(),
   );
 
   for (const { hoursAgo, body, exclusive, emojis, event } of demoCommunity.posts) {

@@ -16,19 +16,28 @@ import { orderModeEnum } from './orders';
 import { userCoupons, vouchers } from './promotions';
 import { addresses, users } from './users';
 
-export const carts = pgTable('carts', {
-  userId: uuid()
-    .primaryKey()
-    .references(() => users.id),
-  mallId: uuid().references(() => malls.id, { onDelete: 'set null' }),
-  mode: orderModeEnum().notNull().default('delivery'),
-  /** Null selects the user's default address. */
-  addressId: uuid().references(() => addresses.id, { onDelete: 'set null' }),
-  userCouponId: uuid().references(() => userCoupons.id, { onDelete: 'set null' }),
-  voucherId: uuid().references(() => vouchers.id, { onDelete: 'set null' }),
-  /** Increases whenever lines are saved, so that a writer detects a simultaneous one. */
-  version: integer().notNull().default(0),
-});
+export const carts = pgTable(
+  'carts',
+  {
+    userId: uuid()
+      .primaryKey()
+      .references(() => users.id),
+    mallId: uuid().references(() => malls.id, { onDelete: 'set null' }),
+    mode: orderModeEnum().notNull().default('delivery'),
+    /** Null selects the user's default address. */
+    addressId: uuid().references(() => addresses.id, { onDelete: 'set null' }),
+    userCouponId: uuid().references(() => userCoupons.id, { onDelete: 'set null' }),
+    voucherId: uuid().references(() => vouchers.id, { onDelete: 'set null' }),
+    /** Increases whenever lines are saved, so that a writer detects a simultaneous one. */
+    version: integer().notNull().default(0),
+  },
+  table => [
+    // Serves the foreign key when an address is deleted.
+    index('carts_address_idx')
+      .on(table.addressId)
+      .where(sql`address_id is not null`),
+  ],
+);
 
 export const cartLines = pgTable(
   'cart_lines',

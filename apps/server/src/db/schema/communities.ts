@@ -1,4 +1,5 @@
-import { boolean, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { createIdColumn, createTimestampColumn } from './columns';
 import { events } from './events';
 import { users } from './users';
@@ -9,6 +10,8 @@ export const communities = pgTable('communities', {
   description: text().notNull().default(''),
   iconUrl: text(),
   coverUrl: text(),
+  /** The number of its memberships. modules/communities/memberships.ts maintains it. */
+  memberCount: integer().notNull().default(0),
 });
 export type CommunityRow = typeof communities.$inferSelect;
 
@@ -47,6 +50,11 @@ export const posts = pgTable(
   table => [
     index('posts_community_idx').on(table.communityId, table.createdAt, table.id),
     index('posts_created_idx').on(table.createdAt, table.id),
+    index('posts_event_idx').on(table.eventId),
+    index('posts_body_search_idx').using(
+      'gin',
+      sql`array_to_tsvector(split_search_words(${table.body}))`,
+    ),
   ],
 );
 export type PostRow = typeof posts.$inferSelect;

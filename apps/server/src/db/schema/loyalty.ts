@@ -56,12 +56,19 @@ export const loyaltyEntries = pgTable(
   table => [index('loyalty_entries_card_idx').on(table.cardId, table.createdAt, table.id)],
 );
 
-export const memberOffers = pgTable('member_offers', {
-  id: createIdColumn(),
-  brandId: uuid()
-    .notNull()
-    .references(() => brands.id),
-  title: text().notNull(),
-  terms: text().notNull().default(''),
-  validTo: createTimestampColumn().notNull(),
-});
+export const memberOffers = pgTable(
+  'member_offers',
+  {
+    id: createIdColumn(),
+    brandId: uuid()
+      .notNull()
+      .references(() => brands.id),
+    title: text().notNull(),
+    terms: text().notNull().default(''),
+    validTo: createTimestampColumn().notNull(),
+  },
+  table => [
+    index('member_offers_expiry_idx').on(table.validTo, table.id),
+    index('member_offers_brand_idx').on(table.brandId),
+  ],
+);

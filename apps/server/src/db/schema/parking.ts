@@ -1,4 +1,5 @@
 import { PARKING_STATUSES } from '@pasyal/core/contracts/enums';
+import { sql } from 'drizzle-orm';
 import { index, pgEnum, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { createCentavosColumn, createIdColumn, createTimestampColumn } from './columns';
 import { malls } from './malls';
@@ -26,6 +27,9 @@ export const parkingTickets = pgTable(
     uniqueIndex('parking_tickets_number_key').on(table.ticketNo, table.mallId, table.entryAt),
     index('parking_tickets_entry_idx').on(table.entryAt, table.id),
     index('parking_tickets_mall_idx').on(table.mallId, table.entryAt, table.id),
+    index('parking_tickets_open_idx')
+      .on(table.entryAt, table.id)
+      .where(sql`exit_at is null`),
   ],
 );
 export type ParkingTicketRow = typeof parkingTickets.$inferSelect;

@@ -10,13 +10,7 @@ import { promos } from '../../db/schema/promos';
 import { coupons } from '../../db/schema/promotions';
 import { requireFound } from '../../errors';
 import { defineRoute, type Route } from '../../http/defineRoute';
-import {
-  deleteOrArchiveRecord,
-  insertRecord,
-  lockRow,
-  requireNoDependent,
-  updateRecord,
-} from './rows';
+import { archiveRecord, insertRecord, lockRow, requireNoDependent, updateRecord } from './rows';
 import { runAuditedChange, type AdminRequest } from './runAuditedChange';
 
 type Endpoints = typeof adminBrandEndpoints;
@@ -61,7 +55,7 @@ function updateBrand(request: AdminRequest<Endpoints['update']>): Promise<Record
   });
 }
 
-function deleteBrand(request: AdminRequest<Endpoints['delete']>): Promise<RecordId> {
+function archiveBrand(request: AdminRequest<Endpoints['delete']>): Promise<RecordId> {
   const { id } = request.input;
   return runAuditedChange(request, 'brands', async (tx, now) => {
     const brand = await lockRow(tx, brands, id);
@@ -72,7 +66,7 @@ function deleteBrand(request: AdminRequest<Endpoints['delete']>): Promise<Record
       .update(promos)
       .set({ brandIds: sql`array_remove(${promos.brandIds}, ${id})` })
       .where(arrayContains(promos.brandIds, [id]));
-    const change = await deleteOrArchiveRecord(tx, brands, id, now);
+    const change = await archiveRecord(tx, brands, id, now);
     return { ...change, recordLabel: brand.name };
   });
 }
@@ -82,5 +76,5 @@ export const brandRoutes: Route[] = [
   defineRoute(adminBrandEndpoints.get, getBrand),
   defineRoute(adminBrandEndpoints.create, createBrand),
   defineRoute(adminBrandEndpoints.update, updateBrand),
-  defineRoute(adminBrandEndpoints.delete, deleteBrand),
+  defineRoute(adminBrandEndpoints.delete, archiveBrand),
 ];

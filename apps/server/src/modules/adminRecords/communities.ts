@@ -4,10 +4,10 @@ import {
 } from '@pasyal/core/contracts/admin/communities';
 import type { List } from '@pasyal/core/contracts/admin/lists';
 import type { RecordId } from '@pasyal/core/contracts/admin/records';
-import { count, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { eq, getTableColumns, type SQL } from 'drizzle-orm';
 import { matchWords, selectList, type RowQuery } from '../../db/adminLists';
 import type { Queryable } from '../../db/database';
-import { communities, memberships, posts } from '../../db/schema/communities';
+import { communities, posts } from '../../db/schema/communities';
 import { requireFound } from '../../errors';
 import { defineRoute, type Route } from '../../http/defineRoute';
 import { deleteRecord, insertRecord, lockRow, updateRecord } from './rows';
@@ -19,7 +19,6 @@ function selectCommunities(db: Queryable, condition?: SQL): RowQuery<AdminCommun
   return db
     .select({
       ...getTableColumns(communities),
-      memberCount: db.$count(memberships, eq(memberships.communityId, communities.id)),
       postCount: db.$count(posts, eq(posts.communityId, communities.id)),
     })
     .from(communities)

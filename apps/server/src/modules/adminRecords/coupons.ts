@@ -16,7 +16,7 @@ import { malls } from '../../db/schema/malls';
 import { coupons } from '../../db/schema/promotions';
 import { requireFound } from '../../errors';
 import { defineRoute, type Route } from '../../http/defineRoute';
-import { deleteOrArchiveRecord, insertRecord, lockReference, lockRow, updateRecord } from './rows';
+import { archiveRecord, insertRecord, lockReference, lockRow, updateRecord } from './rows';
 import { createFieldError, runAuditedChange, type AdminRequest } from './runAuditedChange';
 
 type Endpoints = typeof adminCouponEndpoints;
@@ -97,10 +97,10 @@ function updateCoupon(request: AdminRequest<Endpoints['update']>): Promise<Recor
   });
 }
 
-function deleteCoupon(request: AdminRequest<Endpoints['delete']>): Promise<RecordId> {
+function archiveCoupon(request: AdminRequest<Endpoints['delete']>): Promise<RecordId> {
   return runAuditedChange(request, 'coupons', async (tx, now) => {
     const coupon = await lockRow(tx, coupons, request.input.id);
-    const change = await deleteOrArchiveRecord(tx, coupons, coupon.id, now);
+    const change = await archiveRecord(tx, coupons, coupon.id, now);
     return { ...change, recordLabel: getCouponLabel(coupon) };
   });
 }
@@ -110,5 +110,5 @@ export const couponRoutes: Route[] = [
   defineRoute(adminCouponEndpoints.get, getCoupon),
   defineRoute(adminCouponEndpoints.create, createCoupon),
   defineRoute(adminCouponEndpoints.update, updateCoupon),
-  defineRoute(adminCouponEndpoints.delete, deleteCoupon),
+  defineRoute(adminCouponEndpoints.delete, archiveCoupon),
 ];

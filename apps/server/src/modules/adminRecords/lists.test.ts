@@ -6,6 +6,7 @@ import {
   createStore,
   createVariant,
 } from '../../../test/helpers/catalog';
+import { createLoyaltyCard } from '../../../test/helpers/loyalty';
 import { useTestServer } from '../../../test/useTestServer';
 
 useTestServer();
@@ -93,5 +94,19 @@ describe('products', () => {
     const { body } = await admin.get('/admin/products');
 
     expect(body.items).toMatchObject([{ variantCount: 2, priceCentavos: 9_000, stock: 7 }]);
+  });
+});
+
+it('returns a middle page of loyalty cards', async () => {
+  for (const holderName of ['Ana', 'Ben', 'Cora', 'Dan', 'Eli'])
+    await createLoyaltyCard({ holderName });
+
+  const { body } = await admin
+    .get('/admin/loyalty-cards')
+    .query({ page: 2, perPage: 2, order: 'DESC' });
+
+  expect(body).toMatchObject({
+    items: [{ holderName: 'Cora' }, { holderName: 'Ben' }],
+    hasNextPage: true,
   });
 });

@@ -8,7 +8,7 @@ import {
 import type { RecordId } from '@pasyal/core/contracts/admin/records';
 import { normalizeMobileNumber } from '@pasyal/core/rules/mobileNumber';
 import { formatCount, normalizeCode } from '@pasyal/core/rules/text';
-import { and, between, eq, getTableColumns, or, sql, type SQL } from 'drizzle-orm';
+import { and, between, eq, getTableColumns, inArray, or, sql, type SQL } from 'drizzle-orm';
 import { matchIndexedWords, matchPresence, selectList, type RowQuery } from '../../db/adminLists';
 import type { Queryable } from '../../db/database';
 import { formatTimestampColumn } from '../../db/dateColumns';
@@ -31,6 +31,8 @@ export const ledgerSum = sql<number>`(
   select coalesce(sum(${loyaltyEntries.points}), 0) from ${loyaltyEntries}
   where ${eq(loyaltyEntries.cardId, loyaltyCards.id)})`;
 
+const isLinkOfCard = eq(loyaltyLinks.cardId, loyaltyCards.id);
+
 function selectCards(db: Queryable, condition?: SQL): RowQuery<AdminLoyaltyCard> {
   return db
     .select({
@@ -39,7 +41,7 @@ function selectCards(db: Queryable, condition?: SQL): RowQuery<AdminLoyaltyCard>
       linked: sql<boolean>`${loyaltyLinks.cardId} is not null`,
     })
     .from(loyaltyCards)
-    .leftJoin(loyaltyLinks, eq(loyaltyLinks.cardId, loyaltyCards.id))
+    .leftJoin(loyaltyLinks, isLinkOfCard)
     .where(condition);
 }
 
@@ -60,12 +62,22 @@ function matchCard(q: string): SQL | undefined {
   );
 }
 
-function listCards({
-  context,
+async function listCards({
+  context: { db },
   input,
 }: AdminRequest<Endpoints['list']>): Promise<List<AdminLoyaltyCard>> {
   const condition = and(matchCard(input.q), matchPresence(loyaltyLinks.cardId, input.linked));
-  return selectList(selectCards(context.db, condition), input, [loyaltyCards.cardNumber]);
+  const sortKeys = [loyaltyCards.cardNumber];
+  // In one query, PostgreSQL would also sum the ledger of each card that the offset skips.
+  const idQuery = db
+    .select({ id: loyaltyCards.id })
+    .from(loyaltyCards)
+    .leftJoin(loyaltyLinks, isLinkOfCard)
+    .where(condition);
+  const { items, hasNextPage } = await selectList(idQuery, input, sortKeys);
+  const cardIds = items.map(card => card.id);
+  const cardQuery = selectCards(db, inArray(loyaltyCards.id, cardIds));
+  return { ...(await selectList(cardQuery, { ...input, page: 1 }, sortKeys)), hasNextPage };
 }
 
 function createCard(request: AdminRequest<Endpoints['create']>): Promise<RecordId> {

@@ -13,13 +13,7 @@ import { requireFound } from '../../errors';
 import { defineRoute, type Route } from '../../http/defineRoute';
 import { generateToken, hashToken } from '../../randomCodes';
 import { REDACTED_CHANGE } from '../audit/changes';
-import {
-  deleteOrArchiveRecord,
-  insertRecord,
-  lockRow,
-  requireNoDependent,
-  updateRecord,
-} from './rows';
+import { archiveRecord, insertRecord, lockRow, requireNoDependent, updateRecord } from './rows';
 import { runAuditedChange, type AdminRequest } from './runAuditedChange';
 
 type Endpoints = typeof adminMallEndpoints;
@@ -65,7 +59,7 @@ function updateMall(request: AdminRequest<Endpoints['update']>): Promise<RecordI
   });
 }
 
-function deleteMall(request: AdminRequest<Endpoints['delete']>): Promise<RecordId> {
+function archiveMall(request: AdminRequest<Endpoints['delete']>): Promise<RecordId> {
   const { id } = request.input;
   return runAuditedChange(request, 'malls', async (tx, now) => {
     const mall = await lockRow(tx, malls, id);
@@ -80,7 +74,7 @@ function deleteMall(request: AdminRequest<Endpoints['delete']>): Promise<RecordI
       gt(events.startsAt, now),
       isNull(events.cancelledAt),
     );
-    const change = await deleteOrArchiveRecord(tx, malls, id, now);
+    const change = await archiveRecord(tx, malls, id, now);
     return { ...change, recordLabel: mall.name };
   });
 }
@@ -103,6 +97,6 @@ export const mallRoutes: Route[] = [
   defineRoute(adminMallEndpoints.get, getMall),
   defineRoute(adminMallEndpoints.create, createMall),
   defineRoute(adminMallEndpoints.update, updateMall),
-  defineRoute(adminMallEndpoints.delete, deleteMall),
+  defineRoute(adminMallEndpoints.delete, archiveMall),
   defineRoute(adminMallEndpoints.issueGateKey, issueGateKey),
 ];

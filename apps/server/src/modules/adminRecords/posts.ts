@@ -2,7 +2,7 @@ import { adminPostEndpoints, type AdminPost } from '@pasyal/core/contracts/admin
 import type { List } from '@pasyal/core/contracts/admin/lists';
 import type { RecordId } from '@pasyal/core/contracts/admin/records';
 import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
-import { matchFilter, matchWords, selectList, type RowQuery } from '../../db/adminLists';
+import { matchFilter, matchIndexedWords, selectList, type RowQuery } from '../../db/adminLists';
 import type { Queryable } from '../../db/database';
 import { formatTimestampColumn } from '../../db/dateColumns';
 import { communities, posts } from '../../db/schema/communities';
@@ -35,7 +35,7 @@ function selectPosts(db: Queryable, condition?: SQL): RowQuery<AdminPost> {
 
 function listPosts({ context, input }: AdminRequest<Endpoints['list']>): Promise<List<AdminPost>> {
   const condition = and(
-    matchWords(input.q, [posts.body]),
+    input.q ? matchIndexedWords(input.q, posts.body) : undefined,
     matchFilter(posts.communityId, input.communityId),
     matchFilter(posts.exclusive, input.exclusive),
   );

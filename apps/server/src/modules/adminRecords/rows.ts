@@ -1,12 +1,10 @@
 import type { Dependent } from '@pasyal/core/contracts/errors/adminRecords';
 import { and, eq, getTableName, isNull, sql, type SQL } from 'drizzle-orm';
 import type { LockStrength, PgColumn, PgTable } from 'drizzle-orm/pg-core';
-import { getDatabaseError, getOnlyRow, type Transaction } from '../../db/database';
+import { getOnlyRow, type Transaction } from '../../db/database';
 import { ApiError, requireFound } from '../../errors';
 import { getChanges } from '../audit/changes';
 import { createFieldError, type RecordChange } from './runAuditedChange';
-
-const FOREIGN_KEY_VIOLATION = '23503';
 
 /** The functions in this file treat an archived row as one that does not exist. */
 type ArchivableTable = PgTable & { archivedAt?: PgColumn };
@@ -100,6 +98,7 @@ export async function deleteRecord(
   return { action: 'delete', recordId: id, changes: {} };
 }
 
+/** For a row that large tables can refer to: a deletion would scan them for references. */
 export async function archiveRecord(
   tx: Transaction,
   table: RecordTable & { archivedAt: PgColumn },
@@ -108,21 +107,4 @@ export async function archiveRecord(
 ): Promise<RecordChange> {
   await tx.update(table).set({ archivedAt: now }).where(eq(table.id, id));
   return { action: 'archive', recordId: id, changes: {} };
-}
-
-/** Deletes the row, or archives it if a foreign key, such as an order's, refers to it. */
-export async function deleteOrArchiveRecord(
-  tx: Transaction,
-  table: RecordTable & { archivedAt: PgColumn },
-  id: string,
-  now: Date,
-): Promise<RecordChange> {
-  await tx.execute(sql`savepoint before_delete`);
-  try {
-    return await deleteRecord(tx, table, id);
-  } catch (error) {
-    if (getDatabaseError(error)?.code !== FOREIGN_KEY_VIOLATION) throw error;
-    await tx.execute(sql`rollback to savepoint before_delete`);
-    return archiveRecord(tx, table, id, now);
-  }
 }

@@ -9,7 +9,7 @@ import { formatLocalDateColumn } from '../../db/dateColumns';
 import { vouchers } from '../../db/schema/promotions';
 import { requireFound } from '../../errors';
 import { defineRoute, type Route } from '../../http/defineRoute';
-import { deleteOrArchiveRecord, insertRecord, lockRow, updateRecord } from './rows';
+import { archiveRecord, insertRecord, lockRow, updateRecord } from './rows';
 import { runAuditedChange, type AdminRequest } from './runAuditedChange';
 
 type Endpoints = typeof adminVoucherEndpoints;
@@ -66,10 +66,10 @@ function updateVoucher(request: AdminRequest<Endpoints['update']>): Promise<Reco
   });
 }
 
-function deleteVoucher(request: AdminRequest<Endpoints['delete']>): Promise<RecordId> {
+function archiveVoucher(request: AdminRequest<Endpoints['delete']>): Promise<RecordId> {
   return runAuditedChange(request, 'vouchers', async (tx, now) => {
     const voucher = await lockRow(tx, vouchers, request.input.id);
-    const change = await deleteOrArchiveRecord(tx, vouchers, voucher.id, now);
+    const change = await archiveRecord(tx, vouchers, voucher.id, now);
     return { ...change, recordLabel: voucher.code };
   });
 }
@@ -79,5 +79,5 @@ export const voucherRoutes: Route[] = [
   defineRoute(adminVoucherEndpoints.get, getVoucher),
   defineRoute(adminVoucherEndpoints.create, createVoucher),
   defineRoute(adminVoucherEndpoints.update, updateVoucher),
-  defineRoute(adminVoucherEndpoints.delete, deleteVoucher),
+  defineRoute(adminVoucherEndpoints.delete, archiveVoucher),
 ];

@@ -65,6 +65,24 @@ describe('membership', () => {
     expect(await getBody('/me/communities')).toEqual([]);
   });
 
+  it('subtracts a member who leaves twice once', async () => {
+    await joinCommunity(await createShopperClient());
+    await joinCommunity();
+
+    await client.delete(`/communities/${communityId}/membership`);
+    await client.delete(`/communities/${communityId}/membership`);
+
+    expect((await getBody(`/communities/${communityId}`)).memberCount).toBe(1);
+  });
+
+  it('counts each of five simultaneous joins', async () => {
+    const members = await Promise.all(Array.from({ length: 5 }, () => createShopperClient()));
+
+    await Promise.all(members.map(member => joinCommunity(member)));
+
+    expect((await getBody(`/communities/${communityId}`)).memberCount).toBe(5);
+  });
+
   it('returns NOT_FOUND for an unknown community', async () => {
     const response = await client.put(`/communities/${randomUUID()}/membership`);
 

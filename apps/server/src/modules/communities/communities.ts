@@ -38,7 +38,6 @@ function selectCommunities(
   return db
     .select({
       ...getTableColumns(communities),
-      memberCount: db.$count(memberships, eq(memberships.communityId, communities.id)),
       isMember: matchJoinedCommunity(db, userId),
     })
     .from(communities)

@@ -1,33 +1,69 @@
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
-import type { Queryable } from '../../db/database';
-import { communities, memberships } from '../../db/schema/communities';
+import { runTransaction, type Database, type Queryable, type Transaction } from '../../db/database';
+import { communities, memberships, type CommunityRow } from '../../db/schema/communities';
 import { requireFound } from '../../errors';
 
-function matchMembership(userId: string, communityId: string): SQL | undefined {
-  return and(eq(memberships.userId, userId), eq(memberships.communityId, communityId));
+/** Locks in ID order, before any of their memberships changes, to prevent deadlocks. */
+function lockCommunities(tx: Transaction, communityIds: string[]): Promise<CommunityRow[]> {
+  return tx
+    .select()
+    .from(communities)
+    .where(inArray(communities.id, communityIds))
+    .orderBy(communities.id)
+    .for('no key update');
 }
 
-export async function joinCommunity(
+async function adjustMemberCounts(
+  tx: Transaction,
+  changedMemberships: { communityId: string }[],
+  countChange: 1 | -1,
+): Promise<void> {
+  const communityIds = changedMemberships.map(membership => membership.communityId);
+  await tx
+    .update(communities)
+    .set({ memberCount: sql`${communities.memberCount} + ${countChange}` })
+    .where(inArray(communities.id, communityIds));
+}
+
+export async function listJoinedCommunityIds(db: Queryable, userId: string): Promise<string[]> {
+  const rows = await db.select().from(memberships).where(eq(memberships.userId, userId));
+  return rows.map(row => row.communityId);
+}
+
+export function joinCommunity(
   { db, clock }: AppContext,
   userId: string,
   communityId: string,
 ): Promise<void> {
-  const [community] = await db.select().from(communities).where(eq(communities.id, communityId));
-  requireFound(community, `communityId ${communityId}`);
-  const now = clock.now();
-  await db
-    .insert(memberships)
-    .values({ userId, communityId, joinedAt: now, lastReadAt: now })
-    .onConflictDoNothing();
+  return runTransaction(db, async tx => {
+    const [community] = await lockCommunities(tx, [communityId]);
+    requireFound(community, `communityId ${communityId}`);
+    const now = clock.now();
+    const newMemberships = await tx
+      .insert(memberships)
+      .values({ userId, communityId, joinedAt: now, lastReadAt: now })
+      .onConflictDoNothing()
+      .returning();
+    await adjustMemberCounts(tx, newMemberships, 1);
+  });
 }
 
-export async function leaveCommunity(
-  db: Queryable,
+export async function deleteMemberships(
+  tx: Transaction,
   userId: string,
-  communityId: string,
+  communityIds: string[],
 ): Promise<void> {
-  await db.delete(memberships).where(matchMembership(userId, communityId));
+  await lockCommunities(tx, communityIds);
+  const deletedMemberships = await tx
+    .delete(memberships)
+    .where(and(eq(memberships.userId, userId), inArray(memberships.communityId, communityIds)))
+    .returning();
+  await adjustMemberCounts(tx, deletedMemberships, -1);
+}
+
+export function leaveCommunity(db: Database, userId: string, communityId: string): Promise<void> {
+  return runTransaction(db, tx => deleteMemberships(tx, userId, [communityId]));
 }
 
 export async function markCommunityRead(
@@ -38,5 +74,5 @@ export async function markCommunityRead(
   await db
     .update(memberships)
     .set({ lastReadAt: clock.now() })
-    .where(matchMembership(userId, communityId));
+    .where(and(eq(memberships.userId, userId), eq(memberships.communityId, communityId)));
 }

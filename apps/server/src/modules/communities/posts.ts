@@ -9,6 +9,7 @@ import { communities, posts } from '../../db/schema/communities';
 import { events } from '../../db/schema/events';
 import { listEventPage, listEventsByIds } from '../events/listEvents';
 import { communityLinkColumns, matchJoinedCommunity } from './communities';
+import { listJoinedCommunityIds } from './memberships';
 
 type CommunityPageRequest = PageRequest & { communityId: string };
 
@@ -58,12 +59,14 @@ export function listCommunityPosts(
   return listPostPage(db, userId, eq(posts.communityId, communityId), pageRequest);
 }
 
-export function listFeedPosts(
+export async function listFeedPosts(
   db: Queryable,
   userId: string,
   pageRequest: PageRequest,
 ): Promise<Page<Post>> {
-  return listPostPage(db, userId, matchJoinedCommunity(db, userId), pageRequest);
+  // As a subquery, this would make the planner read every post for a user with no community.
+  const communityIds = await listJoinedCommunityIds(db, userId);
+  return listPostPage(db, userId, inArray(posts.communityId, communityIds), pageRequest);
 }
 
 export function listCommunityEvents(

@@ -139,6 +139,18 @@ describe('removal job', () => {
     expect(await getTestContext().db.select().from(events)).toMatchObject([{ registeredCount: 0 }]);
   });
 
+  it('subtracts the user from the member count of a community', async () => {
+    const [client, otherClient] = [await createShopperClient(), await createShopperClient()];
+    const { id: communityId } = await createCommunity();
+    await createMembership({ userId: client.user.id, communityId });
+    await createMembership({ userId: otherClient.user.id, communityId });
+    await client.post('/me/deletion');
+
+    await runJobsAfterDays(14);
+
+    expect((await otherClient.get(`/communities/${communityId}`)).body.memberCount).toBe(1);
+  });
+
   it('removes nothing within 14 days', async () => {
     const client = await createShopperClient({ authId: EMAIL });
     await client.post('/me/deletion');

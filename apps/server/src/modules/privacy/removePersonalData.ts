@@ -3,7 +3,6 @@ import type { Transaction } from '../../db/database';
 import { auditEntries } from '../../db/schema/audit';
 import { oneTimeCodes } from '../../db/schema/auth';
 import { carts } from '../../db/schema/carts';
-import { memberships } from '../../db/schema/communities';
 import { eventRegistrations, events } from '../../db/schema/events';
 import { favorites } from '../../db/schema/favorites';
 import { loyaltyCards, loyaltyLinks } from '../../db/schema/loyalty';
@@ -11,6 +10,7 @@ import { notifications } from '../../db/schema/notifications';
 import { orderLines, orders, statusEvents, subOrders } from '../../db/schema/orders';
 import { addresses, users, type UserRow } from '../../db/schema/users';
 import { revokeAllTokens } from '../auth/authTokens';
+import { deleteMemberships, listJoinedCommunityIds } from '../communities/memberships';
 
 const DELETED_USER_LABEL = 'Deleted account';
 
@@ -49,7 +49,7 @@ async function anonymizeRegistrations(tx: Transaction, userId: string, now: Date
 
 /** The card and its points stay with whoever holds the physical card. */
 async function anonymizeLoyaltyCards(tx: Transaction, { id, authId }: UserRow): Promise<void> {
-  const linkedCardIds = tx
+  const linkedCardId = tx
     .select({ id: loyaltyLinks.cardId })
     .from(loyaltyLinks)
     .where(eq(loyaltyLinks.userId, id));
@@ -58,7 +58,8 @@ async function anonymizeLoyaltyCards(tx: Transaction, { id, authId }: UserRow): 
     .set({ holderName: null, holderPhone: null, holderEmail: null })
     .where(
       or(
-        inArray(loyaltyCards.id, linkedCardIds),
+        // Under `or`, a subquery uses the index with `=`, but not with `in`.
+        eq(loyaltyCards.id, linkedCardId),
         eq(loyaltyCards.holderPhone, authId),
         eq(loyaltyCards.holderEmail, authId),
       ),
@@ -70,7 +71,8 @@ export async function removePersonalData(tx: Transaction, user: UserRow, now: Da
   await anonymizeOrders(tx, user.id);
   await anonymizeRegistrations(tx, user.id, now);
   await anonymizeLoyaltyCards(tx, user);
-  for (const table of [carts, addresses, favorites, loyaltyLinks, memberships, notifications]) {
+  await deleteMemberships(tx, user.id, await listJoinedCommunityIds(tx, user.id));
+  for (const table of [carts, addresses, favorites, loyaltyLinks, notifications]) {
     await tx.delete(table).where(eq(table.userId, user.id));
   }
   await tx
