@@ -1,4 +1,5 @@
-import { NARROW_SIZE, test } from '../support/orderingTest';
+import { NARROW_SIZE } from '../support/Phone';
+import { test } from '../support/orderingTest';
 
 test('address list', async ({ phone, shopper }) => {
   await phone.captureStates('addresses', { user: shopper, link: 'addresses', text: 'Default' });

@@ -1,4 +1,5 @@
-import { NARROW_SIZE, test } from '../support/orderingTest';
+import { NARROW_SIZE } from '../support/Phone';
+import { test } from '../support/orderingTest';
 
 test('cart', async ({ phone, server, mall, user, mealLines }) => {
   const userId = user.id;
@@ -20,9 +21,29 @@ test('cart', async ({ phone, server, mall, user, mealLines }) => {
   await phone.waitForText('Arrives tomorrow');
   await phone.captureScreen('cart-next-day');
   await phone.pressButton('Clear cart');
+  await phone.captureScreen('cart-clear');
   await phone.pressButton('Remove everything');
   await phone.waitForText('Your cart is empty');
   await phone.captureScreen('cart-empty');
+});
+
+test('cart that cannot be delivered', async ({ phone, server, mall, mealLines }) => {
+  const user = await server.createUser({ preferredMallId: mall.id });
+  await server.fillCart({ userId: user.id, lines: mealLines });
+  await phone.openApp({ user, link: 'cart' });
+  await phone.waitForText('Add a delivery address');
+  await phone.captureScreen('cart-no-address');
+
+  await server.createAddress({ userId: user.id, mall, distanceKm: 34 });
+  await phone.openApp({ user, link: 'cart' });
+  await phone.waitForText('Too far to deliver');
+  await phone.captureScreen('cart-out-of-range');
+
+  const dealsOnlyMall = await server.getMallByName('Pasyal Cebu');
+  await server.updateUser(user.id, { preferredMallId: dealsOnlyMall.id });
+  await phone.openApp({ user, link: 'cart' });
+  await phone.waitForText('No delivery or pickup here yet');
+  await phone.captureScreen('cart-deals-only');
 });
 
 test('cart with changed items', async ({ phone, server, mall, user, mealLines }) => {

@@ -1,6 +1,5 @@
+import { NARROW_SIZE } from '../support/Phone';
 import { test } from '../support/demoTest';
-
-const NARROW_SIZE = { width: 320, height: 640 };
 
 test('categories', async ({ phone, shopper }) => {
   await phone.captureStates('category', {
@@ -27,6 +26,10 @@ test('grocery', async ({ phone, server, mall }) => {
 
 test('store list', async ({ phone, shopper }) => {
   await phone.captureStates('stores', { user: shopper, link: 'stores', text: '24 hours' });
+  await phone.setDeviceOption('Network', 'Airplane mode');
+  await phone.pressButton(/Ayos Repair/);
+  await phone.waitForText('This page isn’t saved yet');
+  await phone.captureScreen('store-unsaved');
 });
 
 test('store page', async ({ phone, page, server, mall }) => {
@@ -69,8 +72,13 @@ test('product page', async ({ phone, server, mall }) => {
   await phone.waitForText('2 of 3');
 });
 
-test('products of other malls', async ({ phone, server, mall }) => {
+test('products that cannot be ordered', async ({ phone, server, mall }) => {
   const user = await server.createUser({ preferredMallId: mall.id });
+  const soldOutProduct = await server.getProductByName(mall.id, 'Sizzling sisig');
+  await phone.openApp({ user, link: `products/${soldOutProduct.id}` });
+  await phone.waitForText('This item is sold out.');
+  await phone.captureScreen('product-sold-out');
+
   for (const [mallName, state] of [
     ['Pasyal Makati', 'other-mall'],
     ['Pasyal Cebu', 'deals-only'],
@@ -109,6 +117,10 @@ test('unusual photos, names and amounts', async ({ phone, server }) => {
     category: 'services',
     location: 'Lower Ground Level, East Wing, beside the transport terminal',
   });
+  await phone.openApp({ user, link: `stores/${store.id}` });
+  await phone.waitForText('Nothing listed yet');
+  await phone.captureScreen('store-empty');
+
   const imageUrlsByName = {
     'Portrait photo of a handcrafted narra and kamagong concert guitar': [
       await server.createPhoto(600, 1_000, ['#3B2A20', '#050505']),

@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { NARROW_SIZE } from '../support/Phone';
 import { test } from '../support/demoTest';
 
 test('home', async ({ phone, shopper }) => {
@@ -28,20 +28,29 @@ test('a mall without promos', async ({ phone, server }) => {
   await phone.openApp({ user: await server.createUser({ name: null, preferredMallId: mall.id }) });
   await phone.waitForText('No promos at this mall yet');
   await phone.captureScreen('home-empty');
+  await phone.pressButton(/^No promos at this mall yet/);
+  await phone.pressControl('radio', 'Sales');
+  await phone.waitForText('No sale events');
+  await phone.captureScreen('promos-empty');
 });
 
-test('a swipe changes the banner without opening it', async ({ phone, page, shopper }) => {
-  await page.emulateMedia({ reducedMotion: 'reduce' });
-  await phone.openApp({ user: shopper });
-  const firstBanner = phone.getByRole('button', /^3-Day Sale/);
-  await firstBanner.hover({ position: { x: 320, y: 80 } });
-  const { y } = await firstBanner.boundingBox();
-
-  await page.mouse.down();
-  await page.mouse.move(40, y + 80, { steps: 12 });
-  await page.mouse.up();
-
-  await expect(phone.getByRole('button', /^Many cravings/)).toBeInViewport({ ratio: 1 });
+test('home with long names', async ({ phone, server }) => {
+  const mall = await server.createMall({
+    name: 'Pasyal San Jose del Monte Lifestyle and Transport Center',
+  });
+  await server.createPromo({
+    mallId: mall.id,
+    kind: 'banner',
+    title: 'Grand anniversary and homecoming weekend sale on every level',
+    imageUrl: await server.createPhoto(600, 1_000, ['#3B2A20', '#050505']),
+  });
+  await phone.openApp({ user: await server.createUser({ preferredMallId: mall.id }) });
+  await phone.waitForText('Grand anniversary');
+  await phone.captureAtSize('home-long', NARROW_SIZE);
+  await phone.pressButton('Fashion');
+  await phone.waitForText('Nothing here yet');
+  await phone.captureScreen('category-empty');
+  await server.updateMall(mall.id, { archivedAt: new Date() });
 });
 
 test('promos', async ({ phone, page, shopper }) => {

@@ -1,4 +1,5 @@
-import { NARROW_SIZE, test } from '../support/orderingTest';
+import { NARROW_SIZE } from '../support/Phone';
+import { test } from '../support/orderingTest';
 
 test('order list', async ({ phone, server, user, mealLines, gadgetLines }) => {
   const userId = user.id;
@@ -41,8 +42,7 @@ test('order with a partial refund', async ({ phone, server, user, mealLines }) =
   await server.runJobs();
   await phone.captureStates('order', { user, link: `orders/${id}`, text: 'Delivery code' });
   await phone.captureAtSize('order-refund', { height: 1350 });
-  await phone.pressButton('Receipt');
-  await phone.captureScreen('receipt-default');
+  await phone.captureStates('receipt', { user, link: `orders/${id}/receipt`, text: 'Ordered by' });
 });
 
 test('payment', async ({ phone, server, user, mealLines }) => {
@@ -55,10 +55,14 @@ test('payment', async ({ phone, server, user, mealLines }) => {
   await phone.waitForText('Retry payment');
   await phone.captureScreen('payment-failed');
   await phone.captureAtSize('payment-narrow', NARROW_SIZE);
+  await phone.pressButton('Pay with: Card');
+  await phone.captureScreen('payment-method');
+  await phone.pressControl('radio', /^Mobile wallet/);
   await phone.pressButton(/^Retry payment/);
   await phone.submitPaymentPage('Approve payment');
   await phone.waitForText('View order');
   await phone.captureScreen('order-placed');
+  await phone.captureAtSize('order-placed-narrow', NARROW_SIZE);
   await phone.pressButton('View order');
   await phone.captureScreen('order-pending');
   await phone.pressButton('Cancel order');
@@ -66,6 +70,15 @@ test('payment', async ({ phone, server, user, mealLines }) => {
   await phone.pressButton('Yes, cancel');
   await phone.waitForText('Order again');
   await phone.captureScreen('order-cancelled');
+});
+
+test('order that was not paid in time', async ({ phone, server, user, mealLines }) => {
+  const { id } = await server.placeOrder({ userId: user.id, lines: mealLines, mode: 'delivery' });
+  await server.advanceClock({ minutes: 30 });
+  await server.runJobs();
+  await phone.openApp({ user, link: `orders/${id}` });
+  await phone.waitForText('Not paid within 30 minutes');
+  await phone.captureScreen('order-expired');
 });
 
 test('order with long names', async ({ phone, server, user, longNameLines }) => {

@@ -24,6 +24,11 @@ test('search', async ({ phone, page, shopper }) => {
   await phone.pressButton('Start over');
   await phone.waitForText('Recent searches');
   await phone.captureScreen('search-suggestions');
+
+  await phone.setDeviceOption('Network', 'Airplane mode');
+  await phone.fillField(FIELD_LABEL, 'mango');
+  await phone.waitForText('Search needs a connection');
+  await phone.captureScreen('search-unsaved');
 });
 
 test('search states', async ({ phone, shopper }) => {

@@ -1,7 +1,5 @@
 import { test as demoTest } from './demoTest';
 
-export const NARROW_SIZE = { width: 320, height: 640 };
-
 /** Adds a new shopper with an address, and cart lines for `server.fillCart` or `server.createOrder`. */
 export const test = demoTest.extend({
   user: async ({ server, mall }, use) => {

@@ -12,6 +12,10 @@ const NETWORK_LOG =
 const RENDERER_NOTICE =
   /props\.pointerEvents is deprecated|"shadow\*" style props are deprecated|`useNativeDriver` is not supported/;
 
+/** Reanimated logs this in a development build when a test emulates reduced motion. */
+const REDUCED_MOTION_NOTICE = /Reduced motion setting is enabled/;
+const EXPECTED_LOGS = [NETWORK_LOG, RENDERER_NOTICE, REDUCED_MOTION_NOTICE];
+
 /** Each test gets a real server with an empty database, and fails on a console warning or error. */
 export const test = baseTest.extend({
   serverProcess: [
@@ -37,9 +41,7 @@ export const test = baseTest.extend({
       if (['warning', 'error'].includes(message.type())) messages.push(message.text());
     });
     await use(context);
-    expect(messages.filter(text => !NETWORK_LOG.test(text) && !RENDERER_NOTICE.test(text))).toEqual(
-      [],
-    );
+    expect(messages.filter(text => !EXPECTED_LOGS.some(pattern => pattern.test(text)))).toEqual([]);
   },
 
   phone: async ({ page, server, serverProcess }, use) => {

@@ -33,3 +33,13 @@ export function deferResponses(matchesRequest) {
   });
   return { firstResponse, releaseResponses };
 }
+
+/** Passes the next matching request to `handleRequest`, as a function that sends it. */
+export function interceptNextRequest(matchesRequest, handleRequest) {
+  const interceptorId = axios.interceptors.request.use(request => {
+    if (!matchesRequest(request)) return request;
+    axios.interceptors.request.eject(interceptorId);
+    const sendRequest = axios.getAdapter(request.adapter);
+    return { ...request, adapter: config => handleRequest(() => sendRequest(config)) };
+  });
+}

@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
-import { pressButton } from './actions';
+import { screen, waitFor } from '@testing-library/react-native';
+import { fillField, pressButton } from './actions';
 import { server } from './appServer';
-import { renderSignedInApp } from './renderApp';
+import { createTestServices, renderSignedInApp } from './renderApp';
 
 /** Creates Pasyal Bay City and a shopper there, with an address unless `distanceKm` is null. */
 export async function createShopper({ distanceKm = 5, ...userOverrides } = {}) {
@@ -40,8 +40,18 @@ export async function openCheckout(shopper) {
   return services;
 }
 
-export async function openOrder(shopper, order) {
-  const services = await renderSignedInApp({ user: shopper, link: `orders/${order.id}` });
+export async function openOrder(shopper, order, services = createTestServices()) {
+  await renderSignedInApp({ user: shopper, services, link: `orders/${order.id}` });
   await screen.findByRole('button', { name: 'Receipt' });
-  return services;
+}
+
+/** Waits until the stored response cache contains `text`. */
+export function waitUntilCached(services, text) {
+  return waitFor(() => expect(services.storedItems.get('persist:api')).toContain(text));
+}
+
+export async function fillAddressFields() {
+  await fillField('House number and street', '7 Narra St');
+  await fillField('Barangay', 'Poblacion');
+  await fillField('City', 'Makati');
 }

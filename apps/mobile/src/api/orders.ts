@@ -43,3 +43,8 @@ export const {
   useCancelOrderMutation,
   useReorderMutation,
 } = ordersApi;
+
+/** Keeps the latest orders cached, so that they show offline even if Orders was never opened. */
+export function usePrefetchOrders({ skip }: { skip: boolean }): void {
+  ordersApi.endpoints.listOrders.useInfiniteQuerySubscription({ filter: 'all' }, { skip });
+}

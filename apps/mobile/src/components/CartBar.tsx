@@ -5,7 +5,6 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGetCartQuery } from '../api/carts';
 import { Gradient } from '../design-system/components/Gradient';
 import { Icon } from '../design-system/components/Icon';
@@ -14,6 +13,8 @@ import { Text } from '../design-system/components/Text';
 import { Touchable } from '../design-system/components/Touchable';
 import { palette } from '../design-system/tokens/colors';
 import { radius, shadows, sizes, spacing } from '../design-system/tokens/layout';
+import { useBottomOffset } from '../design-system/useBottomOffset';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { selectCartItemCount } from '../store/cartLines';
 import { selectIsCartSaving } from '../store/cartSlice';
 import { useAppSelector, useMall } from '../store/hooks';
@@ -28,16 +29,17 @@ function describeStores({ groups, mode }: Cart): string | undefined {
 
 /**
  * Floats over the bottom of a stack screen whose list sets `hasFloatingBar`. It is hidden while the
- * cart is empty and at a deals-only mall.
+ * cart is empty, while the keyboard is open, and at a deals-only mall.
  */
 export function CartBar(): ReactNode {
   const navigation = useNavigation();
-  const bottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
+  const bottom = useBottomOffset();
   const { fullService } = useMall();
   const { data: cart } = useGetCartQuery({}, { skip: !fullService });
   const itemCount = useAppSelector(selectCartItemCount);
   const isSaving = useAppSelector(selectIsCartSaving);
-  if (!fullService || !cart || itemCount === 0) return null;
+  const isKeyboardVisible = useIsKeyboardVisible();
+  if (!fullService || !cart || itemCount === 0 || isKeyboardVisible) return null;
 
   const subtotal = formatPrice(cart.subtotal);
   return (

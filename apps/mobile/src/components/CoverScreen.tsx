@@ -1,14 +1,16 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
-import { Row } from '../design-system/components/Stack';
+import { Column, Row } from '../design-system/components/Stack';
 import { Text } from '../design-system/components/Text';
 import { createThemedStyles } from '../design-system/theme';
-import { spacing } from '../design-system/tokens/layout';
+import { sizes, spacing } from '../design-system/tokens/layout';
 import { BackButton } from './Header';
 import { Screen, useCoverInset } from './Screen';
 
 const FADE_DURATION_MS = 160;
+/** Below the status bar. */
+export const TOP_BAR_HEIGHT = sizes.tapTarget + 2 * spacing.sm;
 
 export type ScrollHandler = (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
 
@@ -20,6 +22,8 @@ interface CoverScreenProps {
   brightness?: 'dark' | 'light' | 'themed';
   /** The scroll offset at which the top bar turns opaque. The default suits CoverHeader. */
   collapseOffset?: number;
+  /** Controls that join the top bar once their copy at `contentOffset` has scrolled under it. */
+  toolbar?: { controls: ReactNode; contentOffset: number };
   /** Pass `onScroll` to the screen's scroll view or list. */
   children: (onScroll: ScrollHandler) => ReactNode;
 }
@@ -30,26 +34,32 @@ export function CoverScreen({
   actions,
   brightness = 'dark',
   collapseOffset = 56,
+  toolbar,
   children,
 }: CoverScreenProps): ReactNode {
   const styles = useStyles();
   const coverInset = useCoverInset();
   const [isCollapsed, setIsCollapsed] = useState(false);
+  const [isToolbarPinned, setIsToolbarPinned] = useState(false);
+  const pinOffset = (toolbar?.contentOffset ?? Infinity) - coverInset - TOP_BAR_HEIGHT;
   const opacity = useDerivedValue(() =>
     withTiming(isCollapsed ? 1 : 0, { duration: FADE_DURATION_MS }),
   );
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   const handleScroll = useCallback<ScrollHandler>(
-    ({ nativeEvent }) => setIsCollapsed(nativeEvent.contentOffset.y > collapseOffset),
-    [collapseOffset],
+    ({ nativeEvent: { contentOffset } }) => {
+      setIsCollapsed(contentOffset.y > collapseOffset);
+      setIsToolbarPinned(contentOffset.y > pinOffset);
+    },
+    [collapseOffset, pinOffset],
   );
 
   // The bar precedes the content so that screen readers reach the back button first.
   return (
     <Screen cover={isCollapsed || title === undefined ? 'themed' : brightness}>
       <View style={styles.fill}>
-        <Row
-          gap="md"
+        <Column
+          gap="sm"
           style={[
             styles.bar,
             { paddingTop: coverInset + spacing.sm },
@@ -57,16 +67,19 @@ export function CoverScreen({
           ]}
         >
           <Animated.View style={[StyleSheet.absoluteFill, styles.barBackground, fadeStyle]} />
-          <BackButton />
-          <Animated.View aria-hidden style={[styles.title, fadeStyle]}>
-            {isCollapsed && (
-              <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.5}>
-                {title}
-              </Text>
-            )}
-          </Animated.View>
-          <Row>{actions}</Row>
-        </Row>
+          <Row gap="md" style={styles.transparentBar}>
+            <BackButton />
+            <Animated.View aria-hidden style={[styles.title, fadeStyle]}>
+              {isCollapsed && (
+                <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+                  {title}
+                </Text>
+              )}
+            </Animated.View>
+            <Row>{actions}</Row>
+          </Row>
+          {isToolbarPinned && toolbar?.controls}
+        </Column>
         {children(handleScroll)}
       </View>
     </Screen>

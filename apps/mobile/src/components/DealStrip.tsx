@@ -9,17 +9,23 @@ import { Icon } from '../design-system/components/Icon';
 import { CouponCard } from './CouponCard';
 import { DealSheet } from './DealSheet';
 
-function DealButton({ deal, isFullWidth }: { deal: Deal; isFullWidth: boolean }): ReactNode {
+interface DealButtonProps {
+  deal: Deal;
+  showsBrand: boolean;
+  isFullWidth: boolean;
+}
+
+function DealButton({ deal, showsBrand, isFullWidth }: DealButtonProps): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const cap = `Up to ${formatPrice(deal.maxDiscountCentavos)} off`;
-  const description = isFullWidth ? `${cap} ${deal.subject}` : cap;
+  const description = `Up to ${formatPrice(deal.maxDiscountCentavos)} off`;
+
   return (
     <>
       <CouponCard
         isCompact
         amount={`${deal.discountPct}%`}
         color={deal.brand.color}
-        title={deal.brand.name}
+        title={showsBrand ? deal.brand.name : `On ${deal.subject}`}
         subtitle={isFullyClaimed(deal) ? 'Fully claimed' : description}
         isInactive={isFullyClaimed(deal)}
         trailing={isFullWidth && <Icon icon={ChevronRight} color="tertiary" />}
@@ -31,10 +37,21 @@ function DealButton({ deal, isFullWidth }: { deal: Deal; isFullWidth: boolean })
   );
 }
 
+interface DealStripProps {
+  deals: Deal[];
+  /** False on the brand's own page, where each coupon names its subject instead. */
+  showsBrand?: boolean;
+}
+
 /** A scrolling line of coupons, or one at full width. Each opens its terms and the Claim button. */
-export function DealStrip({ deals }: { deals: Deal[] }): ReactNode {
+export function DealStrip({ deals, showsBrand = true }: DealStripProps): ReactNode {
   const buttons = deals.map(deal => (
-    <DealButton key={deal.id} deal={deal} isFullWidth={deals.length === 1} />
+    <DealButton
+      key={deal.id}
+      deal={deal}
+      showsBrand={showsBrand}
+      isFullWidth={deals.length === 1}
+    />
   ));
   return deals.length > 1 ? <HorizontalScroll>{buttons}</HorizontalScroll> : buttons;
 }

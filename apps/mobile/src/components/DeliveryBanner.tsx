@@ -1,4 +1,5 @@
 import type { Cart, SameDayResult } from '@pasyal/core/contracts/carts';
+import { formatDuration } from '@pasyal/core/rules/countdown';
 import { formatDistance } from '@pasyal/core/rules/distance';
 import { formatTime } from '@pasyal/core/rules/manilaTime';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -15,13 +16,6 @@ import { spacing } from '../design-system/tokens/layout';
 import { useErrorToast } from '../hooks/useErrorToast';
 import { useNow } from '../hooks/useNow';
 import { useAppDispatch, useIsOffline } from '../store/hooks';
-
-function formatRemainingTime(remainingMs: number): string {
-  const minutes = Math.max(1, Math.round(remainingMs / 60_000));
-  if (minutes < 60) return `${minutes} min`;
-  const hours = `${Math.floor(minutes / 60)} h`;
-  return minutes % 60 === 0 ? hours : `${hours} ${minutes % 60} min`;
-}
 
 function describeFailedConditions(sameDay: SameDayResult, distanceKm: number): string[] {
   const messages = {
@@ -55,13 +49,14 @@ function SameDayNotice({ cutoffAt }: { cutoffAt: string }): ReactNode {
     if (isPastCutoff) dispatch(api.util.invalidateTags(['Cart']));
   }, [dispatch, isPastCutoff]);
   if (isPastCutoff) return null;
+  const remainingTime = formatDuration(Math.max(1, Math.round(remainingMs / 60_000)));
 
   return (
     <Notice
       tone="success"
       icon={Zap}
       title="Arrives today"
-      message={`For same-day delivery, order in the next ${formatRemainingTime(remainingMs)}, before ${formatTime(cutoffAt)}.`}
+      message={`For same-day delivery, order in the next ${remainingTime}, before ${formatTime(cutoffAt)}.`}
     />
   );
 }

@@ -48,6 +48,7 @@ export function PageCarousel<Item>({
       {layout && (
         <Carousel
           {...carouselProps}
+          itemSize={layout.width}
           onConfigurePanGesture={configurePan}
           style={{ width: layout.width, height: layout.height }}
         />

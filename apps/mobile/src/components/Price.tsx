@@ -5,22 +5,31 @@ import { Row } from '../design-system/components/Stack';
 import { Text } from '../design-system/components/Text';
 
 interface PriceProps {
-  item: { priceCentavos: number; salePriceCentavos: number | null };
+  currentCentavos: number;
+  /** Struck through if it is above `currentCentavos`. */
+  regularCentavos: number;
   isLarge?: boolean;
 }
 
-/** The current price, followed by the struck-through regular price during a sale. */
-export function Price({ item, isLarge = false }: PriceProps): ReactNode {
-  const regularPrice = formatPrice(item.priceCentavos);
+/** An amount that is too wide shrinks, because a line break inside it would be misread. */
+export function Price({
+  currentCentavos,
+  regularCentavos,
+  isLarge = false,
+}: PriceProps): ReactNode {
+  const regularPrice = formatPrice(regularCentavos);
+
   return (
     <Row wrap align="baseline" style={styles.row}>
-      <Text variant={isLarge ? 'priceTitle' : 'price'}>
-        {formatPrice(item.salePriceCentavos ?? item.priceCentavos)}
+      <Text variant={isLarge ? 'priceTitle' : 'price'} numberOfLines={1} adjustsFontSizeToFit>
+        {formatPrice(currentCentavos)}
       </Text>
-      {item.salePriceCentavos !== null && (
+      {regularCentavos > currentCentavos && (
         <Text
           variant={isLarge ? 'small' : 'footnote'}
           color="tertiary"
+          numberOfLines={1}
+          adjustsFontSizeToFit
           aria-label={`Was ${regularPrice}`}
           style={styles.regularPrice}
         >

@@ -1,6 +1,5 @@
 import type { ProductSummary } from '@pasyal/core/contracts/catalog';
 import { formatSaleDiscount } from '@pasyal/core/rules/catalogLabels';
-import { formatPrice } from '@pasyal/core/rules/money';
 import { getPurchaseBlocker, type PurchaseBlocker } from '@pasyal/core/rules/purchaseBlocker';
 import { useNavigation } from '@react-navigation/native';
 import Gift from 'lucide-react-native/icons/gift';
@@ -18,6 +17,7 @@ import { useMall } from '../store/hooks';
 import { AddToCartControl } from './AddToCartControl';
 import { CATEGORIES } from './categories';
 import { FavoriteButton } from './FavoriteButton';
+import { formatMonthlyPrice } from './installmentText';
 import { Price } from './Price';
 import { RemoteImage } from './RemoteImage';
 
@@ -57,38 +57,51 @@ function ProductImage({
   );
 }
 
-function GadgetOffers({ product: { installment, perk } }: { product: ProductSummary }): ReactNode {
+function ProductPrice({
+  product: { priceCentavos, salePriceCentavos },
+}: {
+  product: ProductSummary;
+}): ReactNode {
   return (
-    <>
-      {installment && (
-        <Text variant="footnoteBold" color="accent">
-          {`${formatPrice(installment.monthlyCentavos)}/month × ${installment.months}`}
-        </Text>
-      )}
-      {perk ? (
-        <Row gap="xs" align="flex-start" style={styles.perk}>
-          <Icon icon={Gift} color="warning" size={14} />
-          <Text variant="footnote" color="warning" numberOfLines={2} style={styles.perkText}>
-            {perk}
-          </Text>
-        </Row>
-      ) : null}
-    </>
+    <Price currentCentavos={salePriceCentavos ?? priceCentavos} regularCentavos={priceCentavos} />
+  );
+}
+
+function ProductPerk({ perk }: { perk: string }): ReactNode {
+  return (
+    <Row gap="xs" align="flex-start" style={styles.perk}>
+      <Icon icon={Gift} color="warning" size={14} />
+      <Text variant="footnote" color="warning" numberOfLines={2} style={styles.perkText}>
+        {perk}
+      </Text>
+    </Row>
   );
 }
 
 function GridContent({ product, blocker }: ContentProps): ReactNode {
+  const { installment } = product;
+
   return (
     <>
-      <Column style={styles.gridText}>
-        <Text variant="label" numberOfLines={2}>
-          {product.name}
-        </Text>
-        <Text variant="footnote" color="tertiary" numberOfLines={1} style={styles.brandName}>
-          {product.brandName}
-        </Text>
-        <Price item={product} />
-        <GadgetOffers product={product} />
+      <Column gap="xs" justify="space-between" style={styles.gridText}>
+        <View>
+          <Text variant="label" numberOfLines={2}>
+            {product.name}
+          </Text>
+          <Text variant="footnote" color="tertiary" numberOfLines={1}>
+            {product.brandName}
+          </Text>
+          {product.perk ? <ProductPerk perk={product.perk} /> : null}
+        </View>
+        <View>
+          {installment && (
+            <Text
+              variant="footnoteBold"
+              color="accent"
+            >{`${formatMonthlyPrice(installment.monthlyCentavos)} × ${installment.months}`}</Text>
+          )}
+          <ProductPrice product={product} />
+        </View>
       </Column>
       <View>
         <ProductImage product={product} style={styles.gridImage} />
@@ -123,7 +136,7 @@ function RowContent({ product, blocker }: ContentProps): ReactNode {
           )}
         </View>
         <Row wrap gap="xs">
-          <Price item={product} />
+          <ProductPrice product={product} />
           <Row justify="flex-end" style={styles.controlSlot}>
             {blocker && <Badge tone="neutral" label={BLOCKER_LABELS[blocker]} />}
           </Row>
@@ -185,8 +198,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   saleBadge: { position: 'absolute', top: 10, left: 10 },
-  brandName: { flexGrow: 1, marginTop: 1, marginBottom: spacing.xs },
-  perk: { marginTop: 6 },
+  perk: { marginTop: spacing.xs },
   perkText: { flex: 1 },
   rowCard: { flexDirection: 'row', padding: ROW_PADDING },
   rowImage: { width: 88, height: 88, borderRadius: radius.field },

@@ -1,8 +1,12 @@
 import type { ProductSummary } from '@pasyal/core/contracts/catalog';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useLoadFavoriteIds } from '../api/favorites';
+import { Card } from '../design-system/components/Card';
 import { SkeletonBlock } from '../design-system/components/Skeleton';
-import { Row } from '../design-system/components/Stack';
+import { Column, Row } from '../design-system/components/Stack';
+import { spacing } from '../design-system/tokens/layout';
+import { CardSkeleton } from './CardSkeleton';
 import { PagedList, type PagedListProps } from './PagedList';
 import { ProductCard, type ProductLayout } from './ProductCard';
 
@@ -13,10 +17,24 @@ interface ProductListProps extends Omit<
   layout?: ProductLayout;
 }
 
+function GridCardSkeleton(): ReactNode {
+  return (
+    <Card style={styles.skeletonCard}>
+      <SkeletonBlock height={148} borderRadius={0} />
+      <Column gap="sm" style={styles.skeletonText}>
+        <SkeletonBlock width="85%" height={14} />
+        <SkeletonBlock width="55%" height={10} />
+        <SkeletonBlock width="35%" height={18} />
+      </Column>
+    </Card>
+  );
+}
+
 export function ProductGridSkeleton(): ReactNode {
   return Array.from({ length: 3 }, (_, rowIndex) => (
     <Row key={rowIndex} gap="md">
-      <SkeletonBlock flex={1} height={235} count={2} />
+      <GridCardSkeleton />
+      <GridCardSkeleton />
     </Row>
   ));
 }
@@ -34,7 +52,7 @@ const PROPS_BY_LAYOUT = {
     renderItem: (product: ProductSummary): ReactNode => (
       <ProductCard product={product} layout="row" />
     ),
-    skeleton: <SkeletonBlock height={110} count={5} />,
+    skeleton: <CardSkeleton height={110} imageSize={88} count={5} />,
   },
 };
 
@@ -43,3 +61,8 @@ export function ProductList({ layout = 'grid', ...listProps }: ProductListProps)
   useLoadFavoriteIds();
   return <PagedList hasFloatingBar {...PROPS_BY_LAYOUT[layout]} {...listProps} />;
 }
+
+const styles = StyleSheet.create({
+  skeletonCard: { flex: 1, gap: 0, padding: 0 },
+  skeletonText: { padding: spacing.md },
+});

@@ -97,25 +97,27 @@ export function StoreCard({
       <Row gap="md">
         <BrandLogo brand={store.brand} size={56} />
         <Column fill style={styles.details}>
-          <View>
-            <Text variant="bodyBold" numberOfLines={2}>
-              {store.brandName}
-            </Text>
-            <Text variant="caption" color="secondary">
-              {getTagline(store)}
-            </Text>
-            {store.location !== '' && (
-              <Text variant="caption" color="tertiary">
-                {store.location}
+          <Row>
+            <Column fill>
+              <Text variant="bodyBold" numberOfLines={2}>
+                {store.brandName}
               </Text>
-            )}
-          </View>
+              <Text variant="caption" color="secondary">
+                {getTagline(store)}
+              </Text>
+              {store.location !== '' && (
+                <Text variant="caption" color="tertiary">
+                  {store.location}
+                </Text>
+              )}
+            </Column>
+            <Icon icon={ChevronRight} color="tertiary" />
+          </Row>
           <Row wrap>
             <StoreHours store={store} />
             <StoreCouponBadge store={store} />
           </Row>
         </Column>
-        <Icon icon={ChevronRight} color="tertiary" />
       </Row>
     </Card>
   );

@@ -1,22 +1,21 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { pressButton, pressControl } from '../actions';
 import { useAppServer } from '../appServer';
 import { renderSignedInApp, restartApp } from '../renderApp';
-import { addCartItem, createShopper, orderCart } from '../shopping';
+import { addCartItem, createShopper, orderCart, waitUntilCached } from '../shopping';
 
 useAppServer();
 
-/** Visits Home and Orders with a past order and a filled cart, and returns to Home. */
-async function browseOnline() {
+/** Opens Home, and no other screen, with a past order and a filled cart. */
+async function openHomeOnline() {
   const shopper = await createShopper();
   await addCartItem(shopper);
   const order = await orderCart(shopper, { status: 'completed' });
   await addCartItem(shopper);
   const services = await renderSignedInApp({ user: shopper });
   await screen.findByRole('button', { name: 'Cart, 1 item' });
-  await pressControl('tab', 'Orders');
-  await waitFor(() => expect(services.storedItems.get('persist:api')).toContain(order.id));
-  await pressControl('tab', 'Home');
+  await waitUntilCached(services, order.id);
+  await waitUntilCached(services, 'getCart');
   return services;
 }
 
@@ -25,7 +24,7 @@ describe.each([
   { scenario: 'after a restart in airplane mode', isRestarted: true },
 ])('$scenario', ({ isRestarted }) => {
   beforeEach(async () => {
-    const services = await browseOnline();
+    const services = await openHomeOnline();
     services.network.setConnected(false);
     if (isRestarted) restartApp({ services });
     await screen.findByText('Offline');

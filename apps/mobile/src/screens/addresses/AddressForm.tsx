@@ -37,7 +37,13 @@ const TEXT_FIELDS = [
     autoCapitalize: 'words',
   },
   { name: 'barangay', label: 'Barangay', textContentType: 'sublocality', autoCapitalize: 'words' },
-  { name: 'city', label: 'City', textContentType: 'addressCity', autoCapitalize: 'words' },
+  {
+    name: 'city',
+    label: 'City',
+    autoComplete: 'postal-address-locality',
+    textContentType: 'addressCity',
+    autoCapitalize: 'words',
+  },
   { name: 'landmark', label: 'Landmark (optional)', hint: 'Helps your rider find you.' },
 ] as const;
 

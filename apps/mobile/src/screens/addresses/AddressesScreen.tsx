@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useListAddressesQuery } from '../../api/addresses';
 import { getErrorMessage } from '../../api/getErrorMessage';
+import { CardSkeleton } from '../../components/CardSkeleton';
 import { Header } from '../../components/Header';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
@@ -10,7 +11,6 @@ import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SubmitButton } from '../../components/SubmitButton';
 import { BottomBar } from '../../design-system/components/BottomBar';
 import { EmptyState } from '../../design-system/components/EmptyState';
-import { SkeletonBlock } from '../../design-system/components/Skeleton';
 import type { ScreenProps } from '../../navigation/params';
 import { useMall } from '../../store/hooks';
 import { AddressCard } from './AddressCard';
@@ -60,7 +60,7 @@ export function AddressesScreen({ navigation }: ScreenProps<'Addresses'>): React
   return (
     <Screen>
       <Header title="Addresses" subtitle="Where we deliver your orders" />
-      <QueryView query={query} skeleton={<SkeletonBlock height={160} count={3} />}>
+      <QueryView query={query} skeleton={<CardSkeleton hasFooter height={160} count={3} />}>
         {renderAddresses}
       </QueryView>
     </Screen>

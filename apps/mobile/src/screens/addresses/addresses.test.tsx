@@ -3,7 +3,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { fillField, pressButton } from '../../../test/actions';
 import { server, useAppServer } from '../../../test/appServer';
 import { createTestServices, renderSignedInApp } from '../../../test/renderApp';
-import { createShopper } from '../../../test/shopping';
+import { createShopper, fillAddressFields } from '../../../test/shopping';
 
 useAppServer();
 
@@ -11,9 +11,7 @@ async function fillNewAddress(services = createTestServices()) {
   const user = await createShopper({ distanceKm: null });
   await renderSignedInApp({ user, services, link: 'addresses' });
   await pressButton('Add an address');
-  await fillField('House number and street', '7 Narra St');
-  await fillField('Barangay', 'Poblacion');
-  await fillField('City', 'Makati');
+  await fillAddressFields();
 }
 
 it('saves the pin from the phone’s location', async () => {

@@ -30,7 +30,7 @@ export function CartGroupCard({ group }: { group: CartGroup }): ReactNode {
     <Card>
       <Row>
         <BrandLogo brand={store.brand} size={28} />
-        <Text variant="bodyBold" role="heading" style={styles.brandName}>
+        <Text variant="bodyBold" role="heading" numberOfLines={2} style={styles.brandName}>
           {store.brand.name}
         </Text>
         {issue ? (

@@ -2,6 +2,7 @@ import type { Cart } from '@pasyal/core/contracts/carts';
 import { formatCount } from '@pasyal/core/rules/text';
 import type { ReactNode } from 'react';
 import { useGetCartQuery } from '../../api/carts';
+import { CardSkeleton } from '../../components/CardSkeleton';
 import { EmptyCart } from '../../components/EmptyCart';
 import { Header } from '../../components/Header';
 import { QueryView } from '../../components/QueryView';
@@ -36,8 +37,9 @@ export function CartScreen({ navigation }: ScreenProps<'Cart'>): ReactNode {
           skeleton={
             <>
               <SkeletonBlock height={46} />
-              <SkeletonBlock height={72} count={2} />
-              <SkeletonBlock height={130} count={2} />
+              <CardSkeleton height={74} />
+              <SkeletonBlock height={78} />
+              <CardSkeleton hasFooter height={154} imageSize={58} count={2} />
               <SkeletonBlock height={52} />
             </>
           }

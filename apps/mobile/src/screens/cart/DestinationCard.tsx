@@ -1,9 +1,9 @@
 import type { Cart } from '@pasyal/core/contracts/carts';
-import { formatAddress, formatAddressLabel } from '@pasyal/core/rules/address';
 import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Store from 'lucide-react-native/icons/store';
 import { useState, type ReactNode } from 'react';
+import { AddressRow } from '../../components/AddressRow';
 import { Card } from '../../design-system/components/Card';
 import { Icon } from '../../design-system/components/Icon';
 import { LinkButton } from '../../design-system/components/LinkButton';
@@ -52,10 +52,10 @@ export function DestinationCard({ cart, onAddressChange }: DestinationCardProps)
   }
   return (
     <Card>
-      <ListRow
+      <AddressRow
         leading={<Icon icon={MapPin} color="accent" />}
-        title={formatAddressLabel(cart.address, cart.distanceKm)}
-        subtitle={formatAddress(cart.address)}
+        address={cart.address}
+        distanceKm={cart.distanceKm}
         trailing={
           <LinkButton
             label="Change"

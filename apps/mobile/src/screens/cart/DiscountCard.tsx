@@ -1,4 +1,5 @@
-import type { Cart } from '@pasyal/core/contracts/carts';
+import type { Cart, CouponOption, VoucherOption } from '@pasyal/core/contracts/carts';
+import { formatPrice } from '@pasyal/core/rules/money';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import TicketPercent from 'lucide-react-native/icons/ticket-percent';
@@ -9,15 +10,21 @@ import { Icon } from '../../design-system/components/Icon';
 import { Column, Row } from '../../design-system/components/Stack';
 import { Text } from '../../design-system/components/Text';
 
-function DiscountStatus({ name, issue }: { name: string; issue: string | undefined }): ReactNode {
+function DiscountStatus({
+  name,
+  option,
+}: {
+  name: string;
+  option: CouponOption | VoucherOption;
+}): ReactNode {
+  const issue = describeDiscountIssue(option);
+
   return (
     <Column>
       <Text variant="bodyBold">{`${name} ${issue ? 'doesn’t apply' : 'applied'}`}</Text>
-      {issue !== undefined && (
-        <Text variant="caption" color="warning">
-          {issue}
-        </Text>
-      )}
+      <Text variant="caption" color={issue ? 'warning' : 'success'}>
+        {issue ?? `You save ${formatPrice(option.savingsCentavos)}`}
+      </Text>
     </Column>
   );
 }
@@ -35,11 +42,18 @@ export function DiscountCard({ cart }: { cart: Cart }): ReactNode {
           {coupon && (
             <DiscountStatus
               name={`${coupon.discountPct}% off ${coupon.brand.name}`}
-              issue={describeDiscountIssue(coupon)}
+              option={coupon}
             />
           )}
-          {voucher && <DiscountStatus name={voucher.code} issue={describeDiscountIssue(voucher)} />}
-          {!coupon && !voucher && <Text variant="bodyBold">Add a voucher or coupon</Text>}
+          {voucher && <DiscountStatus name={voucher.code} option={voucher} />}
+          {!coupon && !voucher && (
+            <Column>
+              <Text variant="bodyBold">Add a voucher or coupon</Text>
+              <Text variant="caption" color="tertiary">
+                Enter a code, or pick one you’ve claimed.
+              </Text>
+            </Column>
+          )}
         </Column>
         <Icon icon={ChevronRight} color="tertiary" />
       </Row>

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { fillField, pressButton, pressControl } from '../../../test/actions';
 import { server, useAppServer } from '../../../test/appServer';
 import { renderSignedInApp } from '../../../test/renderApp';
-import { addCartItem, createShopper, openCart } from '../../../test/shopping';
+import { addCartItem, createShopper, fillAddressFields, openCart } from '../../../test/shopping';
 
 useAppServer();
 
@@ -53,6 +53,63 @@ it('prices the delivery for another address', async () => {
   await pressControl('radio', /Work · 8.0 km/);
 
   expect(await screen.findByLabelText('Delivery fee: ₱109.00')).toBeOnTheScreen();
+});
+
+it('prices the delivery after a first address is added from the cart', async () => {
+  const shopper = await createShopper({ distanceKm: null });
+  await addCartItem(shopper);
+  await renderSignedInApp({ user: shopper, link: 'cart' });
+
+  await pressButton('Add address');
+  await fillAddressFields();
+  await pressButton('Use my location');
+  await screen.findByText('Your rider will come here');
+  await pressButton('Save address');
+
+  expect(await screen.findByLabelText('Delivery fee: ₱59.00')).toBeOnTheScreen();
+});
+
+it('offers pickup for an address beyond the delivery range', async () => {
+  const shopper = await createShopper({ distanceKm: 31 });
+  await addCartItem(shopper);
+
+  await openCart(shopper);
+
+  expect(screen.getByText('Pasyal Bay City delivers up to 30 km.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Pick up today instead' })).toBeEnabled();
+});
+
+it('flags a line whose price has changed', async () => {
+  const shopper = await createShopper();
+  const { variant } = await addCartItem(shopper);
+  await server.updateVariant(variant.id, { priceCentavos: 12_000 });
+
+  await openCart(shopper);
+
+  expect(screen.getByText('Price changed from ₱100 to ₱120')).toBeOnTheScreen();
+});
+
+it('flags a store that has closed', async () => {
+  const shopper = await createShopper();
+  const { storeId } = await addCartItem(shopper);
+  await server.updateStore(storeId, { openTime: '17:00', closeTime: '23:00' });
+
+  await openCart(shopper);
+
+  expect(screen.getByText('Closed until 5:00 PM')).toBeOnTheScreen();
+});
+
+it('opens the product of a line with its variant selected', async () => {
+  const shopper = await createShopper();
+  const store = await server.createStore({ mallId: shopper.mall.id });
+  const product = await server.createProduct(store, { name: 'Milk tea' });
+  const variant = await server.createVariant(product, { name: 'Large', sortIndex: 1 });
+  await server.fillCart({ userId: shopper.id, lines: [{ variantId: variant.id }] });
+  await openCart(shopper);
+
+  await pressButton('View Milk tea');
+
+  expect(await screen.findByRole('radio', { name: /Large/ })).toBeChecked();
 });
 
 it('switches a next-day meal to pickup in one tap', async () => {

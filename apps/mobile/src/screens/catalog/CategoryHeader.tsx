@@ -2,14 +2,13 @@ import type { StoreCategory } from '@pasyal/core/contracts/enums';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { CATEGORIES } from '../../components/categories';
+import { TOP_BAR_HEIGHT } from '../../components/CoverScreen';
 import { useCoverInset } from '../../components/Screen';
 import { Illustration } from '../../design-system/components/Illustration';
 import { Column, Row } from '../../design-system/components/Stack';
 import { Text } from '../../design-system/components/Text';
 import { useColors } from '../../design-system/theme';
-import { radius, sizes, spacing } from '../../design-system/tokens/layout';
-
-const TOP_BAR_HEIGHT = sizes.tapTarget + 2 * spacing.sm;
+import { radius, spacing } from '../../design-system/tokens/layout';
 
 export function CategoryHeader({ category }: { category: StoreCategory }): ReactNode {
   const { title, tagline, illustration, tint } = CATEGORIES[category];

@@ -2,7 +2,7 @@ import { formatPrice } from '@pasyal/core/rules/money';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useListInstallmentPlansQuery } from '../../api/catalog';
-import { Gradient } from '../../design-system/components/Gradient';
+import { BrandPanel } from '../../design-system/components/BrandPanel';
 import { Illustration } from '../../design-system/components/Illustration';
 import { Column, Row } from '../../design-system/components/Stack';
 import { Text } from '../../design-system/components/Text';
@@ -13,12 +13,7 @@ export function InstallmentPlans(): ReactNode {
   const { data: plans = [] } = useListInstallmentPlansQuery({});
   if (plans.length === 0) return null;
   return (
-    <Column gap="md" style={styles.panel}>
-      <Gradient
-        colors={palette.brandGradient}
-        glow={{ color: palette.skyGlow, x: 1, y: 0 }}
-        borderRadius={radius.banner}
-      />
+    <BrandPanel style={styles.panel}>
       <Row>
         <Column fill>
           <Text variant="heading" color="white" role="heading">
@@ -41,12 +36,12 @@ export function InstallmentPlans(): ReactNode {
           </View>
         ))}
       </Row>
-    </Column>
+    </BrandPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { padding: 14, borderRadius: radius.banner, backgroundColor: palette.royalBlue },
+  panel: { gap: spacing.md, padding: 14 },
   plan: {
     flexGrow: 1,
     paddingHorizontal: 10,

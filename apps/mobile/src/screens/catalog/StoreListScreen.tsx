@@ -2,6 +2,7 @@ import type { StoreSummary } from '@pasyal/core/contracts/catalog';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
 import { useListStoresInfiniteQuery } from '../../api/catalog';
+import { CardSkeleton } from '../../components/CardSkeleton';
 import { CartBar } from '../../components/CartBar';
 import { CategoryChips } from '../../components/CategoryChips';
 import { Header } from '../../components/Header';
@@ -12,7 +13,6 @@ import { StoreCard } from '../../components/StoreCard';
 import { Chip } from '../../design-system/components/Chip';
 import { EmptyState } from '../../design-system/components/EmptyState';
 import { HorizontalScroll } from '../../design-system/components/HorizontalScroll';
-import { SkeletonBlock } from '../../design-system/components/Skeleton';
 import { Column } from '../../design-system/components/Stack';
 import type { ScreenProps } from '../../navigation/params';
 import { useMall } from '../../store/hooks';
@@ -75,7 +75,7 @@ export function StoreListScreen({ route }: ScreenProps<'StoreList'>): ReactNode 
         query={query}
         resetKey={JSON.stringify(request)}
         renderItem={renderStore}
-        skeleton={<SkeletonBlock height={112} count={7} />}
+        skeleton={<CardSkeleton height={112} imageSize={56} count={7} />}
         emptyState={emptyState}
       />
       <CartBar />

@@ -1,6 +1,8 @@
 import type { StoreDetail } from '@pasyal/core/contracts/catalog';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useGetStoreQuery, useListProductsInfiniteQuery } from '../../api/catalog';
+import { CardSkeleton } from '../../components/CardSkeleton';
 import { CartBar } from '../../components/CartBar';
 import { CoverHeaderSkeleton } from '../../components/CoverHeader';
 import { CoverScreen } from '../../components/CoverScreen';
@@ -14,7 +16,7 @@ import { HorizontalScroll } from '../../design-system/components/HorizontalScrol
 import { SkeletonBlock } from '../../design-system/components/Skeleton';
 import { Row } from '../../design-system/components/Stack';
 import type { ScreenProps } from '../../navigation/params';
-import { getSectionOptions } from './getSectionOptions';
+import { getSectionOptions, type SectionOption } from './getSectionOptions';
 import { SearchButton } from './SearchButton';
 import { StoreHeader } from './StoreHeader';
 
@@ -25,8 +27,29 @@ function StoreSkeleton(): ReactNode {
       <Row>
         <SkeletonBlock flex={1} height={36} count={4} />
       </Row>
-      <SkeletonBlock height={110} count={4} />
+      <CardSkeleton height={110} imageSize={88} count={4} />
     </>
+  );
+}
+
+interface SectionChipsProps {
+  options: SectionOption[];
+  value: string | undefined;
+  onChange: (section: string | undefined) => void;
+}
+
+function SectionChips({ options, value, onChange }: SectionChipsProps): ReactNode {
+  return (
+    <HorizontalScroll>
+      {options.map(({ section, label }, index) => (
+        <Chip
+          key={index}
+          label={label}
+          isSelected={section === value}
+          onPress={() => onChange(section)}
+        />
+      ))}
+    </HorizontalScroll>
   );
 }
 
@@ -35,25 +58,22 @@ export function StoreScreen({ navigation, route }: ScreenProps<'Store'>): ReactN
   const [selectedSection, setSelectedSection] = useState<string>();
   const storeQuery = useGetStoreQuery({ storeId });
   const productsQuery = useListProductsInfiniteQuery({ storeId, section: selectedSection });
+  const [chipsOffset, setChipsOffset] = useState(Infinity);
+  const sectionOptions = getSectionOptions(storeQuery.currentData?.sections ?? []);
+  const sectionChips = sectionOptions.length > 0 && (
+    <SectionChips options={sectionOptions} value={selectedSection} onChange={setSelectedSection} />
+  );
 
   function renderHeader(store: StoreDetail): ReactNode {
-    const sectionOptions = getSectionOptions(store.sections);
     return (
       <>
         <StoreHeader store={store} />
         <StoreBlockerNotice store={store} />
-        <DealStrip deals={store.deals} />
-        {sectionOptions.length > 0 && (
-          <HorizontalScroll>
-            {sectionOptions.map(({ section, label }, index) => (
-              <Chip
-                key={index}
-                label={label}
-                isSelected={section === selectedSection}
-                onPress={() => setSelectedSection(section)}
-              />
-            ))}
-          </HorizontalScroll>
+        <DealStrip deals={store.deals} showsBrand={false} />
+        {sectionChips && (
+          <View onLayout={({ nativeEvent }) => setChipsOffset(nativeEvent.layout.y)}>
+            {sectionChips}
+          </View>
         )}
       </>
     );
@@ -72,6 +92,7 @@ export function StoreScreen({ navigation, route }: ScreenProps<'Store'>): ReactN
     <CoverScreen
       title={storeQuery.currentData?.brandName}
       actions={storeQuery.currentData && <SearchButton storeId={storeId} />}
+      toolbar={{ controls: sectionChips, contentOffset: chipsOffset }}
     >
       {onScroll => (
         <>
@@ -80,6 +101,7 @@ export function StoreScreen({ navigation, route }: ScreenProps<'Store'>): ReactN
               <ProductList
                 layout={store.category === 'food' || store.category === 'services' ? 'row' : 'grid'}
                 query={productsQuery}
+                resetKey={selectedSection}
                 header={renderHeader(store)}
                 emptyState={emptyState}
                 onScroll={onScroll}

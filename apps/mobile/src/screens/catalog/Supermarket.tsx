@@ -5,6 +5,7 @@ import {
   useListProductsInfiniteQuery,
   useListStoresInfiniteQuery,
 } from '../../api/catalog';
+import { CardSkeleton } from '../../components/CardSkeleton';
 import type { ScrollHandler } from '../../components/CoverScreen';
 import { ProductGridSkeleton, ProductList } from '../../components/ProductList';
 import { QueryFallback } from '../../components/QueryView';
@@ -14,6 +15,7 @@ import { StoreCard } from '../../components/StoreCard';
 import { Chip } from '../../design-system/components/Chip';
 import { HorizontalScroll } from '../../design-system/components/HorizontalScroll';
 import { SkeletonBlock } from '../../design-system/components/Skeleton';
+import { Row } from '../../design-system/components/Stack';
 import { useMall } from '../../store/hooks';
 import { AisleSelector } from './AisleSelector';
 import { CategoryHeader } from './CategoryHeader';
@@ -67,7 +69,10 @@ export function Supermarket({ onScroll }: { onScroll: ScrollHandler }): ReactNod
   if (!stores || !selectedStore) {
     const skeleton = (
       <>
-        <SkeletonBlock height={110} count={2} />
+        <CardSkeleton height={112} imageSize={56} />
+        <Row gap="lg">
+          <SkeletonBlock flex={1} height={70} count={4} />
+        </Row>
         <ProductGridSkeleton />
       </>
     );

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'react-native';
 import { fillField, pressButton, pressControl } from '../../../test/actions';
-import { server, useAppServer } from '../../../test/appServer';
+import { getServerUrl, server, useAppServer } from '../../../test/appServer';
 import { renderSignedInApp } from '../../../test/renderApp';
 import * as addToCartControlModule from '../../components/AddToCartControl';
 
@@ -27,6 +28,19 @@ describe('Store', () => {
 
     const renderedNames = renderControl.mock.calls.map(([props]) => props.product.name);
     expect(new Set(renderedNames)).toEqual(new Set(['Sisig']));
+  });
+
+  it('loads the thumbnail of a product photo', async () => {
+    const store = await server.createStore();
+    await server.createProduct(store, { name: 'Sisig', imageUrls: ['/media/sisig.webp'] });
+
+    await openLink(`stores/${store.id}`, store.mallId);
+    await screen.findByText('Sisig');
+
+    const uris = screen.UNSAFE_getAllByType(Image).map(image => image.props.source.uri);
+    expect(new Set(uris.filter(Boolean))).toEqual(
+      new Set([`${getServerUrl()}/media/sisig-thumbnail.webp`]),
+    );
   });
 
   it('says when a closed store opens', async () => {

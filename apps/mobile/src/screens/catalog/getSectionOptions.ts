@@ -1,6 +1,6 @@
 import type { StoreSection } from '@pasyal/core/contracts/catalog';
 
-interface SectionOption {
+export interface SectionOption {
   /** The `section` filter of the product list. Undefined selects every section. */
   section: string | undefined;
   label: string;

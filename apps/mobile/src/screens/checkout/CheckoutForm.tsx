@@ -14,6 +14,7 @@ import { ContactFields } from '../../components/ContactFields';
 import { DeliveryBanner } from '../../components/DeliveryBanner';
 import { DiscardChangesGuard } from '../../components/DiscardChangesGuard';
 import { EmptyCart } from '../../components/EmptyCart';
+import { formatMonthlyPrice } from '../../components/installmentText';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SubmitButton } from '../../components/SubmitButton';
 import { BottomBar } from '../../design-system/components/BottomBar';
@@ -31,6 +32,13 @@ import { PaymentMethodCard } from './PaymentMethodCard';
 import { PlacementErrorNotice } from './PlacementErrorNotice';
 import { usePaymentChoice } from './usePaymentChoice';
 
+function describeDeliveryFee({ deliveryFee, groups }: Cart): string {
+  const fee = `${formatPrice(deliveryFee)} delivery fee`;
+  return groups.length > 1
+    ? `Includes one ${fee} for ${groups.length} stores`
+    : `Includes the ${fee}`;
+}
+
 export function CheckoutForm({ currentCart }: { currentCart: Cart }): ReactNode {
   const navigation = useNavigation();
   const { name, phone } = useUser();
@@ -47,7 +55,7 @@ export function CheckoutForm({ currentCart }: { currentCart: Cart }): ReactNode 
   const choice = usePaymentChoice(cart);
   const blocker = describeBlocker(cart);
   const amount = choice.plan
-    ? `${formatPrice(choice.plan.monthlyCentavos)}/month`
+    ? formatMonthlyPrice(choice.plan.monthlyCentavos)
     : formatPesos(cart.total);
 
   async function submitOrder(): Promise<void> {
@@ -105,6 +113,11 @@ export function CheckoutForm({ currentCart }: { currentCart: Cart }): ReactNode 
             cartChanges={describeCartChanges(submittedCart, cart)}
           />
         )}
+        {(blocker !== undefined || cart.deliveryFee > 0) && (
+          <Text variant="caption" color="secondary" align="center">
+            {blocker ?? describeDeliveryFee(cart)}
+          </Text>
+        )}
         {blocker === undefined ? (
           <SubmitButton
             icon={Lock}
@@ -113,12 +126,7 @@ export function CheckoutForm({ currentCart }: { currentCart: Cart }): ReactNode 
             onPress={needsContact ? submitFirstOrder : submitOrder}
           />
         ) : (
-          <>
-            <Text variant="caption" color="secondary" align="center">
-              {blocker}
-            </Text>
-            <Button label="Review cart" onPress={() => navigation.goBack()} />
-          </>
+          <Button label="Review cart" onPress={() => navigation.goBack()} />
         )}
       </BottomBar>
       <DiscardChangesGuard

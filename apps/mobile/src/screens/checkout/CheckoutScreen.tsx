@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useGetCartQuery } from '../../api/carts';
+import { CardSkeleton } from '../../components/CardSkeleton';
 import { Header } from '../../components/Header';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
@@ -17,7 +18,17 @@ export function CheckoutScreen(): ReactNode {
         title="Checkout"
         subtitle={cart?.mall ? `${MODE_PREFIXES[cart.mode]} ${cart.mall.name}` : undefined}
       />
-      <QueryView query={query} skeleton={<SkeletonBlock height={180} count={3} />}>
+      <QueryView
+        query={query}
+        skeleton={
+          <>
+            <CardSkeleton height={198} rowCount={3} />
+            <SkeletonBlock height={78} />
+            <SkeletonBlock width={90} height={28} />
+            <CardSkeleton height={242} rowCount={4} />
+          </>
+        }
+      >
         {currentCart => <CheckoutForm currentCart={currentCart} />}
       </QueryView>
     </Screen>

@@ -1,7 +1,6 @@
 import type { Cart, CartGroup } from '@pasyal/core/contracts/carts';
-import { formatAddress, formatAddressLabel } from '@pasyal/core/rules/address';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
+import { AddressRow } from '../../components/AddressRow';
 import { formatLineName } from '../../components/formatLineName';
 import { LineImage } from '../../components/LineImage';
 import { Card } from '../../design-system/components/Card';
@@ -32,11 +31,7 @@ export function CheckoutSummary({ cart }: { cart: Cart }): ReactNode {
       {cart.mode === 'delivery' && cart.address && (
         <>
           <Divider />
-          <ListRow
-            icon={MapPin}
-            title={formatAddressLabel(cart.address, cart.distanceKm)}
-            subtitle={formatAddress(cart.address)}
-          />
+          <AddressRow address={cart.address} distanceKm={cart.distanceKm} />
         </>
       )}
     </Card>

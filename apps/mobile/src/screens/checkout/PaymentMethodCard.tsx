@@ -2,6 +2,7 @@ import type { Cart } from '@pasyal/core/contracts/carts';
 import { formatPesos, formatPrice } from '@pasyal/core/rules/money';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { formatInstallmentTerms, formatMonthlyPrice } from '../../components/installmentText';
 import { PaymentMethodRow } from '../../components/PaymentMethodRow';
 import { Card } from '../../design-system/components/Card';
 import { Divider } from '../../design-system/components/Divider';
@@ -48,7 +49,7 @@ function InstallmentSection({ cart, choice }: PaymentMethodCardProps): ReactNode
           <Card
             key={plan.planId}
             role="radio"
-            aria-label={`${formatPrice(plan.monthlyCentavos)}/month for ${plan.months} months at ${plan.interestPct}%`}
+            aria-label={`${formatMonthlyPrice(plan.monthlyCentavos)} for ${formatInstallmentTerms(plan)}`}
             aria-checked={plan === choice.plan}
             isSelected={plan === choice.plan}
             onPress={() => choice.selectMethod('installment', plan.planId)}

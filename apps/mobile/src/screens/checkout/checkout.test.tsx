@@ -1,27 +1,15 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import axios, { AxiosError } from 'axios';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
 import { fillField, pressButton, pressControl } from '../../../test/actions';
 import { server, useAppServer } from '../../../test/appServer';
+import { interceptNextRequest } from '../../../test/interceptRequests';
 import { restartApp } from '../../../test/renderApp';
-import { addCartItem, createShopper, openCheckout } from '../../../test/shopping';
+import { addCartItem, createShopper, openCheckout, waitUntilCached } from '../../../test/shopping';
 
 useAppServer();
 
-const sendRequest = axios.request;
-let requestSpy;
-
-beforeEach(() => {
-  requestSpy = jest.spyOn(axios, 'request');
-});
-afterEach(() => requestSpy.mockRestore());
-
-/** Passes the next `POST /orders` to `handleRequest`, as a function that sends it. */
 function interceptOrderRequest(handleRequest) {
-  requestSpy.mockImplementation(config => {
-    if (config.method !== 'post' || config.url !== '/orders') return sendRequest(config);
-    requestSpy.mockImplementation(sendRequest);
-    return handleRequest(() => sendRequest(config));
-  });
+  interceptNextRequest(({ method, url }) => method === 'post' && url === '/orders', handleRequest);
 }
 
 function rejectWithTimeout() {
@@ -81,6 +69,19 @@ it('goes back from a placed order to the tabs', async () => {
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
 });
 
+it('opens the payment page once for a double tap on Place order', async () => {
+  const { services } = await openCheckoutWithItem();
+  const button = screen.getByRole('button', { name: /^Place order/ });
+
+  act(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+
+  await findConfirmation();
+  expect(services.paymentBrowser.openPaymentPage).toHaveBeenCalledTimes(1);
+});
+
 it('names a price that changed before the order arrived', async () => {
   const { product } = await openCheckoutWithItem();
   interceptOrderRequest(send =>
@@ -138,7 +139,7 @@ it('confirms the order when the payment page’s return link starts the app', as
   await server.setPaymentOutcome('stayPending');
   await pressButton(/^Place order/);
   await screen.findByText('Waiting for your payment');
-  await waitFor(() => expect(services.storedItems.get('persist:api')).toContain('getOrder'));
+  await waitUntilCached(services, 'getOrder');
   services.network.setConnected(false);
   const [order] = await server.readUserOrders(shopper.id);
   await server.payOrder(order.id);

@@ -3,11 +3,12 @@ import { pressButton, pressControl } from '../../../test/actions';
 import { server, useAppServer } from '../../../test/appServer';
 import { deferResponses, recordRequestPaths } from '../../../test/interceptRequests';
 import { renderSignedInApp, restartApp } from '../../../test/renderApp';
+import { waitUntilCached } from '../../../test/shopping';
 import { PageCarousel } from '../../components/PageCarousel';
 
 useAppServer();
 
-async function createShopper(mallOverrides = {}) {
+async function createShopperWithCatalog(mallOverrides = {}) {
   const mall = await server.createMall(mallOverrides);
   await server.createProduct(await server.createStore({ mallId: mall.id }), { name: 'Sisig' });
   return server.createUser({ preferredMallId: mall.id });
@@ -20,28 +21,46 @@ async function openHome(user) {
 }
 
 async function openHomeUntilCached() {
-  const services = await openHome(await createShopper());
-  await waitFor(() => expect(services.storedItems.get('persist:api')).toContain('Sisig'));
+  const services = await openHome(await createShopperWithCatalog());
+  await waitUntilCached(services, 'Sisig');
   return services;
 }
 
 async function openHomeWithBanners() {
   await server.createPromo({ kind: 'banner' });
   await server.createPromo({ kind: 'banner' });
-  await openHome(await createShopper());
+  await openHome(await createShopperWithCatalog());
 }
 
-it('needs only one content request besides the cart', async () => {
-  const user = await createShopper();
-  await server.createPromo({ kind: 'banner' });
-  await server.createCoupon({ brandName: 'Ginhawa Spa' });
-  await server.createEvent({ mallId: user.preferredMallId });
+it('requests only its content and the cart before the content arrives', async () => {
   const paths = recordRequestPaths();
+  const homeRequest = deferResponses(request => request.url === '/home');
+  const cartRequest = deferResponses(request => request.url === '/cart');
 
-  const services = await openHome(user);
-  await waitFor(() => expect(services.storedItems.get('persist:api')).toContain('Sisig'));
+  await renderSignedInApp({ user: await createShopperWithCatalog() });
+  await Promise.all([homeRequest.firstResponse, cartRequest.firstResponse]);
 
   expect(paths.filter(path => path !== '/me').sort()).toEqual(['/cart', '/home']);
+});
+
+it('shows every section from one response', async () => {
+  const user = await createShopperWithCatalog();
+  await server.createPromo({ kind: 'banner' });
+  await server.createPromo({ kind: 'sale' });
+  await server.createCoupon({ brandName: 'Ginhawa Spa' });
+  await server.createEvent({ mallId: user.preferredMallId });
+  deferResponses(request => !['/me', '/home'].includes(request.url));
+
+  await openHome(user);
+
+  for (const name of [
+    'Deals for you',
+    'Popular in this mall',
+    'Sale events',
+    'Restaurants open now',
+    'Coming up',
+  ])
+    expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
 });
 
 it('shows the cached content before any response after a restart', async () => {
@@ -64,7 +83,7 @@ it('says that a page never visited is not saved while offline', async () => {
 });
 
 it('loads an unsaved page when the connection returns', async () => {
-  const services = await openHome(await createShopper());
+  const services = await openHome(await createShopperWithCatalog());
   services.network.setConnected(false);
   await pressButton(/^Sisig/);
   await screen.findByText('This page isn’t saved yet');
@@ -75,13 +94,13 @@ it('loads an unsaved page when the connection returns', async () => {
 });
 
 it('shows the empty state at a mall without promos', async () => {
-  await openHome(await createShopper());
+  await openHome(await createShopperWithCatalog());
 
   expect(screen.getByText('No promos at this mall yet')).toBeOnTheScreen();
 });
 
 it('counts unread notifications on the bell', async () => {
-  const user = await createShopper();
+  const user = await createShopperWithCatalog();
   await server.createNotification(user.id);
 
   await openHome(user);
@@ -90,7 +109,7 @@ it('counts unread notifications on the bell', async () => {
 });
 
 it('offers parking at a deals-only mall', async () => {
-  await openHome(await createShopper({ fullService: false }));
+  await openHome(await createShopperWithCatalog({ fullService: false }));
 
   await pressButton(/Skip the line at parking/);
 

@@ -2,6 +2,7 @@ import type { Home } from '@pasyal/core/contracts/home';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useGetHomeQuery } from '../../api/home';
+import { usePrefetchOrders } from '../../api/orders';
 import { ActiveOrderCard } from '../../components/ActiveOrderCard';
 import { ProductGridSkeleton } from '../../components/ProductList';
 import { QueryView } from '../../components/QueryView';
@@ -50,7 +51,6 @@ function FullServiceSections({ home }: { home: Home }): ReactNode {
   return (
     <>
       <CategoryShortcuts />
-      {home.activeOrder && <ActiveOrderCard order={home.activeOrder} />}
       <DealSection home={home} />
       <PopularSection home={home} />
       <SaleEventSection home={home} />
@@ -66,7 +66,6 @@ function DealsOnlySections({ home }: { home: Home }): ReactNode {
   return (
     <>
       <ServiceShortcuts hasParking={home.mall.parkingEnabled} />
-      {home.activeOrder && <ActiveOrderCard order={home.activeOrder} />}
       <DealSection home={home} />
       {home.mall.parkingEnabled && (
         <LinkCard
@@ -98,6 +97,7 @@ function DealsOnlySections({ home }: { home: Home }): ReactNode {
 export function HomeScreen(): ReactNode {
   const mallId = useMall().id;
   const query = useGetHomeQuery({ mallId });
+  usePrefetchOrders({ skip: query.data === undefined });
   return (
     <Screen>
       <HomeHeader
@@ -107,6 +107,7 @@ export function HomeScreen(): ReactNode {
       <QueryView key={mallId} query={query} skeleton={<HomeSkeleton />}>
         {home => (
           <ScreenScrollView onRefresh={query.refetch}>
+            {home.activeOrder && <ActiveOrderCard order={home.activeOrder} />}
             <BannerSection home={home} />
             {home.mall.fullService ? (
               <FullServiceSections home={home} />

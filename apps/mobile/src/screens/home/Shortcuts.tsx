@@ -11,6 +11,13 @@ import type { IllustrationName } from '../../design-system/tokens/illustrations'
 import { radius } from '../../design-system/tokens/layout';
 
 const HOME_CATEGORIES = ['food', 'grocery', 'gadgets', 'fashion', 'essentials'] as const;
+const SERVICES = [
+  { routeName: 'MyCoupons', label: 'Coupons', illustration: 'ticket', tint: 'red' },
+  { routeName: 'Parking', label: 'Parking', illustration: 'car', tint: 'blue' },
+  { routeName: 'Events', label: 'Events', illustration: 'confetti', tint: 'purple' },
+  { routeName: 'Loyalty', label: 'Rewards', illustration: 'coin', tint: 'amber' },
+  { routeName: 'StoreList', label: 'Stores', illustration: 'mall', tint: 'teal' },
+] as const;
 const TILE_MARGIN = 6;
 
 interface ShortcutProps {
@@ -59,38 +66,15 @@ export function ServiceShortcuts({ hasParking }: { hasParking: boolean }): React
   const navigation = useNavigation();
   return (
     <View style={styles.row}>
-      <Shortcut
-        label="Coupons"
-        illustration="ticket"
-        tint="red"
-        onPress={() => navigation.navigate('MyCoupons')}
-      />
-      {hasParking && (
-        <Shortcut
-          label="Parking"
-          illustration="car"
-          tint="blue"
-          onPress={() => navigation.navigate('Parking')}
-        />
+      {SERVICES.filter(({ routeName }) => hasParking || routeName !== 'Parking').map(
+        ({ routeName, ...appearance }) => (
+          <Shortcut
+            key={routeName}
+            {...appearance}
+            onPress={() => navigation.navigate(routeName)}
+          />
+        ),
       )}
-      <Shortcut
-        label="Events"
-        illustration="confetti"
-        tint="purple"
-        onPress={() => navigation.navigate('Events')}
-      />
-      <Shortcut
-        label="Rewards"
-        illustration="coin"
-        tint="amber"
-        onPress={() => navigation.navigate('Loyalty')}
-      />
-      <Shortcut
-        label="Stores"
-        illustration="mall"
-        tint="teal"
-        onPress={() => navigation.navigate('StoreList')}
-      />
     </View>
   );
 }

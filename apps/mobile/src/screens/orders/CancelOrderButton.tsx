@@ -1,9 +1,12 @@
 import type { Order, SubOrder } from '@pasyal/core/contracts/orders';
 import { formatPesos } from '@pasyal/core/rules/money';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useCancelOrderMutation } from '../../api/orders';
 import { Button } from '../../design-system/components/Button';
 import { ConfirmSheet } from '../../design-system/components/ConfirmSheet';
+import { LinkButton } from '../../design-system/components/LinkButton';
+import { spacing } from '../../design-system/tokens/layout';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useIsOffline } from '../../store/hooks';
 import { wasCharged } from './orderState';
@@ -30,6 +33,7 @@ export function CancelOrderButton({ order, subOrder }: CancelOrderButtonProps): 
   const isOffline = useIsOffline();
   const [cancelOrder] = useCancelOrderMutation();
   const [isConfirming, setIsConfirming] = useState(false);
+  const buttonProps = { disabled: isOffline, onPress: () => setIsConfirming(true) };
 
   async function confirmCancellation(): Promise<void> {
     await cancelOrder({ orderId: order.id, subOrderId: subOrder?.id }).unwrap().catch(showError);
@@ -38,14 +42,16 @@ export function CancelOrderButton({ order, subOrder }: CancelOrderButtonProps): 
 
   return (
     <>
-      <Button
-        variant="secondary"
-        size="small"
-        label={subOrder ? 'Cancel these items' : 'Cancel order'}
-        accessibilityLabel={subOrder && `Cancel these items from ${subOrder.store.brand.name}`}
-        disabled={isOffline}
-        onPress={() => setIsConfirming(true)}
-      />
+      {subOrder ? (
+        <LinkButton
+          label="Cancel these items"
+          aria-label={`Cancel these items from ${subOrder.store.brand.name}`}
+          {...buttonProps}
+          style={styles.link}
+        />
+      ) : (
+        <Button variant="secondary" size="small" label="Cancel order" {...buttonProps} />
+      )}
       <ConfirmSheet
         isOpen={isConfirming}
         title={subOrder ? 'Cancel these items?' : 'Cancel this order?'}
@@ -58,3 +64,5 @@ export function CancelOrderButton({ order, subOrder }: CancelOrderButtonProps): 
     </>
   );
 }
+
+const styles = StyleSheet.create({ link: { alignSelf: 'flex-end', marginVertical: -spacing.sm } });

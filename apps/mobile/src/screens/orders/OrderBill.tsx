@@ -4,6 +4,7 @@ import { PAYMENT_METHOD_LABELS } from '@pasyal/core/rules/orderLabels';
 import { isVoidedStatus } from '@pasyal/core/rules/orderStatus';
 import type { ReactNode } from 'react';
 import { BillRows } from '../../components/BillRows';
+import { formatInstallmentTerms } from '../../components/installmentText';
 import { AmountRow } from '../../design-system/components/AmountRow';
 import { DashedDivider } from '../../design-system/components/Divider';
 import { Column } from '../../design-system/components/Stack';
@@ -50,7 +51,7 @@ export function PaymentRows({ order }: { order: Order }): ReactNode {
       <AmountRow label="Payment" value={PAYMENT_METHOD_LABELS[order.paymentMethod]} />
       {installment && (
         <AmountRow
-          label={`${installment.months} months at ${installment.interestPct}%`}
+          label={formatInstallmentTerms(installment)}
           value={`${formatPesos(installment.monthlyCentavos)}/month`}
         />
       )}

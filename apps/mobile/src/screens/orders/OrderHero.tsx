@@ -1,18 +1,16 @@
 import type { Order } from '@pasyal/core/contracts/orders';
 import { formatTime } from '@pasyal/core/rules/manilaTime';
 import { formatOrderStatus, STATUS_REASON_LABELS } from '@pasyal/core/rules/orderLabels';
-import { formatCode } from '@pasyal/core/rules/text';
 import { isActiveStatus } from '@pasyal/core/rules/orderStatus';
+import { formatCode } from '@pasyal/core/rules/text';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { getOrderAppearance } from '../../components/orderAppearance';
 import { Badge } from '../../design-system/components/Badge';
-import { Gradient } from '../../design-system/components/Gradient';
+import { BrandPanel } from '../../design-system/components/BrandPanel';
 import { Illustration } from '../../design-system/components/Illustration';
-import { Column, Row } from '../../design-system/components/Stack';
+import { Column } from '../../design-system/components/Stack';
 import { Text } from '../../design-system/components/Text';
-import { palette } from '../../design-system/tokens/colors';
-import { radius, spacing } from '../../design-system/tokens/layout';
 import { useNow } from '../../hooks/useNow';
 import { describeArrival, wasCharged } from './orderState';
 
@@ -44,17 +42,12 @@ function describeProgress(order: Order): string {
 export function OrderHero({ order }: { order: Order }): ReactNode {
   const now = useNow();
   return (
-    <Row style={styles.hero}>
-      <Gradient
-        colors={palette.brandGradient}
-        glow={{ color: palette.skyGlow, x: 0.85, y: 0.3 }}
-        borderRadius={radius.banner}
-      />
+    <BrandPanel style={styles.hero}>
       <Column fill gap="xs" align="flex-start">
         {isActiveStatus(order.status) && (
           <Badge tone="gold" label={describeArrival(order, now).toUpperCase()} />
         )}
-        <Text variant="title" color="white" role="heading" aria-live="polite">
+        <Text variant="title" color="white" role="heading">
           {formatOrderStatus(order)}
         </Text>
         <Text variant="small" color="whiteMuted">
@@ -70,14 +63,10 @@ export function OrderHero({ order }: { order: Order }): ReactNode {
         )}
       </Column>
       <Illustration name={getOrderAppearance(order).illustration} size={92} />
-    </Row>
+    </BrandPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: {
-    padding: spacing.lg,
-    borderRadius: radius.banner,
-    backgroundColor: palette.royalBlue,
-  },
+  hero: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -3,6 +3,7 @@ import { formatDayAndTime } from '@pasyal/core/rules/manilaTime';
 import { formatOrderNumber } from '@pasyal/core/rules/orderLabels';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState, type ReactNode } from 'react';
+import { CardSkeleton } from '../../components/CardSkeleton';
 import { Header } from '../../components/Header';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
@@ -56,8 +57,8 @@ export function OrderStatusScreen({ navigation, route }: ScreenProps<'OrderStatu
         query={query}
         skeleton={
           <>
-            <SkeletonBlock height={150} count={3} />
-            <SkeletonBlock height={120} />
+            <SkeletonBlock height={150} />
+            <CardSkeleton height={230} rowCount={3} count={2} />
           </>
         }
       >

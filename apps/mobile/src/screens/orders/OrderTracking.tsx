@@ -1,12 +1,12 @@
 import type { Order } from '@pasyal/core/contracts/orders';
-import { formatAddress, formatAddressLabel } from '@pasyal/core/rules/address';
 import { formatMobileNumber } from '@pasyal/core/rules/mobileNumber';
+import { formatOrderStatus } from '@pasyal/core/rules/orderLabels';
 import { isActiveStatus } from '@pasyal/core/rules/orderStatus';
 import { useNavigation } from '@react-navigation/native';
 import Bike from 'lucide-react-native/icons/bike';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
+import { AddressRow } from '../../components/AddressRow';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { BottomBar } from '../../design-system/components/BottomBar';
 import { Button } from '../../design-system/components/Button';
@@ -15,6 +15,7 @@ import { IconButton } from '../../design-system/components/IconButton';
 import { IllustrationTile } from '../../design-system/components/Illustration';
 import { ListRow } from '../../design-system/components/ListRow';
 import { Column } from '../../design-system/components/Stack';
+import { useAnnouncement } from '../../design-system/useAnnouncement';
 import { usePhoneCall } from '../../hooks/usePhoneCall';
 import { useMall } from '../../store/hooks';
 import { CancelOrderButton } from './CancelOrderButton';
@@ -34,13 +35,16 @@ export function OrderTracking({ order, onRefresh }: OrderTrackingProps): ReactNo
   const { deskPhone } = order.mall;
   const navigation = useNavigation();
   const callNumber = usePhoneCall();
-  const isActivePickup = order.mode === 'pickup' && isActiveStatus(order.status);
+  const isActive = isActiveStatus(order.status);
+  const isActivePickup = isActive && order.mode === 'pickup';
   // The Parking screen takes tickets of the chosen mall only.
   const offersParking = useMall().id === order.mall.id && order.mall.parkingEnabled;
+  useAnnouncement(formatOrderStatus(order));
 
   return (
     <>
-      <ScreenScrollView onRefresh={onRefresh}>
+      {/* The key returns to the top, which shows the outcome, when the order ends. */}
+      <ScreenScrollView key={String(isActive)} onRefresh={onRefresh}>
         {!isActivePickup && <OrderHero order={order} />}
         <RefundNotices order={order} subOrderId={null} />
         {order.status === 'out_for_delivery' && riderName && riderPhone && (
@@ -75,11 +79,7 @@ export function OrderTracking({ order, onRefresh }: OrderTrackingProps): ReactNo
         )}
         {address && (
           <Card>
-            <ListRow
-              icon={MapPin}
-              title={formatAddressLabel(address, order.distanceKm)}
-              subtitle={formatAddress(address)}
-            />
+            <AddressRow address={address} distanceKm={order.distanceKm} />
           </Card>
         )}
         <Card>
@@ -99,7 +99,7 @@ export function OrderTracking({ order, onRefresh }: OrderTrackingProps): ReactNo
           />
         )}
       </ScreenScrollView>
-      {!isActiveStatus(order.status) && (
+      {!isActive && (
         <BottomBar>
           <ReorderButton order={order} />
         </BottomBar>

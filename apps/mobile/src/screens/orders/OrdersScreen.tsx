@@ -2,13 +2,13 @@ import type { Order, OrderFilter } from '@pasyal/core/contracts/orders';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useListOrdersInfiniteQuery } from '../../api/orders';
+import { CardSkeleton } from '../../components/CardSkeleton';
 import { Header } from '../../components/Header';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { Chip } from '../../design-system/components/Chip';
 import { EmptyState } from '../../design-system/components/EmptyState';
 import { HorizontalScroll } from '../../design-system/components/HorizontalScroll';
-import { SkeletonBlock } from '../../design-system/components/Skeleton';
 import { useMall } from '../../store/hooks';
 import { OrderCard } from './OrderCard';
 import { ORDER_FILTERS } from './useOrder';
@@ -73,7 +73,7 @@ export function OrdersScreen(): ReactNode {
         key={selectedFilter}
         query={query}
         renderItem={renderOrder}
-        skeleton={<SkeletonBlock height={176} count={3} />}
+        skeleton={<CardSkeleton hasFooter height={176} count={3} />}
         emptyState={
           <EmptyState
             illustration="parcel"

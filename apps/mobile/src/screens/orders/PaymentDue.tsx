@@ -37,7 +37,7 @@ const PENDING_CONTENT = {
   illustration: 'hourglass',
   tint: 'amber',
   title: 'Waiting for your payment',
-  message: 'If you’ve just paid, this will update in a moment.',
+  message: 'Just paid? This updates in a moment.',
   actionLabel: 'Pay now',
 } as const;
 
@@ -71,10 +71,13 @@ export function PaymentDue({ order, dueAt, onRefresh }: PaymentDueProps): ReactN
           {...content}
           message={`${message} We’re holding your items until ${formatTime(dueAt)}.`}
         >
-          <Row role="timer" style={styles.countdown}>
+          <Row accessible role="timer" style={styles.countdown}>
             <Icon icon={Timer} color="warning" size={16} />
-            <Text variant="price" color="warning">
-              {`${formatCountdown(remainingMs)} left`}
+            <Text variant="bodyBold" color="warning">
+              <Text variant="price" color="warning">
+                {formatCountdown(remainingMs)}
+              </Text>{' '}
+              left
             </Text>
           </Row>
           {!order.installment && (

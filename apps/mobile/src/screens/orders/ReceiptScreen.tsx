@@ -9,6 +9,7 @@ import {
 } from '@pasyal/core/rules/orderLabels';
 import { isVoidedStatus } from '@pasyal/core/rules/orderStatus';
 import type { ReactNode } from 'react';
+import { CardSkeleton } from '../../components/CardSkeleton';
 import { formatLineName } from '../../components/formatLineName';
 import { Header } from '../../components/Header';
 import { QueryView } from '../../components/QueryView';
@@ -20,11 +21,11 @@ import { Card } from '../../design-system/components/Card';
 import { Divider, NotchedDivider } from '../../design-system/components/Divider';
 import { ListRow } from '../../design-system/components/ListRow';
 import { Logo } from '../../design-system/components/Logo';
-import { SkeletonBlock } from '../../design-system/components/Skeleton';
 import { Column, Row } from '../../design-system/components/Stack';
 import { Text } from '../../design-system/components/Text';
 import type { ScreenProps } from '../../navigation/params';
 import { OrderBill, PaymentRows } from './OrderBill';
+import { wasCharged } from './orderState';
 import { useOrder } from './useOrder';
 
 const PAYMENT_TONES = {
@@ -33,6 +34,13 @@ const PAYMENT_TONES = {
   failed: 'error',
   refunded: 'info',
 } as const;
+
+function PaymentBadge({ order }: { order: Order }): ReactNode {
+  const { status, paymentStatus } = order;
+  if (isVoidedStatus(status) && !wasCharged(order))
+    return <Badge tone="neutral" label="Not charged" />;
+  return <Badge tone={PAYMENT_TONES[paymentStatus]} label={PAYMENT_STATUS_LABELS[paymentStatus]} />;
+}
 
 function SubOrderLines({ subOrder }: { subOrder: SubOrder }): ReactNode {
   return (
@@ -61,12 +69,7 @@ function ReceiptCard({ order }: { order: Order }): ReactNode {
         leading={<Logo size={44} />}
         title={order.mall.name}
         subtitle={formatInManila(order.createdAt, 'MMM d, yyyy, h:mm a')}
-        trailing={
-          <Badge
-            label={PAYMENT_STATUS_LABELS[order.paymentStatus]}
-            tone={PAYMENT_TONES[order.paymentStatus]}
-          />
-        }
+        trailing={<PaymentBadge order={order} />}
       />
       <NotchedDivider />
       {order.subOrders.map(subOrder => (
@@ -92,7 +95,7 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>): ReactNode {
         title="Receipt"
         subtitle={query.currentData && `Order ${formatOrderNumber(query.currentData.number)}`}
       />
-      <QueryView query={query} skeleton={<SkeletonBlock height={480} />}>
+      <QueryView query={query} skeleton={<CardSkeleton hasFooter height={420} rowCount={5} />}>
         {order => (
           <ScreenScrollView onRefresh={query.refetch}>
             <ReceiptCard order={order} />

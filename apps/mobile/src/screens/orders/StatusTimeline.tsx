@@ -14,20 +14,26 @@ import { radius, spacing } from '../../design-system/tokens/layout';
 /** Four labels share one line. */
 const MAX_FONT_SCALE = 1.3;
 
-const STEPS: Record<OrderMode, { status: OrderStatus; label: string }[]> = {
-  delivery: [
-    { status: 'accepted', label: 'Accepted' },
-    { status: 'ready', label: 'Ready' },
+interface Step {
+  status: OrderStatus;
+  label: string;
+}
+
+const PLACED_STEP: Step = { status: 'pending', label: 'Placed' };
+const ACCEPTED_STEP: Step = { status: 'accepted', label: 'Accepted' };
+const READY_STEP: Step = { status: 'ready', label: 'Ready' };
+
+/** A delivery has five statuses and room for four, so Accepted replaces Placed. */
+function listSteps(mode: OrderMode, status: OrderStatus): Step[] {
+  if (mode === 'pickup')
+    return [PLACED_STEP, ACCEPTED_STEP, READY_STEP, { status: 'completed', label: 'Picked up' }];
+  return [
+    status === 'pending' ? PLACED_STEP : ACCEPTED_STEP,
+    READY_STEP,
     { status: 'out_for_delivery', label: 'On the way' },
     { status: 'completed', label: 'Delivered' },
-  ],
-  pickup: [
-    { status: 'pending', label: 'Placed' },
-    { status: 'accepted', label: 'Accepted' },
-    { status: 'ready', label: 'Ready' },
-    { status: 'completed', label: 'Picked up' },
-  ],
-};
+  ];
+}
 
 /** Returns when the sub-order entered `status`, with the date if it is not the order's. */
 function formatStepTime(order: Order, subOrder: SubOrder, status: OrderStatus): string | undefined {
@@ -65,7 +71,7 @@ export function StatusTimeline({
   subOrder: SubOrder;
 }): ReactNode {
   const styles = useStyles();
-  const steps = STEPS[order.mode];
+  const steps = listSteps(order.mode, subOrder.status);
   const currentIndex = steps.findIndex(step => step.status === subOrder.status);
 
   /** Renders half of the line that ends at the step `endIndex`. */

@@ -2,9 +2,10 @@ import type { Order, OrderLine, SubOrder } from '@pasyal/core/contracts/orders';
 import { formatLocalTime } from '@pasyal/core/rules/manilaTime';
 import { formatPesos } from '@pasyal/core/rules/money';
 import { ORDER_STATUS_LABELS, STATUS_REASON_LABELS } from '@pasyal/core/rules/orderLabels';
-import { formatCode } from '@pasyal/core/rules/text';
 import { isVoidedStatus } from '@pasyal/core/rules/orderStatus';
+import { formatCode } from '@pasyal/core/rules/text';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { BrandLogo } from '../../components/BrandLogo';
 import { formatLineName } from '../../components/formatLineName';
 import { LineImage } from '../../components/LineImage';
@@ -16,6 +17,7 @@ import { ListRow } from '../../design-system/components/ListRow';
 import { QrCode } from '../../design-system/components/QrCode';
 import { Column, Row } from '../../design-system/components/Stack';
 import { Text } from '../../design-system/components/Text';
+import { spacing } from '../../design-system/tokens/layout';
 import { CancelOrderButton } from './CancelOrderButton';
 import { RefundNotices } from './RefundNotices';
 import { StatusTimeline } from './StatusTimeline';
@@ -24,33 +26,42 @@ function getSubtitle({ store, reason, pickupCode, status }: SubOrder): string {
   if (reason) return STATUS_REASON_LABELS[reason];
   if (!pickupCode) return status === 'pending' ? 'Waiting for the store' : store.location;
   const isAlwaysOpen = store.openTime === store.closeTime;
-  return `${store.location} · ${isAlwaysOpen ? 'open 24 hours' : `until ${formatLocalTime(store.closeTime)}`}`;
+  return `${store.location} · ${isAlwaysOpen ? '24 hours' : `until ${formatLocalTime(store.closeTime)}`}`;
 }
 
-function OrderLineRow({ line }: { line: OrderLine }): ReactNode {
+function OrderLineRow({ line, isVoided }: { line: OrderLine; isVoided: boolean }): ReactNode {
   return (
     <Row gap="md">
       <LineImage url={line.imageUrl} size={40} />
-      <Column fill>
-        <Text variant="small">{`${line.qty} × ${formatLineName(line)}`}</Text>
-        {line.note !== '' && (
-          <Text variant="caption" color="tertiary">
-            {line.note}
+      <Row fill wrap style={styles.lineContent}>
+        <Column style={styles.lineText}>
+          <Text variant="small">{`${line.qty} × ${formatLineName(line)}`}</Text>
+          {line.note !== '' && (
+            <Text variant="caption" color="tertiary">
+              {line.note}
+            </Text>
+          )}
+        </Column>
+        {line.outOfStock && !isVoided ? (
+          <Badge tone="error" label="Out of stock" />
+        ) : (
+          <Text
+            variant="amount"
+            color={isVoided ? 'tertiary' : 'primary'}
+            style={isVoided && styles.voidedAmount}
+          >
+            {formatPesos(line.unitPriceCentavos * line.qty)}
           </Text>
         )}
-      </Column>
-      {line.outOfStock ? (
-        <Badge tone="error" label="Out of stock" />
-      ) : (
-        <Text variant="amount">{formatPesos(line.unitPriceCentavos * line.qty)}</Text>
-      )}
+      </Row>
     </Row>
   );
 }
 
 export function SubOrderCard({ order, subOrder }: { order: Order; subOrder: SubOrder }): ReactNode {
   const { store, pickupCode, status } = subOrder;
-  const hasOtherParts = order.subOrders.some(
+  const isVoided = isVoidedStatus(status);
+  const hasOtherSubOrders = order.subOrders.some(
     other => other !== subOrder && !isVoidedStatus(other.status),
   );
 
@@ -75,15 +86,22 @@ export function SubOrderCard({ order, subOrder }: { order: Order; subOrder: SubO
           <Divider />
         </>
       )}
-      {!isVoidedStatus(subOrder.status) && <StatusTimeline order={order} subOrder={subOrder} />}
+      {!isVoided && <StatusTimeline order={order} subOrder={subOrder} />}
       <Divider />
       {subOrder.lines.map(line => (
-        <OrderLineRow key={line.id} line={line} />
+        <OrderLineRow key={line.id} line={line} isVoided={isVoided} />
       ))}
       <RefundNotices order={order} subOrderId={subOrder.id} />
-      {subOrder.canCancel && hasOtherParts && (
+      {subOrder.canCancel && hasOtherSubOrders && (
         <CancelOrderButton order={order} subOrder={subOrder} />
       )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  lineContent: { gap: 0, columnGap: spacing.md },
+  // With less room than flexBasis, the amount wraps below the text.
+  lineText: { flexGrow: 1, flexBasis: '55%' },
+  voidedAmount: { textDecorationLine: 'line-through' },
+});

@@ -1,8 +1,15 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { pressButton, pressControl } from '../../../test/actions';
 import { server, useAppServer } from '../../../test/appServer';
-import { renderSignedInApp } from '../../../test/renderApp';
-import { addCartItem, createShopper, openOrder, orderCart } from '../../../test/shopping';
+import { createTestServices, renderSignedInApp } from '../../../test/renderApp';
+import {
+  addCartItem,
+  createShopper,
+  openOrder,
+  orderCart,
+  waitUntilCached,
+} from '../../../test/shopping';
 
 useAppServer();
 
@@ -63,8 +70,10 @@ it('lowers the cash due when one sub-order is cancelled', async () => {
 
 it('says that the stores accepted before the cancellation', async () => {
   const { shopper, order } = await createTwoStoreOrder();
-  const services = await openOrder(shopper, order);
+  const services = createTestServices();
   services.pushChannel.isForwarding = false;
+  await openOrder(shopper, order, services);
+  await waitUntilCached(services, 'getOrder');
   await pressButton('Cancel order');
   await server.advanceOrder(order.id, 'accepted');
 
@@ -94,6 +103,28 @@ it('itemizes the order on its receipt', async () => {
   await pressButton('Receipt');
 
   expect(await screen.findByLabelText('2 × Sisig: ₱200.00')).toBeOnTheScreen();
+});
+
+it('does not mark the receipt of a cancelled cash order as unpaid', async () => {
+  const { shopper, order } = await createTwoStoreOrder({
+    paymentMethod: 'cod',
+    status: 'cancelled',
+  });
+
+  await renderSignedInApp({ user: shopper, link: `orders/${order.id}/receipt` });
+
+  expect(await screen.findByLabelText('Not charged: −₱379.00')).toBeOnTheScreen();
+  expect(screen.queryByText('Unpaid')).toBeNull();
+});
+
+it('dials the rider of an order that is on the way', async () => {
+  const { shopper, order } = await createTwoStoreOrder({ status: 'out_for_delivery' });
+  jest.mocked(Linking.openURL).mockResolvedValue();
+  await openOrder(shopper, order);
+
+  await pressButton('Call Jun Dela Cruz');
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith('tel:+639175550300');
 });
 
 it('fills the cart with Order again', async () => {

@@ -7,17 +7,19 @@ import { useState, type ReactNode } from 'react';
 import type { ScrollHandler } from '../../components/CoverScreen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { StoreBlockerNotice } from '../../components/StoreBlockerNotice';
-import { useCartLine } from '../../components/useCartLine';
-import { Notice } from '../../design-system/components/Notice';
-import { Column } from '../../design-system/components/Stack';
+import { Icon } from '../../design-system/components/Icon';
+import { Column, Row } from '../../design-system/components/Stack';
+import { Text } from '../../design-system/components/Text';
 import { TextField } from '../../design-system/components/TextField';
 import { createThemedStyles } from '../../design-system/theme';
 import { radius, spacing } from '../../design-system/tokens/layout';
-import { useMall } from '../../store/hooks';
+import { selectCartLine } from '../../store/cartLines';
+import { useAppSelector, useMall } from '../../store/hooks';
 import { ProductDetails } from './ProductDetails';
 import { ProductGallery } from './ProductGallery';
 import { ProductOverview } from './ProductOverview';
 import { PurchaseBar } from './PurchaseBar';
+import { useCartLine } from './useCartLine';
 import { VariantSelector } from './VariantSelector';
 
 interface ProductContentProps {
@@ -41,7 +43,10 @@ function getCurrentVariant(
 
 export function ProductContent({ product, onScroll, onRefresh }: ProductContentProps): ReactNode {
   const styles = useStyles();
-  const [selectedVariantId, setSelectedVariantId] = useState<string>();
+  const cartVariantId = useAppSelector(
+    state => product.variants.find(({ id }) => selectCartLine(state, id))?.id,
+  );
+  const [selectedVariantId, setSelectedVariantId] = useState(cartVariantId);
   const [editedNote, setEditedNote] = useState<string>();
   const variant = getCurrentVariant(product, selectedVariantId);
   const blocker = getPurchaseBlocker({ ...product, stock: variant.stock }, useMall().id);
@@ -68,7 +73,14 @@ export function ProductContent({ product, onScroll, onRefresh }: ProductContentP
             />
           )}
           {product.perk ? (
-            <Notice tone="warning" icon={Gift} title="Gadget Zone perk" message={product.perk} />
+            <Row>
+              <Icon icon={Gift} color="warning" />
+              <Column fill>
+                <Text variant="small" color="secondary">
+                  <Text variant="label">Gadget Zone perk:</Text> {product.perk}
+                </Text>
+              </Column>
+            </Row>
           ) : null}
           {!blocker && (
             <TextField

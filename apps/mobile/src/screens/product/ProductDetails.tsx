@@ -1,7 +1,7 @@
 import type { ProductDetail, ProductVariant } from '@pasyal/core/contracts/catalog';
-import { formatPrice } from '@pasyal/core/rules/money';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatInstallmentTerms, formatMonthlyPrice } from '../../components/installmentText';
 import { ProductCard } from '../../components/ProductCard';
 import { StoreCard } from '../../components/StoreCard';
 import { AmountRow } from '../../design-system/components/AmountRow';
@@ -29,11 +29,11 @@ export function ProductDetails({ product, variant }: ProductDetailsProps): React
         <>
           <SectionHeader title="Monthly plans" />
           <Card>
-            {variant.installments.map(({ months, interestPct, monthlyCentavos }, index) => (
+            {variant.installments.map((plan, index) => (
               <AmountRow
                 key={index}
-                label={`${months} months at ${interestPct}%`}
-                value={`${formatPrice(monthlyCentavos)}/month`}
+                label={formatInstallmentTerms(plan)}
+                value={formatMonthlyPrice(plan.monthlyCentavos)}
               />
             ))}
           </Card>

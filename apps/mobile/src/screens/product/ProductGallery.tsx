@@ -4,7 +4,6 @@ import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { CATEGORIES } from '../../components/categories';
 import { isSlideAtRest, PageCarousel } from '../../components/PageCarousel';
-import { RemoteImage } from '../../components/RemoteImage';
 import { useCoverInset } from '../../components/Screen';
 import { Scrim } from '../../components/Scrim';
 import { Badge } from '../../design-system/components/Badge';
@@ -12,12 +11,14 @@ import { Illustration } from '../../design-system/components/Illustration';
 import { Column } from '../../design-system/components/Stack';
 import { Text } from '../../design-system/components/Text';
 import { useColors } from '../../design-system/theme';
-import { palette } from '../../design-system/tokens/colors';
+import { colorsByScheme, palette } from '../../design-system/tokens/colors';
 import { radius, spacing } from '../../design-system/tokens/layout';
 import { ProductPhoto } from './ProductPhoto';
+import { useAspectRatio } from './useAspectRatio';
 
 /** Below the status bar, including the part that the product's panel overlaps. */
 export const GALLERY_HEIGHT = 312;
+const MAX_CROPPED_ASPECT_RATIO = 1.25;
 
 interface SlideProps {
   url: string;
@@ -25,12 +26,14 @@ interface SlideProps {
   onPress: () => void;
 }
 
-/** A blurred copy fills the space beside a portrait or landscape photo, which is never cropped. */
+/** A photo that is nearly square fills the slide. A portrait or landscape one is never cropped. */
 function Slide({ url, label, onPress }: SlideProps): ReactNode {
+  const aspectRatio = useAspectRatio(url);
+  const isCropped = Math.max(aspectRatio, 1 / aspectRatio) <= MAX_CROPPED_ASPECT_RATIO;
+
   return (
     <Pressable role="button" aria-label={label} onPress={onPress} style={styles.slide}>
-      <RemoteImage url={url} blurRadius={20} style={[StyleSheet.absoluteFill, styles.backdrop]} />
-      <ProductPhoto url={url} />
+      <ProductPhoto url={url} resizeMode={isCropped ? 'cover' : 'contain'} />
     </Pressable>
   );
 }
@@ -38,7 +41,8 @@ function Slide({ url, label, onPress }: SlideProps): ReactNode {
 export function ProductGallery({ product }: { product: ProductDetail }): ReactNode {
   const navigation = useNavigation();
   const coverInset = useCoverInset();
-  const backgroundColor = useColors().tint[CATEGORIES[product.category].tint];
+  const { tint } = CATEGORIES[product.category];
+  const backgroundColor = useColors().tint[tint];
   const [currentIndex, setCurrentIndex] = useState(0);
   const height = coverInset + GALLERY_HEIGHT;
   const imageCount = product.imageUrls.length;
@@ -53,8 +57,9 @@ export function ProductGallery({ product }: { product: ProductDetail }): ReactNo
       </Column>
     );
   }
+  // The status bar is dark over a photo in both themes, so the space beside the photo stays light.
   return (
-    <View style={{ backgroundColor }}>
+    <View style={{ backgroundColor: colorsByScheme.light.tint[tint] }}>
       <PageCarousel
         data={product.imageUrls}
         renderItem={({ item, index, relativeProgress }) => (
@@ -84,8 +89,7 @@ export function ProductGallery({ product }: { product: ProductDetail }): ReactNo
 }
 
 const styles = StyleSheet.create({
-  slide: { flex: 1, overflow: 'hidden' },
-  backdrop: { transform: [{ scale: 1.15 }] },
+  slide: { flex: 1 },
   placeholder: { opacity: 0.6 },
   counter: { position: 'absolute', right: spacing.gutter, bottom: radius.banner + spacing.md },
 });

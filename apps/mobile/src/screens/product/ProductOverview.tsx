@@ -1,11 +1,11 @@
 import type { ProductDetail, ProductVariant } from '@pasyal/core/contracts/catalog';
 import { formatSaleDiscount } from '@pasyal/core/rules/catalogLabels';
-import { formatPrice } from '@pasyal/core/rules/money';
 import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
+import { formatInstallmentTerms, formatMonthlyPrice } from '../../components/installmentText';
 import { Price } from '../../components/Price';
 import { Badge } from '../../design-system/components/Badge';
 import { LinkButton } from '../../design-system/components/LinkButton';
@@ -28,7 +28,11 @@ function PricePanel({ variant }: { variant: ProductVariant }): ReactNode {
   return (
     <Column style={styles.pricePanel}>
       <Row wrap justify="space-between">
-        <Price item={variant} isLarge />
+        <Price
+          isLarge
+          currentCentavos={variant.salePriceCentavos ?? variant.priceCentavos}
+          regularCentavos={variant.priceCentavos}
+        />
         {variant.salePriceCentavos !== null && (
           <Badge
             tone="gold"
@@ -39,11 +43,10 @@ function PricePanel({ variant }: { variant: ProductVariant }): ReactNode {
       {installment && (
         <Text variant="caption" color="secondary">
           or{' '}
-          <Text
-            variant="captionBold"
-            color="accent"
-          >{`${formatPrice(installment.monthlyCentavos)}/month`}</Text>
-          {` for ${installment.months} months at ${installment.interestPct}%`}
+          <Text variant="captionBold" color="accent">
+            {formatMonthlyPrice(installment.monthlyCentavos)}
+          </Text>
+          {` for ${formatInstallmentTerms(installment)}`}
         </Text>
       )}
     </Column>

@@ -8,14 +8,15 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { SubmitButton } from '../../components/SubmitButton';
-import type { useCartLine } from '../../components/useCartLine';
 import { BottomBar } from '../../design-system/components/BottomBar';
 import { Button } from '../../design-system/components/Button';
 import { Icon } from '../../design-system/components/Icon';
 import { Row } from '../../design-system/components/Stack';
 import { Stepper } from '../../design-system/components/Stepper';
 import { Text } from '../../design-system/components/Text';
+import { useAnnouncement } from '../../design-system/useAnnouncement';
 import { useIsOffline } from '../../store/hooks';
+import type { CartLineEditor } from './useCartLine';
 
 const BLOCKER_MESSAGES: Record<PurchaseBlocker, string> = {
   soldOut: 'This item is sold out.',
@@ -29,7 +30,7 @@ interface PurchaseBarProps {
   blocker: PurchaseBlocker | undefined;
   variant: ProductVariant;
   note: string;
-  cartLine: ReturnType<typeof useCartLine>;
+  cartLine: CartLineEditor;
 }
 
 export function PurchaseBar({
@@ -46,6 +47,8 @@ export function PurchaseBar({
   const qty = Math.min(editedQty ?? line?.qty ?? 1, maxQty);
   const total = formatPrice((variant.salePriceCentavos ?? variant.priceCentavos) * qty);
   const isSaved = line?.qty === qty && line.note === note.trim();
+  const cartStatus = line && `${line.qty} in your cart`;
+  useAnnouncement(cartStatus);
 
   function saveToCart(): Promise<unknown> {
     Keyboard.dismiss();
@@ -65,14 +68,12 @@ export function PurchaseBar({
   }
   return (
     <BottomBar>
-      {line && (
+      {cartStatus && (
         <Row gap="xs" justify="center">
           <Icon icon={CircleCheck} color="success" size={16} />
-          <Text
-            variant="captionBold"
-            color="success"
-            aria-live="polite"
-          >{`${line.qty} in your cart`}</Text>
+          <Text variant="captionBold" color="success">
+            {cartStatus}
+          </Text>
         </Row>
       )}
       <Row align="stretch">

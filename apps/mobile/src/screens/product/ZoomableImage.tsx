@@ -1,11 +1,10 @@
-import { getThumbnailUrl } from '@pasyal/core/contracts/media';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { useServices } from '../../services/Services';
 import { ProductPhoto } from './ProductPhoto';
+import { useAspectRatio } from './useAspectRatio';
 import { clampTransform, IDENTITY_TRANSFORM, scaleTransform, type Size } from './zoomTransform';
 
 const DOUBLE_TAP_SCALE = 2.5;
@@ -16,20 +15,6 @@ interface ZoomableImageProps {
   /** The image pans only while this is true, and zooms out when it turns false. */
   isZoomed: boolean;
   onZoomChange: (isZoomed: boolean) => void;
-}
-
-/** Returns 1 until the size is known, and when the image cannot be loaded. */
-function useAspectRatio(url: string): number {
-  const { apiUrl } = useServices();
-  const [aspectRatio, setAspectRatio] = useState(1);
-  useEffect(() => {
-    Image.getSize(
-      apiUrl + getThumbnailUrl(url),
-      (width, height) => setAspectRatio(width / height),
-      () => setAspectRatio(1),
-    );
-  }, [apiUrl, url]);
-  return aspectRatio;
 }
 
 export function ZoomableImage({
@@ -94,7 +79,7 @@ export function ZoomableImage({
         style={styles.viewport}
       >
         <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
-          <ProductPhoto url={url} />
+          <ProductPhoto url={url} resizeMode="contain" />
         </Animated.View>
       </View>
     </GestureDetector>

@@ -13,10 +13,12 @@ interface PromoCatalogProps {
   promo: PromoDetail;
   mallId: string;
   onScroll: ScrollHandler;
+  /** Refetches `promo` on pull to refresh. */
+  onRefresh: () => unknown;
 }
 
 /** A promo above its stores and products. A promo without brands lists the mall's sale products. */
-export function PromoCatalog({ promo, mallId, onScroll }: PromoCatalogProps): ReactNode {
+export function PromoCatalog({ promo, mallId, onScroll, onRefresh }: PromoCatalogProps): ReactNode {
   const brandRequest = { mallId, promoId: promo.id };
   const storesQuery = useListStoresInfiniteQuery(brandRequest, { skip: !promo.hasBrands });
   const productsQuery = useListProductsInfiniteQuery(
@@ -46,6 +48,13 @@ export function PromoCatalog({ promo, mallId, onScroll }: PromoCatalogProps): Re
           />
         }
         onScroll={onScroll}
+        onRefresh={() =>
+          Promise.all([
+            onRefresh(),
+            productsQuery.refetch(),
+            promo.hasBrands && storesQuery.refetch(),
+          ])
+        }
       />
       <CartBar />
     </>

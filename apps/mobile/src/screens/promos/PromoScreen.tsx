@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useGetPromoQuery } from '../../api/promos';
 import { CoverHeaderSkeleton } from '../../components/CoverHeader';
 import { CoverScreen, type ScrollHandler } from '../../components/CoverScreen';
+import { ProductGridSkeleton } from '../../components/ProductList';
 import { QueryView } from '../../components/QueryView';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { BottomBar } from '../../design-system/components/BottomBar';
@@ -20,7 +21,8 @@ function PromoSkeleton(): ReactNode {
     <>
       <CoverHeaderSkeleton cardHeight={148} />
       <SkeletonBlock height={14} count={3} />
-      <SkeletonBlock height={110} count={3} />
+      <SkeletonBlock height={110} />
+      <ProductGridSkeleton />
     </>
   );
 }
@@ -33,8 +35,16 @@ export function PromoScreen({ navigation, route }: ScreenProps<'Promo'>): ReactN
 
   function renderPromo(promo: PromoDetail, onScroll: ScrollHandler): ReactNode {
     const hasCatalog = (promo.hasBrands || promo.kind !== 'news') && !hasPeriodEnded(promo, now);
-    if (hasCatalog)
-      return <PromoCatalog promo={promo} mallId={promo.mallId ?? mallId} onScroll={onScroll} />;
+    if (hasCatalog) {
+      return (
+        <PromoCatalog
+          promo={promo}
+          mallId={promo.mallId ?? mallId}
+          onScroll={onScroll}
+          onRefresh={query.refetch}
+        />
+      );
+    }
     return (
       <>
         <ScreenScrollView onScroll={onScroll} onRefresh={query.refetch}>

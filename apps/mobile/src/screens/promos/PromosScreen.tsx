@@ -2,6 +2,7 @@ import type { PromoKind } from '@pasyal/core/contracts/enums';
 import type { PromoSummary } from '@pasyal/core/contracts/promos';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useListPromosInfiniteQuery } from '../../api/promos';
+import { CardSkeleton } from '../../components/CardSkeleton';
 import { Header } from '../../components/Header';
 import { MallFilterChip } from '../../components/MallFilterChip';
 import { PagedList } from '../../components/PagedList';
@@ -9,7 +10,6 @@ import { PromoCard } from '../../components/PromoCard';
 import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../design-system/components/EmptyState';
 import { SegmentedControl } from '../../design-system/components/SegmentedControl';
-import { SkeletonBlock } from '../../design-system/components/Skeleton';
 import { Column, Row } from '../../design-system/components/Stack';
 import { useMall } from '../../store/hooks';
 
@@ -55,7 +55,7 @@ export function PromosScreen(): ReactNode {
         query={query}
         resetKey={`${mall.id}:${kind}`}
         renderItem={renderPromo}
-        skeleton={<SkeletonBlock height={110} count={6} />}
+        skeleton={<CardSkeleton height={110} imageSize={88} count={6} />}
         emptyState={
           <EmptyState
             illustration="megaphone"

@@ -14,6 +14,7 @@ import { Chip } from '../../design-system/components/Chip';
 import { Sheet } from '../../design-system/components/Sheet';
 import { Column, Row } from '../../design-system/components/Stack';
 import { Text } from '../../design-system/components/Text';
+import { spacing } from '../../design-system/tokens/layout';
 
 export interface SearchFilters extends ProductFilters {
   category?: StoreCategory;
@@ -98,4 +99,7 @@ export function SearchFilterSheet({
   );
 }
 
-const styles = StyleSheet.create({ chips: { rowGap: 0 }, confirmButton: { flex: 1 } });
+const styles = StyleSheet.create({
+  chips: { gap: 0, columnGap: spacing.sm },
+  confirmButton: { flex: 1 },
+});

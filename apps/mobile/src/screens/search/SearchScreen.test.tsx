@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { setImmediate } from 'node:timers/promises';
 import { fillField, pressButton, pressControl } from '../../../test/actions';
 import { server, useAppServer } from '../../../test/appServer';
 import { deferResponses, recordRequestPaths } from '../../../test/interceptRequests';
@@ -13,8 +14,9 @@ async function openSearch() {
   await server.createProduct(store, { name: 'Chicken inasal' });
   await server.createProduct(store, { name: 'Ube cake', variant: { salePriceCentavos: 8_000 } });
   const user = await server.createUser({ preferredMallId: store.mallId });
-  await renderSignedInApp({ user, link: 'search' });
+  const services = await renderSignedInApp({ user, link: 'search' });
   await screen.findByText('Browse by category');
+  return services;
 }
 
 it('sends one request for a word typed without a pause', async () => {
@@ -39,8 +41,8 @@ it('ignores a slow response to an earlier query', async () => {
   await act(async () => {
     slowSearch.releaseResponses();
     // The store notifies its subscribers of a response in the next animation frame.
-    await new Promise(setImmediate);
-    await new Promise(requestAnimationFrame);
+    await new Promise(resolve => setImmediate(resolve));
+    await new Promise(resolve => requestAnimationFrame(resolve));
   });
 
   expect(screen.queryByText('Chicken inasal')).toBeNull();
@@ -128,4 +130,15 @@ it('offers the query of an opened result as a recent search', async () => {
   await pressButton('Clear search');
 
   expect(await screen.findByRole('button', { name: 'ube' })).toBeOnTheScreen();
+});
+
+it('runs a query typed offline when the connection returns', async () => {
+  const services = await openSearch();
+  services.network.setConnected(false);
+  await fillField(FIELD_LABEL, 'ube');
+  await screen.findByText('Search needs a connection');
+
+  services.network.setConnected(true);
+
+  expect(await screen.findByText('Ube cake')).toBeOnTheScreen();
 });

@@ -94,16 +94,14 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
         </Column>
       </HeaderFrame>
       {hasCriteria ? (
-        <>
-          <SearchResults
-            request={{ query, ...filters, ...(storeId ? { storeId } : { mallId: mall.id }) }}
-            emptyState={emptyState}
-          />
-          <CartBar />
-        </>
+        <SearchResults
+          request={{ query, ...filters, ...(storeId ? { storeId } : { mallId: mall.id }) }}
+          emptyState={emptyState}
+        />
       ) : (
         <SearchSuggestions onSelectQuery={submitQuery} />
       )}
+      <CartBar />
       <SearchFilterSheet
         isOpen={isSheetOpen}
         filters={filters}

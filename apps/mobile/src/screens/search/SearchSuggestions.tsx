@@ -45,7 +45,7 @@ export function SearchSuggestions({
   const recentQueries = useAppSelector(state => state.search.recentQueries);
 
   return (
-    <ScreenScrollView>
+    <ScreenScrollView hasFloatingBar keyboardDismissMode="on-drag">
       {recentQueries.length > 0 && (
         <>
           <SectionHeader
@@ -83,7 +83,7 @@ export function SearchSuggestions({
 }
 
 const styles = StyleSheet.create({
-  chips: { rowGap: 0, marginVertical: -spacing.xs },
+  chips: { gap: 0, columnGap: spacing.sm, marginVertical: -spacing.xs },
   tile: {
     flexGrow: 1,
     flexBasis: '40%',

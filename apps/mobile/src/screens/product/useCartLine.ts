@@ -1,11 +1,11 @@
 import type { CartLine } from '@pasyal/core/contracts/carts';
 import type { ReactNode } from 'react';
-import { useGetCartQuery, useSetCartLineMutation } from '../api/carts';
-import { selectCartLine } from '../store/cartLines';
-import { useAppSelector } from '../store/hooks';
-import { useCartReplacement } from './useCartReplacement';
+import { useGetCartQuery, useSetCartLineMutation } from '../../api/carts';
+import { useCartReplacement } from '../../components/useCartReplacement';
+import { selectCartLine } from '../../store/cartLines';
+import { useAppSelector } from '../../store/hooks';
 
-interface CartLineEditor {
+export interface CartLineEditor {
   /** The saved line, if the variant is in the cart. */
   line: CartLine | undefined;
   /** Calls `onSaved` on success and shows a failure itself. A `qty` of 0 removes the line. */
