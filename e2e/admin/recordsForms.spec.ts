@@ -84,7 +84,10 @@ test('replaces stock that changed meanwhile only on a second save', async ({ adm
 test('adds a variant', async ({ admin }) => {
   await admin.fillFields({ 'Variant name': 'Solo' });
   await admin.clickButton('Add variant');
-  await admin.page.keyboard.type('Family\tFAMILY\t450\t\t5');
+  for (const text of ['Family', 'FAMILY', '450', '', '5']) {
+    await admin.page.keyboard.type(text);
+    await admin.page.keyboard.press('Tab');
+  }
 
   await saveChanges(admin);
 
@@ -105,13 +108,11 @@ test('saves a plan that was found by searching', async ({ admin, server }) => {
 });
 
 test('names the accepted formats for a file that is not an image', async ({ admin }) => {
-  await admin.page
-    .locator('input[type="file"]')
-    .setInputFiles({
-      name: 'menu.png',
-      mimeType: 'image/png',
-      buffer: Buffer.from('not an image'),
-    });
+  await admin.page.locator('input[type="file"]').setInputFiles({
+    name: 'menu.png',
+    mimeType: 'image/png',
+    buffer: Buffer.from('not an image'),
+  });
 
   await expect(admin.page.getByText('Use a JPEG, PNG or WebP image.')).toBeVisible();
 });

@@ -25,7 +25,6 @@ function SalesChart({ days }: { days: DailySales[] }): ReactElement {
   const todayIndex = days.length - 1;
   return (
     <BarChart
-      title="Net sales by day"
       height={262}
       margin={{ top: 8, right: 0, bottom: 0, left: 0 }}
       borderRadius={8}
@@ -33,6 +32,7 @@ function SalesChart({ days }: { days: DailySales[] }): ReactElement {
       skipAnimation
       series={[
         {
+          label: 'Net sales',
           data: days.map(day => day.netSalesCentavos),
           colorGetter: ({ dataIndex }) =>
             dataIndex === todayIndex ? colors.gold : colors.brightBlue,

@@ -77,10 +77,10 @@ export async function getDispatchQueues(
     matchFilter(orders.mallId, mallId),
     matchOrderSearch(db, q),
   );
-  return {
-    now: clock.now().toISOString(),
-    preparing: await getQueue(db, filter, ['pending', 'accepted']),
-    ready: await getQueue(db, filter, ['ready']),
-    dispatched: await getQueue(db, filter, ['out_for_delivery']),
-  };
+  const [preparing, ready, dispatched] = await Promise.all([
+    getQueue(db, filter, ['pending', 'accepted']),
+    getQueue(db, filter, ['ready']),
+    getQueue(db, filter, ['out_for_delivery']),
+  ]);
+  return { now: clock.now().toISOString(), preparing, ready, dispatched };
 }

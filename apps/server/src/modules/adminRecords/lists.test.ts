@@ -64,6 +64,19 @@ describe('products', () => {
     expect(await listNames('products', { q: 'kl-001' })).toEqual(['Adobo']);
   });
 
+  it.each([
+    ['ado CHICK', ['Chicken adobo']],
+    ['pina', ['Piña juice']],
+    ['(adobo) & !', ['Chicken adobo', 'Pork adobo']],
+    [':*', []],
+  ])('for q %j, finds %j', async (q, expectedNames) => {
+    const store = await createStore();
+    for (const name of ['Chicken adobo', 'Piña juice', 'Pork adobo'])
+      await createProduct(store, { name });
+
+    expect(await listNames('products', { q })).toEqual(expectedNames);
+  });
+
   it('finds the product of a hidden store', async () => {
     await createProduct(await createStore({ active: false }), { name: 'Adobo' });
 

@@ -12,7 +12,7 @@ import {
   type SQLWrapper,
 } from 'drizzle-orm';
 import { matchFilter } from '../../db/adminLists';
-import type { Queryable } from '../../db/database';
+import { runTransaction, type Database, type Queryable } from '../../db/database';
 import { brands, stores } from '../../db/schema/catalog';
 import { malls } from '../../db/schema/malls';
 import { orderLines, orders, subOrders } from '../../db/schema/orders';
@@ -128,7 +128,7 @@ function listFeeSales(db: Queryable, condition: SQL | undefined): Promise<StoreS
 
 /** Returns a row for each store with orders and, without `storeId`, one for each mall's fees. */
 export async function listStoreSales(
-  db: Queryable,
+  db: Database,
   { mallId, storeId, ...period }: StoreReportRequest,
 ): Promise<StoreSales[]> {
   const condition = and(
@@ -137,5 +137,9 @@ export async function listStoreSales(
     matchFilter(orders.mallId, mallId ?? undefined),
   );
   if (storeId) return listLineSales(db, and(condition, eq(subOrders.storeId, storeId)));
-  return [...(await listLineSales(db, condition)), ...(await listFeeSales(db, condition))];
+  return runTransaction(db, async tx => {
+    // One snapshot, so that an order is in both parts or in neither.
+    await tx.execute(sql`set transaction isolation level repeatable read`);
+    return [...(await listLineSales(tx, condition)), ...(await listFeeSales(tx, condition))];
+  });
 }

@@ -1,6 +1,6 @@
 import { getStoreReportFileName } from '@pasyal/core/contracts/admin/reports';
 import type { Response } from 'express';
-import type { Queryable } from '../../db/database';
+import type { Database } from '../../db/database';
 import { sendCsv, type CsvRow } from '../csv/sendCsv';
 import {
   listStoreSales,
@@ -33,7 +33,7 @@ function formatRow(sales: StoreSales): CsvRow {
 
 /** Sends the report as CSV, with amounts in pesos. */
 export async function sendStoreReport(
-  db: Queryable,
+  db: Database,
   request: StoreReportRequest,
   response: Response,
 ): Promise<void> {
