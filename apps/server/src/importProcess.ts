@@ -4,7 +4,7 @@ import { processImport } from './modules/imports/processImport';
 
 // The entry point of the child process that modules/imports/jobs.ts starts for one import.
 
-/** One connection for the import's transaction, and one to report progress meanwhile. */
+/** The import's transaction and its progress reports, or later two concurrent batches. */
 const POOL_SIZE = 2;
 
 const { DATABASE_URL = '', IMPORT_ID = '' } = process.env;

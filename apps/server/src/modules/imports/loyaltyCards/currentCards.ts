@@ -15,8 +15,8 @@ export const cardVersion = buildVersion(
   holderName,
   holderPhone,
   holderEmail,
-  sql`(select count(*) from ${loyaltyEntries}
-    where ${eq(loyaltyEntries.cardId, id)} and ${loyaltyEntries.subOrderId} is null)`,
+  sql`(select count(*) filter (where ${loyaltyEntries.subOrderId} is null)
+    from ${loyaltyEntries} where ${eq(loyaltyEntries.cardId, id)})`,
 );
 
 /** Returns up to BATCH_SIZE cards. */
