@@ -19,7 +19,9 @@ import {
   createLine,
   createOrderingFixture,
 } from '../../../test/orderFixtures';
+import { sendSimultaneously } from '../../../test/sendSimultaneously';
 import { useTestServer } from '../../../test/useTestServer';
+import { cartLines } from '../../db/schema/carts';
 
 useTestServer();
 
@@ -136,7 +138,10 @@ describe('setCartLine', () => {
     await fillCart({ userId, lines: await createLines(storeA, 99) });
     const lines = await createLines(storeA, 5);
 
-    const responses = await Promise.all(lines.map(line => setLine(client, line)));
+    const responses = await sendSimultaneously(
+      cartLines,
+      lines.map(line => setLine(client, line)),
+    );
 
     expect(responses.map(response => response.status).sort()).toEqual([200, 409, 409, 409, 409]);
   });
@@ -145,7 +150,10 @@ describe('setCartLine', () => {
     const { client, storeA } = await createOrderingFixture();
     const lines = await createLines(storeA, 5);
 
-    await Promise.all(lines.map(line => setLine(client, line)));
+    await sendSimultaneously(
+      cartLines,
+      lines.map(line => setLine(client, line)),
+    );
 
     expect((await client.get('/cart')).body.itemCount).toBe(5);
   });

@@ -7,6 +7,7 @@ import {
   updateStore,
 } from '../../../test/helpers/catalog';
 import { advanceClock } from '../../../test/helpers/controls';
+import { sendSimultaneously } from '../../../test/sendSimultaneously';
 import { getTestContext } from '../../../test/testServer';
 import { useTestServer } from '../../../test/useTestServer';
 import { products, variants, type StoreRow } from '../../db/schema/catalog';
@@ -105,7 +106,10 @@ it('stops at 500 favorites under simultaneous additions', async () => {
   await createFavorites(499);
   const newProducts = await Promise.all(Array.from({ length: 5 }, () => createProduct(store)));
 
-  await Promise.all(newProducts.map(product => client.put(`/favorites/${product.id}`)));
+  await sendSimultaneously(
+    favorites,
+    newProducts.map(product => client.put(`/favorites/${product.id}`)),
+  );
 
   expect((await client.get('/favorites/ids')).body).toHaveLength(500);
 });
