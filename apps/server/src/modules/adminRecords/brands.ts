@@ -1,7 +1,7 @@
 import { adminBrandEndpoints, type AdminBrand } from '@pasyal/core/contracts/admin/brands';
 import type { List } from '@pasyal/core/contracts/admin/lists';
 import type { RecordId } from '@pasyal/core/contracts/admin/records';
-import { and, arrayContains, count, eq, getTableColumns, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, arrayContains, eq, getTableColumns, isNull, sql, type SQL } from 'drizzle-orm';
 import { matchWords, selectList, type RowQuery } from '../../db/adminLists';
 import type { Queryable } from '../../db/database';
 import { brands, stores } from '../../db/schema/catalog';

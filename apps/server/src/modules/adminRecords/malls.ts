@@ -1,7 +1,7 @@
 import type { List } from '@pasyal/core/contracts/admin/lists';
 import { adminMallEndpoints, type AdminMall } from '@pasyal/core/contracts/admin/malls';
 import type { RecordId } from '@pasyal/core/contracts/admin/records';
-import { and, count, eq, getTableColumns, gt, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, isNull, sql, type SQL } from 'drizzle-orm';
 import { matchFilter, matchWords, selectList, type RowQuery } from '../../db/adminLists';
 import type { Queryable } from '../../db/database';
 import { stores } from '../../db/schema/catalog';

@@ -1,4 +1,4 @@
-import { count, eq, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { runTransaction, type Database, type Transaction } from '../../db/database';
 import { users, type UserRow } from '../../db/schema/users';
 import { ApiError } from '../../errors';

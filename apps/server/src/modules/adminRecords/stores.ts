@@ -6,7 +6,7 @@ import {
   type AdminStore,
   type ListedAdminStore,
 } from '@pasyal/core/contracts/admin/stores';
-import { and, count, eq, getTableColumns, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, sql, type SQL } from 'drizzle-orm';
 import { matchFilter, matchWords, selectList, type RowQuery } from '../../db/adminLists';
 import type { Queryable } from '../../db/database';
 import { brandColumns, brands, products, stores, variants } from '../../db/schema/catalog';
