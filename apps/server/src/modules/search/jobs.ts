@@ -16,7 +16,7 @@ async function updatePopularity({ db }: AppContext, now: Date): Promise<void> {
   for (const { mallId } of await db.select({ mallId: malls.id }).from(malls)) {
     await runTransaction(db, async tx => {
       await tx.execute(sql`select pg_advisory_xact_lock(hashtext('updatePopularity'))`);
-      await tx.execute(sql`
+      const { rows: changes } = await tx.execute(sql`
         with sales as (
           select order_lines.product_id, sum(order_lines.qty) as unit_count
           from orders
@@ -27,13 +27,15 @@ async function updatePopularity({ db }: AppContext, now: Date): Promise<void> {
             and sub_orders.status not in ('pending', 'cancelled', 'rejected')
             and not order_lines.out_of_stock
           group by order_lines.product_id
-        ), changes as (
-          select product_id, coalesce(unit_count, 0) as popularity
-          from product_listings left join sales using (product_id)
-          where mall_id = ${mallId} and popularity <> coalesce(unit_count, 0)
         )
+        select product_id as id, coalesce(unit_count, 0) as popularity
+        from product_listings left join sales using (product_id)
+        where mall_id = ${mallId} and popularity <> coalesce(unit_count, 0)`);
+      // In one statement, the planner expects every listing to change, and scans all products.
+      await tx.execute(sql`
         update products set popularity = changes.popularity
-        from changes where products.id = changes.product_id`);
+        from json_to_recordset(${JSON.stringify(changes)}) as changes(id uuid, popularity integer)
+        where products.id = changes.id`);
     });
   }
 }
