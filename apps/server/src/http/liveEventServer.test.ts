@@ -23,7 +23,7 @@ it('sends a shopper only their own events', async () => {
   const socket = await connectClient(shopper);
 
   await publishOrderUpdate(`user:${otherShopper.user.id}`, 'other-order');
-  await publishOrderUpdate('admins', 'other-order');
+  await publishOrderUpdate('user:other-user', 'other-order');
   await publishOrderUpdate(`user:${shopper.user.id}`, 'own-order');
 
   expect(await socket.readEvent()).toEqual({ type: 'orderUpdated', orderId: 'own-order' });

@@ -20,7 +20,6 @@ interface Subscriber {
 }
 
 function getAudiences(user: AuthenticatedUser): Audience[] {
-  if (user.role === 'admin') return [`user:${user.id}`, 'admins'];
   return user.storeId ? [`user:${user.id}`, `store:${user.storeId}`] : [`user:${user.id}`];
 }
 

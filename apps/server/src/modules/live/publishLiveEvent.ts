@@ -4,7 +4,7 @@ import type { Queryable } from '../../db/database';
 
 export const LIVE_EVENT_CHANNEL = 'live_events';
 
-export type Audience = `user:${string}` | `store:${string}` | 'admins';
+export type Audience = `user:${string}` | `store:${string}`;
 
 export interface LiveMessage {
   audiences: Audience[];

@@ -12,16 +12,13 @@ interface OrderMessage {
   detail: string;
 }
 
-/** Refreshes the order for its shopper and the admins, and the queues that hold `changedSubOrders`. */
+/** Refreshes the order for its shopper, and the queues that hold `changedSubOrders`. */
 export async function publishOrderChange(
   tx: Transaction,
   order: OrderRecord,
   changedSubOrders: SubOrderRecord[],
 ): Promise<void> {
-  await publishLiveEvent(tx, [`user:${order.userId}`, 'admins'], {
-    type: 'orderUpdated',
-    orderId: order.id,
-  });
+  await publishLiveEvent(tx, [`user:${order.userId}`], { type: 'orderUpdated', orderId: order.id });
   const storeAudiences = changedSubOrders.map(({ store }) => `store:${store.id}` as const);
   if (storeAudiences.length > 0)
     await publishLiveEvent(tx, storeAudiences, { type: 'queueUpdated' });

@@ -68,7 +68,7 @@ async function recordCompletion(tx: Transaction, refund: RefundRow, now: Date): 
 
   if (orderId) {
     await markOrderRefunded(tx, orderId);
-    await publishLiveEvent(tx, [`user:${userId}`, 'admins'], { type: 'orderUpdated', orderId });
+    await publishLiveEvent(tx, [`user:${userId}`], { type: 'orderUpdated', orderId });
   } else {
     await publishLiveEvent(tx, [`user:${userId}`], { type: 'parkingUpdated' });
   }
