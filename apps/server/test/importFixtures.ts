@@ -1,6 +1,5 @@
 import type { ImportKind } from '@pasyal/core/contracts/admin/imports';
 import { expect } from 'vitest';
-import writeExcelFile from 'write-excel-file/node';
 import { processImport } from '../src/modules/imports/processImport';
 import { createAdminClient } from './clients';
 import { createMall, createStore } from './helpers/catalog';
@@ -8,10 +7,6 @@ import { getTestContext } from './testServer';
 
 /** The lines of a CSV file, or the content of an .xlsx file. */
 type ImportFile = string[] | Buffer;
-
-export function createWorkbook(rows) {
-  return writeExcelFile(rows).toBuffer();
-}
 
 /** Creates the store that a file names with `Bay City,Hurno`. */
 export async function createNamedStore() {

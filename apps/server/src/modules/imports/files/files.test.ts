@@ -1,8 +1,9 @@
 import { zipSync } from 'fflate';
 import { randomBytes } from 'node:crypto';
 import { beforeEach, expect, it } from 'vitest';
+import { createWorkbook } from '../../../../test/createWorkbook';
 import { createMall } from '../../../../test/helpers/catalog';
-import { createImportClient, createWorkbook } from '../../../../test/importFixtures';
+import { createImportClient } from '../../../../test/importFixtures';
 import { useTestServer } from '../../../../test/useTestServer';
 
 useTestServer();
@@ -51,24 +52,21 @@ it('reads the time cells of a workbook', async () => {
 });
 
 it('finds the sheet that has the header', async () => {
-  const workbook = await createWorkbook([
-    { sheet: 'Notes', data: [['Fill in the next sheet']] },
-    { sheet: 'Stores', data: [HEADER.split(','), ROW.split(',')] },
-  ]);
+  const workbook = await createWorkbook(
+    [['Fill in the next sheet']],
+    [HEADER.split(','), ROW.split(',')],
+  );
 
   expect((await client.previewFile(workbook)).createCount).toBe(1);
 });
 
 it('refuses a workbook with rows on several sheets', async () => {
   const data = [HEADER.split(','), ROW.split(',')];
-  const workbook = await createWorkbook([
-    { sheet: 'North', data },
-    { sheet: 'South', data },
-  ]);
+  const workbook = await createWorkbook(data, data);
 
   const { errors } = await client.previewFile(workbook);
 
-  expect(errors[0].message).toContain('Several sheets have these columns: North, South');
+  expect(errors[0].message).toContain('Several sheets have these columns: Sheet1, Sheet2');
 });
 
 it('numbers rows as a spreadsheet does', async () => {

@@ -1,6 +1,7 @@
 import { beforeEach, expect, it } from 'vitest';
+import { createWorkbook } from '../../../../test/createWorkbook';
 import { createLoyaltyCard, createLoyaltyEntry } from '../../../../test/helpers/loyalty';
-import { createImportClient, createWorkbook } from '../../../../test/importFixtures';
+import { createImportClient } from '../../../../test/importFixtures';
 import { createOrderFixture } from '../../../../test/orderFixtures';
 import { useTestServer } from '../../../../test/useTestServer';
 
