@@ -5,7 +5,7 @@ test('profile', async ({ phone, shopper }) => {
   await phone.openApp({ user: shopper, link: 'profile' });
   await phone.waitForText('Appearance');
   await phone.captureScreen('profile-default');
-  await phone.captureAtSize('profile-full', { height: 1200 });
+  await phone.captureAtSize('profile-full', { height: 1_260 });
   await phone.captureAtSize('profile-narrow', NARROW_SIZE);
   await phone.pressButton('Sign out');
   await phone.captureScreen('profile-sign-out');

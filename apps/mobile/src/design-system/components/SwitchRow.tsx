@@ -25,7 +25,7 @@ export function SwitchRow({ isOn, onChange, ...props }: SwitchRowProps): ReactNo
   }));
   const indicator = (
     <View style={[styles.track, isOn && styles.on, props.disabled && styles.disabled]}>
-      <Animated.View style={[styles.thumb, thumbStyle]} />
+      <Animated.View style={[styles.thumb, isOn && styles.onThumb, thumbStyle]} />
     </View>
   );
   return (
@@ -55,4 +55,5 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: palette.white,
     boxShadow: shadows.card,
   },
+  onThumb: { backgroundColor: colors.text.onAccent },
 }));

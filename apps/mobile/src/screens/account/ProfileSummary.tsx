@@ -1,5 +1,5 @@
 import { isTicketUsable } from '@pasyal/core/rules/eventState';
-import { formatInteger } from '@pasyal/core/rules/text';
+import { formatCount, formatInteger } from '@pasyal/core/rules/text';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -16,17 +16,19 @@ import { useNow } from '../../hooks/useNow';
 
 interface CountTileProps {
   illustration: IllustrationName;
-  label: string;
+  /** In the singular. */
+  noun: string;
   /** Undefined until it has loaded. */
   count: number | undefined;
   destination: 'Loyalty' | 'MyCoupons' | 'MyRegistrations';
 }
 
-function CountTile({ illustration, label, count, destination }: CountTileProps): ReactNode {
+function CountTile({ illustration, noun, count, destination }: CountTileProps): ReactNode {
   const navigation = useNavigation();
+  const label = count === 1 ? noun : `${noun}s`;
   return (
     <Card
-      aria-label={count === undefined ? label : `${label}: ${formatInteger(count)}`}
+      aria-label={count === undefined ? label : formatCount(count, noun)}
       onPress={() => navigation.navigate(destination)}
       style={styles.tile}
     >
@@ -51,19 +53,19 @@ export function ProfileSummary(): ReactNode {
     <Row wrap align="stretch">
       <CountTile
         illustration="coin"
-        label="Points"
+        noun="Point"
         count={loyalty && (loyalty.card?.pointsBalance ?? 0)}
         destination="Loyalty"
       />
       <CountTile
         illustration="gift"
-        label="Coupons"
+        noun="Coupon"
         count={discounts?.filter(({ status }) => status === 'claimed').length}
         destination="MyCoupons"
       />
       <CountTile
         illustration="ticket"
-        label="Tickets"
+        noun="Ticket"
         count={registrations?.filter(({ event }) => isTicketUsable(event, now)).length}
         destination="MyRegistrations"
       />

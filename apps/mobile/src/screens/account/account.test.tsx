@@ -40,7 +40,7 @@ describe('profile', () => {
 
     await renderSignedInApp({ user, link: 'profile' });
 
-    expect(await screen.findByRole('button', { name: 'Coupons: 1' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: '1 Coupon' })).toBeOnTheScreen();
   });
 
   it('asks before discarding a typed name', async () => {
