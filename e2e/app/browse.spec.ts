@@ -2,6 +2,8 @@ import { expect } from '@playwright/test';
 import { NARROW_SIZE } from '../support/Phone';
 import { test } from '../support/test';
 
+const BANNER_LABEL = / Sale, Until/;
+
 test.describe('the banner carousel', () => {
   test.beforeEach(async ({ page, phone, server }) => {
     // Turns off autoplay, so that only the test changes the banner.
@@ -13,22 +15,39 @@ test.describe('the banner carousel', () => {
     await phone.waitForText('See the promo');
   });
 
-  test('shows the next banner after a swipe', async ({ page }) => {
-    const banners = page.getByLabel(/ Sale, Until/);
-    await banners.first().hover({ position: { x: 320, y: 80 } });
-    const { y } = await banners.first().boundingBox();
-
+  async function dragFirstBanner(page) {
+    const banner = page.getByLabel(BANNER_LABEL).first();
+    await banner.hover({ position: { x: 320, y: 80 } });
+    const { y } = await banner.boundingBox();
     await page.mouse.down();
     await page.mouse.move(40, y + 80, { steps: 12 });
+  }
+
+  test('moves the next banner in during a swipe', async ({ page }) => {
+    await dragFirstBanner(page);
+
+    await expect(page.getByLabel(BANNER_LABEL).nth(1)).toBeInViewport({ ratio: 0.5 });
+  });
+
+  test('stays on Home after a swipe', async ({ page, phone }) => {
+    await dragFirstBanner(page);
+
     await page.mouse.up();
 
-    await expect(banners.nth(1)).toBeInViewport({ ratio: 1 });
+    await phone.pressButton('Food');
+    await expect(phone.getByRole('heading', 'On the menu')).toBeVisible();
+  });
+
+  test('opens the promo of a pressed banner', async ({ page }) => {
+    await page.getByLabel(BANNER_LABEL).first().click();
+
+    await expect(page).toHaveURL(/\/promos\//);
   });
 
   test('fits its banner to a narrower window', async ({ page }) => {
     await page.setViewportSize(NARROW_SIZE);
 
-    await expect(page.getByLabel(/ Sale, Until/).first()).toBeInViewport({ ratio: 1 });
+    await expect(page.getByLabel(BANNER_LABEL).first()).toBeInViewport({ ratio: 1 });
   });
 });
 

@@ -28,7 +28,7 @@ export const test = demoTest.extend({
     const mall = await server.createMall({ name: 'Pasyal General Mariano Alvarez Town Center' });
     const store = await server.createStore({
       mallId: mall.id,
-      brandName: `Kagamitang Elektroniko at Kasangkapan ni Mang Isko ${mall.id.slice(0, 4)}`,
+      brandName: 'Kagamitang Elektroniko at Kasangkapang Pambahay ni Mang Isko',
       category: 'gadgets',
     });
     const product = await server.createProduct(store, {
@@ -36,5 +36,8 @@ export const test = demoTest.extend({
       variant: { name: 'Midnight black, wall mount', priceCentavos: 123_456_789 },
     });
     await use([{ variantId: product.variant.id }]);
+    // Both names are unique, and the next test uses the same database.
+    await server.updateMall(mall.id, { name: mall.id, archivedAt: new Date() });
+    await server.updateBrand(store.brandId, { name: store.brandId, archivedAt: new Date() });
   },
 });

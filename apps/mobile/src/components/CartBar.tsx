@@ -18,6 +18,7 @@ import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { selectCartItemCount } from '../store/cartLines';
 import { selectIsCartSaving } from '../store/cartSlice';
 import { useAppSelector, useMall } from '../store/hooks';
+import { BottomFade } from './BottomFade';
 
 /** Keeps the bar within the room that `hasFloatingBar` leaves. */
 const MAX_FONT_SCALE = 1.3;
@@ -43,39 +44,42 @@ export function CartBar(): ReactNode {
 
   const subtotal = formatPrice(cart.subtotal);
   return (
-    <Touchable
-      aria-label={`View cart, ${formatCount(itemCount, 'item')}, ${subtotal}`}
-      onPress={() => navigation.navigate('Cart', undefined, { pop: true })}
-      style={[styles.bar, { bottom }]}
-    >
-      <Gradient colors={palette.brandGradient} borderRadius={radius.card} />
-      <View style={styles.count}>
-        <Text variant="label" color="ink" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {itemCount}
-        </Text>
-      </View>
-      <Column fill>
-        <Text variant="bodyBold" color="white" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          View cart
-        </Text>
-        <Text
-          variant="footnote"
-          color="whiteMuted"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
-          {describeStores(cart) ?? 'Adding…'}
-        </Text>
-      </Column>
-      {isSaving ? (
-        <ActivityIndicator aria-hidden color={palette.white} />
-      ) : (
-        <Text variant="price" color="white" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {subtotal}
-        </Text>
-      )}
-      <Icon icon={ChevronRight} color="white" size={18} />
-    </Touchable>
+    <>
+      <BottomFade />
+      <Touchable
+        aria-label={`View cart, ${formatCount(itemCount, 'item')}, ${subtotal}`}
+        onPress={() => navigation.navigate('Cart', undefined, { pop: true })}
+        style={[styles.bar, { bottom }]}
+      >
+        <Gradient colors={palette.brandGradient} borderRadius={radius.card} />
+        <View style={styles.count}>
+          <Text variant="label" color="ink" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {itemCount}
+          </Text>
+        </View>
+        <Column fill>
+          <Text variant="bodyBold" color="white" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            View cart
+          </Text>
+          <Text
+            variant="footnote"
+            color="whiteMuted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
+            {describeStores(cart) ?? 'Adding…'}
+          </Text>
+        </Column>
+        {isSaving ? (
+          <ActivityIndicator aria-hidden color={palette.white} />
+        ) : (
+          <Text variant="price" color="white" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {subtotal}
+          </Text>
+        )}
+        <Icon icon={ChevronRight} color="white" size={18} />
+      </Touchable>
+    </>
   );
 }
 

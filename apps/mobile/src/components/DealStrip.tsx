@@ -56,4 +56,4 @@ export function DealStrip({ deals, showsBrand = true }: DealStripProps): ReactNo
   return deals.length > 1 ? <HorizontalScroll>{buttons}</HorizontalScroll> : buttons;
 }
 
-const styles = StyleSheet.create({ scrollingCard: { minWidth: 180, maxWidth: 260 } });
+const styles = StyleSheet.create({ scrollingCard: { minWidth: 180, maxWidth: 288 } });

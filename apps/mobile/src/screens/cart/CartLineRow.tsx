@@ -81,7 +81,7 @@ export function CartLineRow({ line, onQtyChange }: CartLineRowProps): ReactNode 
   const name = formatLineName(line);
   const issue = describeLineIssue(line);
   const issueBadge = issue && <Badge tone="error" label={issue} style={styles.badge} />;
-  const image = <LineImage url={line.imageUrl} size={72} />;
+  const image = <LineImage url={line.imageUrl} size={60} />;
 
   if (line.issue === 'soldOut' || line.issue === 'unavailable') {
     return (

@@ -54,7 +54,7 @@ export function AisleSelector({ sections, value, onChange }: AisleSelectorProps)
 }
 
 const useStyles = createThemedStyles(colors => ({
-  aisle: { width: 74, alignItems: 'center', gap: 2 },
+  aisle: { minWidth: 74, maxWidth: 92, alignItems: 'center', gap: 2 },
   ring: { padding: 2, borderRadius: radius.banner, borderWidth: 2, borderColor: 'transparent' },
   selectedRing: { borderColor: colors.accent },
   image: { width: 62, height: 62, borderRadius: radius.card, backgroundColor: colors.tint.green },

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { getErrorMessage } from '../../api/getErrorMessage';
 import { getRequestError } from '../../api/RequestError';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Notice } from '../../design-system/components/Notice';
 import { Text } from '../../design-system/components/Text';
+import { radius } from '../../design-system/tokens/layout';
 import { useAppSelector } from '../../store/hooks';
-
-/** The notice shares the bottom bar with the button, and the cart marks every changed line. */
-const MAX_CHANGE_COUNT = 3;
 
 interface PlacementErrorNoticeProps {
   error: unknown;
@@ -27,16 +26,20 @@ export function PlacementErrorNotice({ error, cartChanges }: PlacementErrorNotic
   }
   if (getRequestError(error)?.code !== 'CART_CHANGED') return <ErrorNotice error={error} />;
 
-  const hiddenCount = cartChanges.length - MAX_CHANGE_COUNT;
-  const messages = cartChanges.slice(0, MAX_CHANGE_COUNT);
-  if (hiddenCount > 0) messages.push(`and ${hiddenCount} more`);
   return (
-    <Notice tone="warning" title={getErrorMessage(error)}>
-      {messages.map((message, index) => (
-        <Text key={index} variant="caption" color="warning">
-          {message}
-        </Text>
-      ))}
-    </Notice>
+    <ScrollView style={styles.changes}>
+      <Notice tone="warning" title={getErrorMessage(error)}>
+        {cartChanges.map((message, index) => (
+          <Text key={index} variant="caption" color="warning">
+            {message}
+          </Text>
+        ))}
+      </Notice>
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  // A long list scrolls, so that it never pushes the button below it off the screen.
+  changes: { flexGrow: 0, maxHeight: 200, borderRadius: radius.field },
+});

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
 import { Pagination } from 'react-native-reanimated-carousel';
-import { isSlideAtRest, PageCarousel } from '../../components/PageCarousel';
+import { PageCarousel } from '../../components/PageCarousel';
 import { palette } from '../../design-system/tokens/colors';
 import { spacing } from '../../design-system/tokens/layout';
 import { motion } from '../../design-system/tokens/motion';
@@ -33,15 +33,8 @@ export function BannerCarousel({ promos }: { promos: PromoSummary[] }): ReactNod
       <PageCarousel
         data={promos}
         keyExtractor={promo => promo.id}
-        renderItem={({ item, relativeProgress }) => (
-          <PromoBanner
-            promo={item}
-            onPress={() => {
-              if (isSlideAtRest(relativeProgress))
-                navigation.navigate('Promo', { promoId: item.id });
-            }}
-          />
-        )}
+        renderItem={({ item, onPress }) => <PromoBanner promo={item} onPress={onPress} />}
+        onItemPress={promo => navigation.navigate('Promo', { promoId: promo.id })}
         loop={canScroll}
         scrollEnabled={canScroll}
         autoplay={canScroll && isFocused && isForeground && !isMotionReduced}

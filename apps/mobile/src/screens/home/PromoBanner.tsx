@@ -2,7 +2,7 @@ import type { PromoSummary } from '@pasyal/core/contracts/promos';
 import { formatPromoDate } from '@pasyal/core/rules/catalogLabels';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactNode } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, type PressableProps } from 'react-native';
 import { Halo } from '../../components/Halo';
 import { RemoteImage } from '../../components/RemoteImage';
 import { Badge } from '../../design-system/components/Badge';
@@ -24,7 +24,7 @@ export function getBannerHeight(): number {
 
 interface PromoBannerProps {
   promo: PromoSummary;
-  onPress: () => void;
+  onPress: PressableProps['onPress'];
 }
 
 export function PromoBanner({ promo, onPress }: PromoBannerProps): ReactNode {

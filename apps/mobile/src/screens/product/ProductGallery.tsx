@@ -1,9 +1,9 @@
 import type { ProductDetail } from '@pasyal/core/contracts/catalog';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View, type PressableProps } from 'react-native';
 import { CATEGORIES } from '../../components/categories';
-import { isSlideAtRest, PageCarousel } from '../../components/PageCarousel';
+import { PageCarousel } from '../../components/PageCarousel';
 import { useCoverInset } from '../../components/Screen';
 import { Scrim } from '../../components/Scrim';
 import { Badge } from '../../design-system/components/Badge';
@@ -23,7 +23,7 @@ const MAX_CROPPED_ASPECT_RATIO = 1.25;
 interface SlideProps {
   url: string;
   label: string;
-  onPress: () => void;
+  onPress: PressableProps['onPress'];
 }
 
 /** A photo that is nearly square fills the slide. A portrait or landscape one is never cropped. */
@@ -62,16 +62,16 @@ export function ProductGallery({ product }: { product: ProductDetail }): ReactNo
     <View style={{ backgroundColor: colorsByScheme.light.tint[tint] }}>
       <PageCarousel
         data={product.imageUrls}
-        renderItem={({ item, index, relativeProgress }) => (
+        renderItem={({ item, index, onPress }) => (
           <Slide
             url={item}
             label={`Enlarge photo ${index + 1} of ${imageCount}`}
-            onPress={() => {
-              if (isSlideAtRest(relativeProgress))
-                navigation.navigate('Gallery', { productId: product.id, initialIndex: index });
-            }}
+            onPress={onPress}
           />
         )}
+        onItemPress={(_url, initialIndex) =>
+          navigation.navigate('Gallery', { productId: product.id, initialIndex })
+        }
         scrollEnabled={imageCount > 1}
         onSnapToItem={setCurrentIndex}
         style={{ height }}

@@ -41,7 +41,7 @@ it('ignores a slow response to an earlier query', async () => {
   await act(async () => {
     slowSearch.releaseResponses();
     // The store notifies its subscribers of a response in the next animation frame.
-    await new Promise(resolve => setImmediate(resolve));
+    await setImmediate();
     await new Promise(resolve => requestAnimationFrame(resolve));
   });
 
