@@ -15,6 +15,9 @@ const REFUND_DESTINATIONS: Record<PaymentMethod, string> = {
   cod: 'you',
 };
 
+/** Below the amount of a refund, "Cancelled" alone would read as the status of the refund. */
+const REASON_MESSAGES = { ...REFUND_REASON_LABELS, cancelled: 'For the cancelled items' };
+
 interface RefundNoticesProps {
   order: Order;
   /** Null selects the refunds that belong to no single sub-order. */
@@ -38,7 +41,7 @@ export function RefundNotices({ order, subOrderId }: RefundNoticesProps): ReactN
         message={
           subOrderId && isActiveStatus(order.status)
             ? 'The rest of your order continues.'
-            : REFUND_REASON_LABELS[reason]
+            : REASON_MESSAGES[reason]
         }
       />
     ));

@@ -73,7 +73,8 @@ it('opens a matching store', async () => {
   await openSearch();
   await fillField(FIELD_LABEL, 'luntian');
 
-  await pressButton(/Kusina Luntian.*24 hours/);
+  // Product cards name the brand too, and only the store's card has its hours.
+  await pressButton('24 hours');
 
   expect(await screen.findByRole('heading', { name: 'Kusina Luntian' })).toBeOnTheScreen();
 });
