@@ -11,8 +11,6 @@ import Animated, {
 import { useColors } from '../theme';
 import { radius, spacing } from '../tokens/layout';
 import { motion } from '../tokens/motion';
-import { Card } from './Card';
-import { Column, Row } from './Stack';
 
 /** Pulses its children, which are SkeletonBlocks arranged like the content that is loading. */
 export function Skeleton({ children }: { children: ReactNode }): ReactNode {
@@ -46,28 +44,4 @@ export function SkeletonBlock({ count = 1, ...shape }: SkeletonBlockProps): Reac
   return Array.from({ length: count }, (_, index) => <View key={index} style={style} />);
 }
 
-interface SkeletonCardProps {
-  height: number;
-  imageSize?: number;
-  count: number;
-}
-
-/** The loading shape of `count` cards, each with an image beside two lines of text. */
-export function SkeletonCard({ height, imageSize = 42, count }: SkeletonCardProps): ReactNode {
-  return Array.from({ length: count }, (_, index) => (
-    <Card key={index} style={[styles.card, { height }]}>
-      <Row gap="md">
-        <SkeletonBlock width={imageSize} height={imageSize} borderRadius={radius.tile} />
-        <Column fill gap="sm">
-          <SkeletonBlock width="70%" height={14} />
-          <SkeletonBlock width="45%" height={12} />
-        </Column>
-      </Row>
-    </Card>
-  ));
-}
-
-const styles = StyleSheet.create({
-  skeleton: { gap: spacing.md },
-  card: { justifyContent: 'center', paddingVertical: 0 },
-});
+const styles = StyleSheet.create({ skeleton: { gap: spacing.md } });

@@ -7,13 +7,13 @@ import SquareParking from 'lucide-react-native/icons/square-parking';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useListPaymentHistoryInfiniteQuery } from '../../api/account';
+import { CardSkeleton } from '../../components/CardSkeleton';
 import { Header } from '../../components/Header';
 import { PagedList } from '../../components/PagedList';
 import { PaymentCard } from '../../components/PaymentCard';
 import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../design-system/components/EmptyState';
 import { IconTile } from '../../design-system/components/IconTile';
-import { SkeletonCard } from '../../design-system/components/Skeleton';
 import { useNow } from '../../hooks/useNow';
 import type { ScreenProps } from '../../navigation/params';
 
@@ -66,7 +66,7 @@ export function PaymentHistoryScreen({ navigation }: ScreenProps<'PaymentHistory
       <PagedList
         query={query}
         renderItem={renderEntry}
-        skeleton={<SkeletonCard height={78} count={7} />}
+        skeleton={<CardSkeleton height={78} count={7} />}
         emptyState={
           <EmptyState
             illustration="card"

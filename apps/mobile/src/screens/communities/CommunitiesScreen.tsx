@@ -5,6 +5,7 @@ import {
   useListFeedPostsInfiniteQuery,
   useListJoinedCommunitiesQuery,
 } from '../../api/communities';
+import { CardSkeleton } from '../../components/CardSkeleton';
 import { CommunityCard } from '../../components/CommunityCard';
 import { Header } from '../../components/Header';
 import { PagedList } from '../../components/PagedList';
@@ -14,7 +15,7 @@ import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { Button, type ButtonProps } from '../../design-system/components/Button';
 import { EmptyState } from '../../design-system/components/EmptyState';
 import { SegmentedControl } from '../../design-system/components/SegmentedControl';
-import { SkeletonBlock, SkeletonCard } from '../../design-system/components/Skeleton';
+import { SkeletonBlock } from '../../design-system/components/Skeleton';
 import type { ScreenProps } from '../../navigation/params';
 import { DiscoverCard } from './DiscoverCard';
 import { PostCard } from './PostCard';
@@ -56,7 +57,7 @@ function FeedList({ discoverAction }: { discoverAction: ButtonProps }): ReactNod
 function JoinedList({ discoverAction }: { discoverAction: ButtonProps }): ReactNode {
   const query = useListJoinedCommunitiesQuery({});
   return (
-    <QueryView query={query} skeleton={<SkeletonCard height={82} imageSize={52} count={3} />}>
+    <QueryView query={query} skeleton={<CardSkeleton height={82} imageSize={52} count={3} />}>
       {communities => (
         <ScreenScrollView onRefresh={query.refetch}>
           {communities.map(community => (

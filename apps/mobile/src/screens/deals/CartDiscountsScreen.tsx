@@ -7,6 +7,7 @@ import {
   useListDiscountOptionsQuery,
   useUpdateCartMutation,
 } from '../../api/carts';
+import { CardSkeleton } from '../../components/CardSkeleton';
 import { Header } from '../../components/Header';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
@@ -16,7 +17,6 @@ import { BottomBar } from '../../design-system/components/BottomBar';
 import { Button } from '../../design-system/components/Button';
 import { EmptyState } from '../../design-system/components/EmptyState';
 import { SectionHeader } from '../../design-system/components/SectionHeader';
-import { SkeletonCard } from '../../design-system/components/Skeleton';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import type { ScreenProps } from '../../navigation/params';
 import { useIsOffline } from '../../store/hooks';
@@ -71,7 +71,7 @@ export function CartDiscountsScreen({ navigation }: ScreenProps<'CartDiscounts'>
       <Header kind="modal" title="Coupons & vouchers" subtitle="Use one of each per order">
         <VoucherCodeForm onAdded={voucher => saveSelection({ voucherId: voucher.id })} />
       </Header>
-      <QueryView query={query} skeleton={<SkeletonCard height={108} imageSize={72} count={4} />}>
+      <QueryView query={query} skeleton={<CardSkeleton height={108} imageSize={72} count={4} />}>
         {({ coupons, vouchers }) => (
           <ScreenScrollView onRefresh={query.refetch}>
             {renderSection(

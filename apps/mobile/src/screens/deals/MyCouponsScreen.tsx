@@ -4,13 +4,13 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useListMyCouponsQuery } from '../../api/promotions';
+import { CardSkeleton } from '../../components/CardSkeleton';
 import { Header } from '../../components/Header';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { EmptyState, type EmptyStateProps } from '../../design-system/components/EmptyState';
 import { SegmentedControl } from '../../design-system/components/SegmentedControl';
-import { SkeletonCard } from '../../design-system/components/Skeleton';
 import { useToast } from '../../design-system/components/Toast';
 import { spacing } from '../../design-system/tokens/layout';
 import { useNow } from '../../hooks/useNow';
@@ -97,7 +97,7 @@ export function MyCouponsScreen({ navigation }: ScreenProps<'MyCoupons'>): React
         <SegmentedControl options={tabs} value={status} onChange={setStatus} />
         <VoucherCodeForm onAdded={handleVoucherAdded} />
       </Header>
-      <QueryView query={query} skeleton={<SkeletonCard height={114} imageSize={72} count={4} />}>
+      <QueryView query={query} skeleton={<CardSkeleton height={114} imageSize={72} count={4} />}>
         {() =>
           items.length > 0 ? (
             <FlashList

@@ -2,6 +2,7 @@ import type { EventSummary } from '@pasyal/core/contracts/events';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useState, type ReactNode } from 'react';
 import { useListEventsInfiniteQuery, useListRegistrationsQuery } from '../../api/events';
+import { CardSkeleton } from '../../components/CardSkeleton';
 import { EventCard } from '../../components/EventCard';
 import { Header } from '../../components/Header';
 import { MallFilterChip } from '../../components/MallFilterChip';
@@ -10,7 +11,6 @@ import { Screen } from '../../components/Screen';
 import { Chip } from '../../design-system/components/Chip';
 import { EmptyState } from '../../design-system/components/EmptyState';
 import { HorizontalScroll } from '../../design-system/components/HorizontalScroll';
-import { SkeletonCard } from '../../design-system/components/Skeleton';
 import type { ScreenProps } from '../../navigation/params';
 import { useMall } from '../../store/hooks';
 
@@ -41,7 +41,7 @@ export function EventsScreen({ navigation }: ScreenProps<'Events'>): ReactNode {
         renderItem={renderEvent}
         resetKey={mall.id}
         onRefresh={() => Promise.all([eventsQuery.refetch(), registrationsQuery.refetch()])}
-        skeleton={<SkeletonCard height={94} imageSize={72} count={6} />}
+        skeleton={<CardSkeleton height={94} imageSize={72} count={6} />}
         emptyState={
           <EmptyState
             illustration="calendar"

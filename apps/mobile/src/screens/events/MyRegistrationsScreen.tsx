@@ -2,6 +2,7 @@ import type { EventSummary } from '@pasyal/core/contracts/events';
 import { isTicketUsable } from '@pasyal/core/rules/eventState';
 import type { ReactNode } from 'react';
 import { useListRegistrationsQuery } from '../../api/events';
+import { CardSkeleton } from '../../components/CardSkeleton';
 import { EventCard } from '../../components/EventCard';
 import { Header } from '../../components/Header';
 import { QueryView } from '../../components/QueryView';
@@ -9,7 +10,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { EmptyState } from '../../design-system/components/EmptyState';
 import { SectionHeader } from '../../design-system/components/SectionHeader';
-import { SkeletonBlock, SkeletonCard } from '../../design-system/components/Skeleton';
+import { SkeletonBlock } from '../../design-system/components/Skeleton';
 import { useNow } from '../../hooks/useNow';
 import type { ScreenProps } from '../../navigation/params';
 
@@ -34,7 +35,7 @@ export function MyRegistrationsScreen({ navigation }: ScreenProps<'MyRegistratio
   const skeleton = (
     <>
       <SkeletonBlock width={110} height={28} />
-      <SkeletonCard height={104} imageSize={72} count={3} />
+      <CardSkeleton height={104} imageSize={72} count={3} />
     </>
   );
 

@@ -9,6 +9,7 @@ import {
   useListLoyaltyEntriesInfiniteQuery,
   useListMemberOffersInfiniteQuery,
 } from '../../api/loyalty';
+import { CardSkeleton } from '../../components/CardSkeleton';
 import { LoyaltyCardFace } from '../../components/LoyaltyCard';
 import { QueryFallback } from '../../components/QueryView';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
@@ -16,7 +17,6 @@ import { Card } from '../../design-system/components/Card';
 import { Notice } from '../../design-system/components/Notice';
 import { QrCode } from '../../design-system/components/QrCode';
 import { SectionHeader } from '../../design-system/components/SectionHeader';
-import { SkeletonBlock } from '../../design-system/components/Skeleton';
 import { Text } from '../../design-system/components/Text';
 import { LedgerRow } from './LedgerRow';
 import { MemberOfferCard } from './MemberOfferCard';
@@ -65,7 +65,7 @@ export function LinkedCardView({
         action={{ label: 'See all', onPress: () => navigation.navigate('LoyaltyHistory') }}
       />
       {!entriesQuery.currentData && (
-        <QueryFallback query={entriesQuery} skeleton={<SkeletonBlock height={186} />} />
+        <QueryFallback query={entriesQuery} skeleton={<CardSkeleton height={186} rowCount={3} />} />
       )}
       {entries.length > 0 && (
         <Card>

@@ -1,13 +1,14 @@
 import type { LoyaltyEntry } from '@pasyal/core/contracts/loyalty';
 import type { ReactNode } from 'react';
 import { useGetLoyaltyCardQuery, useListLoyaltyEntriesInfiniteQuery } from '../../api/loyalty';
+import { CardSkeleton } from '../../components/CardSkeleton';
 import { Header } from '../../components/Header';
 import { LoyaltyCardFace } from '../../components/LoyaltyCard';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { Card } from '../../design-system/components/Card';
 import { EmptyState } from '../../design-system/components/EmptyState';
-import { SkeletonBlock, SkeletonCard } from '../../design-system/components/Skeleton';
+import { SkeletonBlock } from '../../design-system/components/Skeleton';
 import { radius } from '../../design-system/tokens/layout';
 import type { ScreenProps } from '../../navigation/params';
 import { LedgerRow } from './LedgerRow';
@@ -37,7 +38,7 @@ export function LoyaltyHistoryScreen({ navigation }: ScreenProps<'LoyaltyHistory
           skeleton={
             <>
               {!card && <SkeletonBlock height={121} borderRadius={radius.banner} />}
-              <SkeletonCard height={74} count={6} />
+              <CardSkeleton height={74} count={6} />
             </>
           }
           emptyState={

@@ -2,12 +2,12 @@ import type { MemberOffer } from '@pasyal/core/contracts/loyalty';
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 import type { ReactNode } from 'react';
 import { useListMemberOffersInfiniteQuery } from '../../api/loyalty';
+import { CardSkeleton } from '../../components/CardSkeleton';
 import { Header } from '../../components/Header';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../design-system/components/EmptyState';
 import { IconButton } from '../../design-system/components/IconButton';
-import { SkeletonCard } from '../../design-system/components/Skeleton';
 import type { ScreenProps } from '../../navigation/params';
 import { MemberOfferCard } from './MemberOfferCard';
 import { MembersOnly } from './MembersOnly';
@@ -36,7 +36,7 @@ export function MemberOffersScreen({ navigation }: ScreenProps<'MemberOffers'>):
         <PagedList
           query={query}
           renderItem={renderOffer}
-          skeleton={<SkeletonCard height={136} imageSize={46} count={4} />}
+          skeleton={<CardSkeleton hasFooter height={136} imageSize={46} count={4} />}
           emptyState={
             <EmptyState
               illustration="gift"

@@ -3,6 +3,7 @@ import type { EventSummary } from '@pasyal/core/contracts/events';
 import { useNavigation } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
+import { CardSkeleton } from '../../components/CardSkeleton';
 import { CommunityCard } from '../../components/CommunityCard';
 import { EventCard } from '../../components/EventCard';
 import type { PagedQueryResult } from '../../components/PagedList';
@@ -12,7 +13,7 @@ import { IllustrationTile } from '../../design-system/components/Illustration';
 import { LinkButton } from '../../design-system/components/LinkButton';
 import { ListRow } from '../../design-system/components/ListRow';
 import { SectionHeader } from '../../design-system/components/SectionHeader';
-import { Skeleton, SkeletonBlock, SkeletonCard } from '../../design-system/components/Skeleton';
+import { Skeleton, SkeletonBlock } from '../../design-system/components/Skeleton';
 import { Row } from '../../design-system/components/Stack';
 
 const EVENT_COUNT = 2;
@@ -48,7 +49,7 @@ export function EventSection({ query }: { query: PagedQueryResult<EventSummary> 
       {!events && (
         <SectionFallback
           query={query}
-          skeleton={<SkeletonCard height={94} imageSize={72} count={EVENT_COUNT} />}
+          skeleton={<CardSkeleton height={94} imageSize={72} count={EVENT_COUNT} />}
         />
       )}
       {events?.length === 0 && (

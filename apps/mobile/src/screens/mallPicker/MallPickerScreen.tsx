@@ -2,6 +2,7 @@ import type { ListedMall } from '@pasyal/core/contracts/malls';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import { useState, type ReactNode } from 'react';
+import { CardSkeleton } from '../../components/CardSkeleton';
 import { ChooseMallButton } from '../../components/ChooseMallButton';
 import { Header } from '../../components/Header';
 import { QueryView } from '../../components/QueryView';
@@ -11,7 +12,7 @@ import { BottomBar } from '../../design-system/components/BottomBar';
 import { EmptyState } from '../../design-system/components/EmptyState';
 import { SearchField } from '../../design-system/components/SearchField';
 import { SegmentedControl } from '../../design-system/components/SegmentedControl';
-import { SkeletonBlock, SkeletonCard } from '../../design-system/components/Skeleton';
+import { SkeletonBlock } from '../../design-system/components/Skeleton';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import type { ScreenProps } from '../../navigation/params';
 import { useServices } from '../../services/Services';
@@ -113,7 +114,7 @@ export function MallPickerScreen({ navigation }: ScreenProps<'MallPicker'>): Rea
         skeleton={
           <>
             <SkeletonBlock width={130} height={18} />
-            <SkeletonCard height={96} imageSize={62} count={5} />
+            <CardSkeleton height={96} imageSize={62} count={5} />
           </>
         }
       >

@@ -4,12 +4,12 @@ import {
   useGetNotificationPreferencesQuery,
   useSetNotificationPreferencesMutation,
 } from '../../api/notifications';
+import { CardSkeleton } from '../../components/CardSkeleton';
 import { Header } from '../../components/Header';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { Card } from '../../design-system/components/Card';
-import { SkeletonBlock } from '../../design-system/components/Skeleton';
 import { SwitchRow } from '../../design-system/components/SwitchRow';
 import { Text } from '../../design-system/components/Text';
 import { useErrorToast } from '../../hooks/useErrorToast';
@@ -39,7 +39,7 @@ export function NotificationSettingsScreen(): ReactNode {
   return (
     <Screen>
       <Header title="Notification settings" />
-      <QueryView query={query} skeleton={<SkeletonBlock height={242} />}>
+      <QueryView query={query} skeleton={<CardSkeleton height={242} rowCount={4} />}>
         {() => (
           <ScreenScrollView>
             <Card>

@@ -7,12 +7,13 @@ import {
   useListNotificationsInfiniteQuery,
   useMarkNotificationsReadMutation,
 } from '../../api/notifications';
+import { CardSkeleton } from '../../components/CardSkeleton';
 import { Header } from '../../components/Header';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../design-system/components/EmptyState';
 import { IconButton } from '../../design-system/components/IconButton';
-import { SkeletonBlock, SkeletonCard } from '../../design-system/components/Skeleton';
+import { SkeletonBlock } from '../../design-system/components/Skeleton';
 import { Column } from '../../design-system/components/Stack';
 import { Text } from '../../design-system/components/Text';
 import { useErrorToast } from '../../hooks/useErrorToast';
@@ -70,7 +71,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
         skeleton={
           <>
             <SkeletonBlock width={60} height={16} />
-            <SkeletonCard height={92} count={5} />
+            <CardSkeleton height={92} count={5} />
           </>
         }
         emptyState={

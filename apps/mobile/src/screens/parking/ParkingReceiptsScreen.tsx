@@ -1,11 +1,11 @@
 import type { ParkingSession } from '@pasyal/core/contracts/parking';
 import type { ReactNode } from 'react';
 import { useListParkingReceiptsInfiniteQuery } from '../../api/parking';
+import { CardSkeleton } from '../../components/CardSkeleton';
 import { Header } from '../../components/Header';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../design-system/components/EmptyState';
-import { SkeletonCard } from '../../design-system/components/Skeleton';
 import type { ScreenProps } from '../../navigation/params';
 import { ReceiptCard } from './ReceiptCard';
 
@@ -21,7 +21,7 @@ export function ParkingReceiptsScreen({ navigation }: ScreenProps<'ParkingReceip
       <PagedList
         query={query}
         renderItem={renderReceipt}
-        skeleton={<SkeletonCard height={79} imageSize={48} count={5} />}
+        skeleton={<CardSkeleton height={79} imageSize={48} count={5} />}
         emptyState={
           <EmptyState
             illustration="receipt"

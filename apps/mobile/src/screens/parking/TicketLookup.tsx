@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { getErrorMessage } from '../../api/getErrorMessage';
 import { useGetParkingQuoteQuery } from '../../api/parking';
 import { getRequestError, type RequestErrorCode } from '../../api/RequestError';
+import { CardSkeleton } from '../../components/CardSkeleton';
 import { QueryView } from '../../components/QueryView';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { EmptyState, type EmptyStateProps } from '../../design-system/components/EmptyState';
@@ -52,7 +53,7 @@ export function TicketLookup({ ticketNo }: { ticketNo: string }): ReactNode {
     <>
       <SkeletonBlock height={340} />
       <SkeletonBlock height={44} />
-      <SkeletonBlock height={186} />
+      <CardSkeleton height={186} rowCount={3} />
     </>
   );
   return (

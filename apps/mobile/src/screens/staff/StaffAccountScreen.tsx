@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useGetStaffStoreQuery } from '../../api/inventory';
 import { BrandLogo } from '../../components/BrandLogo';
+import { CardSkeleton } from '../../components/CardSkeleton';
 import { Header } from '../../components/Header';
 import { LegalRows } from '../../components/LegalRows';
 import { QueryFallback } from '../../components/QueryView';
@@ -53,7 +54,7 @@ export function StaffAccountScreen(): ReactNode {
   const skeleton = (
     <>
       <SkeletonBlock height={104} />
-      <SkeletonBlock height={186} />
+      <CardSkeleton height={186} rowCount={3} />
     </>
   );
 

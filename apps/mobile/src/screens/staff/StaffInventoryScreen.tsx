@@ -1,13 +1,13 @@
 import type { InventoryItem } from '@pasyal/core/contracts/inventory';
 import { useState, type ReactNode } from 'react';
 import { useListInventoryItemsInfiniteQuery } from '../../api/inventory';
+import { CardSkeleton } from '../../components/CardSkeleton';
 import { Header } from '../../components/Header';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { EmptyState, type EmptyStateProps } from '../../design-system/components/EmptyState';
 import { SearchField } from '../../design-system/components/SearchField';
 import { SegmentedControl } from '../../design-system/components/SegmentedControl';
-import { SkeletonCard } from '../../design-system/components/Skeleton';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useIsOffline } from '../../store/hooks';
 import { InventoryCard } from './InventoryCard';
@@ -76,7 +76,7 @@ export function StaffInventoryScreen(): ReactNode {
         query={query}
         renderItem={renderItem}
         resetKey={`${filter}:${q}`}
-        skeleton={<SkeletonCard height={121} imageSize={48} count={5} />}
+        skeleton={<CardSkeleton hasFooter height={121} imageSize={48} count={5} />}
         emptyState={<EmptyState {...getEmptyState()} />}
       />
     </Screen>

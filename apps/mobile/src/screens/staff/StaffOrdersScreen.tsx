@@ -3,6 +3,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useGetStaffStoreQuery } from '../../api/inventory';
 import { useGetQueueQuery } from '../../api/staffOrders';
+import { CardSkeleton } from '../../components/CardSkeleton';
 import { HeaderFrame } from '../../components/Header';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
@@ -11,7 +12,6 @@ import { BottomBar } from '../../design-system/components/BottomBar';
 import { Button } from '../../design-system/components/Button';
 import { EmptyState } from '../../design-system/components/EmptyState';
 import { SegmentedControl } from '../../design-system/components/SegmentedControl';
-import { SkeletonBlock } from '../../design-system/components/Skeleton';
 import { useServices } from '../../services/Services';
 import { QueueList, type QueueStatus } from './QueueList';
 import { StoreHeader } from './StoreHeader';
@@ -72,7 +72,7 @@ export function StaffOrdersScreen(): ReactNode {
       </HeaderFrame>
       <QueryView
         query={{ ...queueQuery, refetch }}
-        skeleton={<SkeletonBlock height={230} count={3} />}
+        skeleton={<CardSkeleton height={230} hasFooter rowCount={2} count={3} />}
       >
         {queue =>
           isCouponsOnly ? (
