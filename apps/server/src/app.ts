@@ -16,10 +16,12 @@ export function createApp(context: AppContext): Express {
   app.set('trust proxy', context.trustedProxyCount);
   app.set('etag', false);
   app.use(createRequestLogger(context.logger));
-  // helmet's default resource policy blocks media on pages of another origin.
-  app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
+  // The API returns no pages, so helmet's other headers would only enlarge each response.
+  app.use(helmet.strictTransportSecurity(), helmet.xContentTypeOptions());
   app.use(createRouter(context, routes));
 
+  // helmet's default resource policy blocks media on pages of another origin.
+  app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
   app.use(compression());
   app.use(
     '/media',

@@ -1,11 +1,16 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { QueryBuilder } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { StartupError } from '../errors';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
+const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
+
+/** Builds subqueries, which need no connection. */
+export const queryBuilder = new QueryBuilder(DRIZZLE_CONFIG);
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 /** One connection with an open transaction. See `runTransaction`. */
@@ -49,7 +54,7 @@ export async function connectDatabase(
       { cause: error },
     );
   }
-  return drizzle(pool, { casing: 'snake_case' });
+  return drizzle(pool, DRIZZLE_CONFIG);
 }
 
 // `db.transaction` creates a new Drizzle object each time, so prepared queries would be rebuilt in
@@ -65,7 +70,7 @@ export async function runTransaction<Result>(
   callback: (tx: Transaction) => Promise<Result>,
 ): Promise<Result> {
   const client = await db.$client.connect();
-  const tx = transactionsByClient.get(client) ?? drizzle(client, { casing: 'snake_case' });
+  const tx = transactionsByClient.get(client) ?? drizzle(client, DRIZZLE_CONFIG);
   transactionsByClient.set(client, tx);
   try {
     await client.query('begin');

@@ -1,4 +1,5 @@
 import { hasRequestBody, type Endpoint } from '@pasyal/core/contracts/endpoint';
+import compression from 'compression';
 import { Router, type Request } from 'express';
 import type { AppContext } from '../context';
 import { ApiError } from '../errors';
@@ -24,7 +25,8 @@ export function createRouter(context: AppContext, routes: Route[]): Router {
   const router = Router();
   for (const { endpoint, handler } of routes) {
     const parseBody = createBodyParser(endpoint);
-    router[endpoint.method](endpoint.path, async (request, response) => {
+    const middleware = endpoint.responseContentType ? [compression()] : [];
+    router[endpoint.method](endpoint.path, ...middleware, async (request, response) => {
       const user = await authorizeRequest(context, endpoint.access, request);
       if (hasRequestBody(endpoint)) await parseBody(request, response);
       const input = parseInput(endpoint, request);

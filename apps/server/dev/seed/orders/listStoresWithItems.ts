@@ -1,7 +1,7 @@
 import type { StoreCategory } from '@pasyal/core/contracts/enums';
 import { and, desc, eq, isNull, lte, sql } from 'drizzle-orm';
 import type { Transaction } from '../../../src/db/database';
-import { aggregateJson } from '../../../src/db/json';
+import { buildJsonObject } from '../../../src/db/json';
 import { products, stores, variants, type StoreRow } from '../../../src/db/schema/catalog';
 
 const ITEM_COUNT_PER_STORE = 8;
@@ -46,7 +46,9 @@ export function listStoresWithItems(tx: Transaction): Promise<StoreWithItems[]> 
   return tx
     .select({
       store: stores,
-      items: sql<DemoItem[]>`${aggregateJson(itemColumns, ranking.position)}`,
+      items: sql<
+        DemoItem[]
+      >`json_agg(${buildJsonObject(itemColumns)} order by ${ranking.position})`,
     })
     .from(ranking)
     .innerJoin(products, eq(products.id, ranking.id))

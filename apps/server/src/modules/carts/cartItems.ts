@@ -2,6 +2,7 @@ import { MAX_LINE_QTY } from '@pasyal/core/contracts/carts';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import { definePreparedQuery, type Queryable } from '../../db/database';
+import { buildJsonArray, selectJson } from '../../db/json';
 import { matchAnyId } from '../../db/matchAnyId';
 import { cartLines } from '../../db/schema/carts';
 import { brandColumns, brands, products, stores, variants } from '../../db/schema/catalog';
@@ -62,25 +63,20 @@ const selectCatalogItems = definePreparedQuery(db =>
     .prepare('select_catalog_items'),
 );
 
-const selectCartItems = definePreparedQuery(db =>
-  db
-    .select(cartItemColumns)
+/** The items in the cart of the placeholder `userId`. */
+export const cartItemsJson = buildJsonArray(
+  selectJson(cartItemColumns)
     .from(cartLines)
     .innerJoin(variants, eq(variants.id, cartLines.variantId))
     .innerJoin(products, eq(products.id, variants.productId))
     .innerJoin(stores, eq(stores.id, products.storeId))
     .innerJoin(brands, eq(brands.id, stores.brandId))
     .where(eq(cartLines.userId, sql.placeholder('userId')))
-    .orderBy(cartLines.sequenceNumber)
-    .prepare('select_cart_items'),
+    .orderBy(cartLines.sequenceNumber),
 );
 
 export function listCatalogItems(db: Queryable, variantIds: string[]): Promise<CatalogItem[]> {
   return selectCatalogItems(db).execute({ variantIds });
-}
-
-export function listCartItems(db: Queryable, userId: string): Promise<CartItem[]> {
-  return selectCartItems(db).execute({ userId });
 }
 
 export function getUnitPrice(item: Item): number {

@@ -13,7 +13,7 @@ import {
   type AddedVoucher,
   type ClaimedCoupon,
 } from './cartDiscounts';
-import { listCartItems, takesOrdersSql, type CartItem } from './cartItems';
+import { cartItemsJson, takesOrdersSql, type CartItem } from './cartItems';
 
 type CartMall = Pick<
   MallRow,
@@ -33,13 +33,14 @@ export interface CartContents {
 }
 
 // Starts at users, because a user has no carts row before their first change to the cart.
-const selectCartHeader = definePreparedQuery(db =>
+const selectCart = definePreparedQuery(db =>
   db
     .select({
       mode: carts.mode,
       userCouponId: carts.userCouponId,
       voucherId: carts.voucherId,
       loyaltyCardId: loyaltyLinks.cardId,
+      items: cartItemsJson,
       mall: {
         id: malls.id,
         name: malls.name,
@@ -73,7 +74,7 @@ const selectCartHeader = definePreparedQuery(db =>
     )
     .leftJoin(loyaltyLinks, eq(loyaltyLinks.userId, users.id))
     .where(eq(users.id, sql.placeholder('userId')))
-    .prepare('select_cart_header'),
+    .prepare('select_cart'),
 );
 
 /** Returns the plans of the first item: a plan applies only if every item lists it. */
@@ -88,10 +89,9 @@ async function listCandidatePlans(db: Queryable, items: CartItem[]): Promise<Ins
 }
 
 export async function loadCart(db: Queryable, userId: string): Promise<CartContents> {
-  const { mall, mode, address, userCouponId, voucherId, loyaltyCardId } = getOnlyRow(
-    await selectCartHeader(db).execute({ userId }),
+  const { mall, mode, address, items, userCouponId, voucherId, loyaltyCardId } = getOnlyRow(
+    await selectCart(db).execute({ userId }),
   );
-  const items = await listCartItems(db, userId);
   return {
     mall: items.length > 0 ? mall : null,
     mode: mode ?? 'delivery',

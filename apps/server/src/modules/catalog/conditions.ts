@@ -1,3 +1,4 @@
+import type { StoreState } from '@pasyal/core/rules/storeHours';
 import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { brands, stores } from '../../db/schema/catalog';
 import { malls } from '../../db/schema/malls';
@@ -9,11 +10,17 @@ export const isStoreVisible = sql`(${stores.active} and ${stores.archivedAt} is 
 
 const localTime = sql.placeholder('localTime');
 
-/** The SQL form of `getStoreState(store, now) === 'open'`, with the placeholder `localTime`. */
-export const isStoreOpen = sql<boolean>`(not ${stores.paused} and case
+const isWithinHours = sql`case
   when ${stores.openTime} < ${stores.closeTime}
   then ${localTime} >= ${stores.openTime} and ${localTime} < ${stores.closeTime}
-  else ${localTime} >= ${stores.openTime} or ${localTime} < ${stores.closeTime} end)`;
+  else ${localTime} >= ${stores.openTime} or ${localTime} < ${stores.closeTime} end`;
+
+/** Requires the placeholder `localTime`. */
+export const isStoreOpen = sql<boolean>`(not ${stores.paused} and ${isWithinHours})`;
+
+/** The SQL form of `getStoreState`. Requires the placeholder `localTime`. */
+export const storeState = sql<StoreState>`case
+  when not ${isWithinHours} then 'closed' when ${stores.paused} then 'paused' else 'open' end`;
 
 /**
  * An optional filter of a prepared query: it matches every row when the placeholder `name` is

@@ -1,30 +1,37 @@
-import type { ProductDetail, ProductVariant } from '@pasyal/core/contracts/catalog';
-import { eq, sql } from 'drizzle-orm';
+import type { ProductDetail } from '@pasyal/core/contracts/catalog';
+import { getLocalTime } from '@pasyal/core/rules/manilaTime';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { definePreparedQuery } from '../../db/database';
+import { buildJsonArray, selectJson } from '../../db/json';
 import { brands, products, stores, variants } from '../../db/schema/catalog';
 import { productListings as listings } from '../../db/schema/listings';
 import { malls } from '../../db/schema/malls';
 import { requireFound } from '../../errors';
 import { calculateMonthlyPrices, productPlans } from './installmentPlans';
-import { availableStock, getProductSummaries } from './productSummaries';
+import { availableStock, buildSummariesJson, serializeSummary } from './productSummaries';
 import { serializeStore, storeColumns } from './storeSummaries';
 
-const productVariants = sql<Omit<ProductVariant, 'installments'>[]>`(
-  select json_agg(json_build_object(
-    'id', ${variants.id},
-    'name', ${variants.name},
-    'priceCentavos', ${variants.priceCentavos},
-    'salePriceCentavos', ${variants.salePriceCentavos},
-    'stock', ${availableStock}) order by ${variants.sortIndex}, ${variants.sku})
-  from ${variants}
-  where ${variants.productId} = ${products.id} and ${variants.archivedAt} is null)`;
+const RELATED_PRODUCT_COUNT = 6;
 
-const relatedProductIds = sql<string[]>`to_json(array(
+const productVariants = buildJsonArray(
+  selectJson({
+    id: variants.id,
+    name: variants.name,
+    priceCentavos: variants.priceCentavos,
+    salePriceCentavos: variants.salePriceCentavos,
+    stock: availableStock,
+  })
+    .from(variants)
+    .where(and(eq(variants.productId, products.id), isNull(variants.archivedAt)))
+    .orderBy(variants.sortIndex, variants.sku),
+);
+
+const relatedProductIds = sql`array(
   select ${listings.productId} from ${listings}
   where ${listings.storeId} = ${products.storeId} and ${listings.productId} <> ${products.id}
   order by ${listings.popularity} desc, ${listings.productId} desc
-  limit 6))`;
+  limit ${RELATED_PRODUCT_COUNT})`;
 
 const selectProductDetail = definePreparedQuery(db =>
   db
@@ -39,7 +46,7 @@ const selectProductDetail = definePreparedQuery(db =>
       },
       variantRows: productVariants,
       plans: productPlans,
-      relatedIds: relatedProductIds,
+      summaryRows: buildSummariesJson(sql`${products.id} || ${relatedProductIds}`),
     })
     .from(products)
     .innerJoin(stores, eq(stores.id, products.storeId))
@@ -51,12 +58,16 @@ const selectProductDetail = definePreparedQuery(db =>
 
 export async function getProduct(context: AppContext, productId: string): Promise<ProductDetail> {
   const now = context.clock.now();
-  const [row] = await selectProductDetail(context.db).execute({ productId, now });
-  const { product, mallName, variantRows, plans, relatedIds, ...store } = requireFound(
+  const [row] = await selectProductDetail(context.db).execute({
+    productId,
+    now,
+    localTime: getLocalTime(now),
+  });
+  const { product, mallName, variantRows, plans, summaryRows, ...store } = requireFound(
     row,
     `productId ${productId}`,
   );
-  const summaries = await getProductSummaries(context, [product.id, ...relatedIds]);
+  const summaries = summaryRows.map(serializeSummary);
   const summary = summaries.find(({ id }) => id === product.id);
 
   return {

@@ -6,7 +6,7 @@ import { brands, products, stores } from '../../db/schema/catalog';
 import { productListings as listings } from '../../db/schema/listings';
 import { malls } from '../../db/schema/malls';
 import { requireFound } from '../../errors';
-import { listFeaturedDeals } from '../promotions/deals';
+import { buildFeaturedDealsJson } from '../promotions/deals';
 import { isStoreVisible } from './conditions';
 import { serializeStore, storeColumns } from './storeSummaries';
 
@@ -44,16 +44,18 @@ function listSections(db: Queryable, storeId: string): Promise<StoreSection[]> {
 export async function getStore({ db, clock }: AppContext, storeId: string): Promise<StoreDetail> {
   const now = clock.now();
   const [row] = await db
-    .select({ ...storeColumns, mallName: malls.name, fullService: malls.fullService })
+    .select({
+      ...storeColumns,
+      mallName: malls.name,
+      fullService: malls.fullService,
+      deals: buildFeaturedDealsJson(stores.mallId, stores.brandId),
+    })
     .from(stores)
     .innerJoin(brands, eq(brands.id, stores.brandId))
     .innerJoin(malls, eq(malls.id, stores.mallId))
     .where(and(eq(stores.id, storeId), isStoreVisible))
     .execute({ now });
-  const { mallName, fullService, ...store } = requireFound(row, `storeId ${storeId}`);
-  const [sections, deals] = await Promise.all([
-    listSections(db, storeId),
-    listFeaturedDeals(db, { mallId: store.mallId, brandId: store.brand.id, now }),
-  ]);
+  const { mallName, fullService, deals, ...store } = requireFound(row, `storeId ${storeId}`);
+  const sections = await listSections(db, storeId);
   return { ...serializeStore(store, now), mallName, fullService, sections, deals };
 }

@@ -2,7 +2,8 @@ import type { EventSummary } from '@pasyal/core/contracts/events';
 import type { Page, PageRequest } from '@pasyal/core/contracts/fields';
 import { and, eq, gt, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context';
-import { definePreparedQuery, type Queryable } from '../../db/database';
+import type { Queryable } from '../../db/database';
+import { buildJsonArray, selectJson } from '../../db/json';
 import { createPage, matchLaterThanCursor } from '../../db/pagination';
 import { events } from '../../db/schema/events';
 import { malls } from '../../db/schema/malls';
@@ -10,31 +11,23 @@ import { eventSummaryColumns, serializeEventSummary } from './eventSummary';
 
 const UPCOMING_EVENT_COUNT = 3;
 
-const selectUpcomingEvents = definePreparedQuery(db =>
-  db
-    .select(eventSummaryColumns)
+const { cancelledAt, ...upcomingEventColumns } = eventSummaryColumns;
+
+/** A mall's next events. Placeholders: `mallId`, `now`. */
+export const upcomingEventsJson = buildJsonArray(
+  selectJson({ ...upcomingEventColumns, isCancelled: sql<boolean>`false` })
     .from(events)
     .innerJoin(malls, eq(malls.id, events.mallId))
     .where(
       and(
         eq(events.mallId, sql.placeholder('mallId')),
         gt(events.startsAt, sql.placeholder('now')),
-        isNull(events.cancelledAt),
+        isNull(cancelledAt),
       ),
     )
     .orderBy(events.startsAt, events.id)
-    .limit(UPCOMING_EVENT_COUNT)
-    .prepare('select_upcoming_events'),
+    .limit(UPCOMING_EVENT_COUNT),
 );
-
-/** Returns the next UPCOMING_EVENT_COUNT events of `mallId`. */
-export async function listUpcomingEvents(
-  db: Queryable,
-  { mallId, now }: { mallId: string; now: Date },
-): Promise<EventSummary[]> {
-  const rows = await selectUpcomingEvents(db).execute({ mallId, now });
-  return rows.map(serializeEventSummary);
-}
 
 /** Pages the events that match `filter` and are neither started nor cancelled, soonest first. */
 export async function listEventPage(

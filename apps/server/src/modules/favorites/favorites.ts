@@ -3,10 +3,12 @@ import { MAX_FAVORITE_COUNT } from '@pasyal/core/contracts/favorites';
 import type { Page, PageRequest } from '@pasyal/core/contracts/fields';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
-import { definePreparedQuery, runTransaction, type Queryable } from '../../db/database';
+import { getOnlyRow, queryBuilder, runTransaction, type Queryable } from '../../db/database';
+import { buildJsonArray } from '../../db/json';
 import { createPage, matchOlderThanCursor } from '../../db/pagination';
 import { favorites } from '../../db/schema/favorites';
 import { productListings } from '../../db/schema/listings';
+import { users } from '../../db/schema/users';
 import { ApiError, requireFound } from '../../errors';
 import { getProductSummaries } from '../catalog/productSummaries';
 import { lockUser } from '../users/lockUser';
@@ -14,18 +16,22 @@ import { lockUser } from '../users/lockUser';
 // The join on listings omits hidden products. Their favorites return when they are visible again.
 const isListingOfFavorite = eq(productListings.productId, favorites.productId);
 
-const selectFavoriteIds = definePreparedQuery(db =>
-  db
-    .select({ productId: favorites.productId })
+/** The favorite products of the placeholder `userId`. */
+export const favoriteIdsJson = buildJsonArray(
+  queryBuilder
+    .select({ item: favorites.productId })
     .from(favorites)
     .innerJoin(productListings, isListingOfFavorite)
-    .where(eq(favorites.userId, sql.placeholder('userId')))
-    .prepare('select_favorite_ids'),
+    .where(eq(favorites.userId, sql.placeholder('userId'))),
 );
 
 export async function listFavoriteIds(db: Queryable, userId: string): Promise<string[]> {
-  const rows = await selectFavoriteIds(db).execute({ userId });
-  return rows.map(row => row.productId);
+  const rows = await db
+    .select({ productIds: favoriteIdsJson })
+    .from(users)
+    .where(eq(users.id, userId))
+    .execute({ userId });
+  return getOnlyRow(rows).productIds;
 }
 
 export async function listFavorites(

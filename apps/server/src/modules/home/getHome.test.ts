@@ -9,6 +9,7 @@ import {
   createStore,
   updateMall,
 } from '../../../test/helpers/catalog';
+import { advanceClock } from '../../../test/helpers/controls';
 import { createEvent } from '../../../test/helpers/events';
 import { createNotification } from '../../../test/helpers/notifications';
 import { createOrder } from '../../../test/helpers/orders';
@@ -82,11 +83,43 @@ it.each([
   expect((await getHome()).openRestaurants).toEqual([]);
 });
 
-it("includes the caller's active order", async () => {
-  const { variant } = await createProduct(await createStore({ mallId }));
-  const { id } = await createOrder({ userId: client.user.id, lines: [{ variantId: variant.id }] });
+it('sorts the deals by their discount', async () => {
+  await createCoupon({ discountPct: 10 });
+  await createCoupon({ discountPct: 50 });
 
-  expect((await getHome()).activeOrder).toMatchObject({ id, status: 'pending' });
+  expect((await getHome()).deals).toMatchObject([{ discountPct: 50 }, { discountPct: 10 }]);
+});
+
+it('returns timestamps in UTC', async () => {
+  await createEvent({ mallId, startsAt: new Date('2027-01-16T15:00:00.250+08:00') });
+
+  expect((await getHome()).events[0].startsAt).toBe('2027-01-16T07:00:00.250Z');
+});
+
+it("includes the caller's newest active order", async () => {
+  const { variant } = await createProduct(
+    await createStore({ mallId, brandName: 'Kusina Luntian' }),
+  );
+  for (const status of ['ready', 'accepted', 'completed'] as const) {
+    await createOrder({ userId: client.user.id, lines: [{ variantId: variant.id }], status });
+    advanceClock({ minutes: 1 });
+  }
+
+  expect((await getHome()).activeOrder).toMatchObject({
+    status: 'accepted',
+    brandNames: ['Kusina Luntian'],
+  });
+});
+
+it('has no active order when every order is finished', async () => {
+  const { variant } = await createProduct(await createStore({ mallId }));
+  await createOrder({
+    userId: client.user.id,
+    lines: [{ variantId: variant.id }],
+    status: 'cancelled',
+  });
+
+  expect((await getHome()).activeOrder).toBeNull();
 });
 
 it("counts the mall's visible stores", async () => {

@@ -1,5 +1,6 @@
 import type { ProductSummary } from '@pasyal/core/contracts/catalog';
 import type { Home } from '@pasyal/core/contracts/home';
+import { getLocalTime } from '@pasyal/core/rules/manilaTime';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { definePreparedQuery } from '../../db/database';
@@ -8,13 +9,14 @@ import { malls } from '../../db/schema/malls';
 import { notifications } from '../../db/schema/notifications';
 import { requireFound } from '../../errors';
 import { listProducts } from '../catalog/productSummaries';
-import { listUpcomingEvents } from '../events/listEvents';
-import { listFavoriteIds } from '../favorites/favorites';
+import { serializeStore } from '../catalog/storeSummaries';
+import { upcomingEventsJson } from '../events/listEvents';
+import { favoriteIdsJson } from '../favorites/favorites';
 import { serializeMall } from '../malls/malls';
-import { findActiveOrder } from '../orders/findActiveOrder';
-import { listFeaturedPromos } from '../promos/promos';
-import { listFeaturedDeals } from '../promotions/deals';
-import { listOpenRestaurants } from './listOpenRestaurants';
+import { newestActiveOrderJson, serializeActiveOrder } from '../orders/activeOrders';
+import { buildFeaturedPromosJson } from '../promos/promos';
+import { buildFeaturedDealsJson } from '../promotions/deals';
+import { openRestaurantsJson } from './openRestaurants';
 
 const BANNER_COUNT = 6;
 const SALE_EVENT_COUNT = 4;
@@ -22,7 +24,7 @@ const POPULAR_PRODUCT_COUNT = 8;
 /** More than POPULAR_PRODUCT_COUNT, because sold-out products are dropped after the query. */
 const POPULAR_CANDIDATE_COUNT = 12;
 
-const selectMallWithCounts = definePreparedQuery(db =>
+const selectHome = definePreparedQuery(db =>
   db
     .select({
       mall: malls,
@@ -39,10 +41,17 @@ const selectMallWithCounts = definePreparedQuery(db =>
         notifications,
         and(eq(notifications.userId, sql.placeholder('userId')), isNull(notifications.readAt)),
       ),
+      banners: buildFeaturedPromosJson('banner', BANNER_COUNT),
+      saleEvents: buildFeaturedPromosJson('sale', SALE_EVENT_COUNT),
+      openRestaurants: openRestaurantsJson,
+      deals: buildFeaturedDealsJson(sql.placeholder('mallId')),
+      events: upcomingEventsJson,
+      activeOrders: newestActiveOrderJson,
+      favoriteProductIds: favoriteIdsJson,
     })
     .from(malls)
     .where(and(eq(malls.id, sql.placeholder('mallId')), isNull(malls.archivedAt)))
-    .prepare('select_mall_with_counts'),
+    .prepare('select_home'),
 );
 
 async function listPopularProducts(context: AppContext, mallId: string): Promise<ProductSummary[]> {
@@ -55,40 +64,21 @@ async function listPopularProducts(context: AppContext, mallId: string): Promise
 }
 
 export async function getHome(context: AppContext, userId: string, mallId: string): Promise<Home> {
-  const { db, clock } = context;
-  const now = clock.now();
-  const [
-    [mallRow],
-    promos,
-    popularProducts,
-    openRestaurants,
-    deals,
-    events,
-    activeOrder,
-    favoriteProductIds,
-  ] = await Promise.all([
-    selectMallWithCounts(db).execute({ mallId, userId }),
-    listFeaturedPromos(context, mallId),
+  const now = context.clock.now();
+  const [[row], popularProducts] = await Promise.all([
+    selectHome(context.db).execute({ mallId, userId, now, localTime: getLocalTime(now) }),
     listPopularProducts(context, mallId),
-    listOpenRestaurants(context, mallId),
-    listFeaturedDeals(db, { mallId, now }),
-    listUpcomingEvents(db, { mallId, now }),
-    findActiveOrder(db, userId),
-    listFavoriteIds(db, userId),
   ]);
-  const { mall, storeCount, unreadNotificationCount } = requireFound(mallRow, `mallId ${mallId}`);
+  const { mall, openRestaurants, activeOrders, ...sections } = requireFound(
+    row,
+    `mallId ${mallId}`,
+  );
 
   return {
     mall: serializeMall(mall),
-    storeCount,
-    unreadNotificationCount,
-    banners: promos.filter(promo => promo.kind === 'banner').slice(0, BANNER_COUNT),
-    saleEvents: promos.filter(promo => promo.kind === 'sale').slice(0, SALE_EVENT_COUNT),
     popularProducts,
-    openRestaurants,
-    deals,
-    events,
-    activeOrder,
-    favoriteProductIds,
+    openRestaurants: openRestaurants.map(store => serializeStore(store, now)),
+    activeOrder: activeOrders[0] ? serializeActiveOrder(activeOrders[0]) : null,
+    ...sections,
   };
 }

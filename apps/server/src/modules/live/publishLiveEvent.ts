@@ -1,6 +1,6 @@
 import type { LiveEvent } from '@pasyal/core/contracts/liveEvents';
 import { sql } from 'drizzle-orm';
-import type { Queryable } from '../../db/database';
+import { definePreparedQuery, type Queryable } from '../../db/database';
 
 export const LIVE_EVENT_CHANNEL = 'live_events';
 
@@ -12,6 +12,13 @@ export interface LiveMessage {
   event: LiveEvent | { type: 'tokensRevoked' };
 }
 
+const notifyListeners = definePreparedQuery(db =>
+  db
+    .select({})
+    .from(sql`pg_notify(${LIVE_EVENT_CHANNEL}, ${sql.placeholder('payload')})`)
+    .prepare('notify_listeners'),
+);
+
 /** Reaches clients on every server process, once the surrounding transaction commits. */
 export async function publishLiveEvent(
   db: Queryable,
@@ -19,5 +26,5 @@ export async function publishLiveEvent(
   event: LiveMessage['event'],
 ): Promise<void> {
   const message: LiveMessage = { audiences, event };
-  await db.execute(sql`select pg_notify(${LIVE_EVENT_CHANNEL}, ${JSON.stringify(message)})`);
+  await notifyListeners(db).execute({ payload: JSON.stringify(message) });
 }

@@ -2,13 +2,29 @@ import type { RefundReason } from '@pasyal/core/contracts/payments';
 import { formatTime } from '@pasyal/core/rules/manilaTime';
 import { formatPesos } from '@pasyal/core/rules/money';
 import { getPaymentDueAt, UNPAID_STATUSES } from '@pasyal/core/rules/orderDeadlines';
-import { eq } from 'drizzle-orm';
-import type { Transaction } from '../../db/database';
+import { eq, sql } from 'drizzle-orm';
+import { definePreparedQuery, type Transaction } from '../../db/database';
 import { orders, subOrders } from '../../db/schema/orders';
 import type { PaymentRow } from '../../db/schema/payments';
 import { queueRefund } from '../payments/queueRefund';
 import { notifyShopper, publishOrderChange } from './orderNotifications';
 import type { OrderRecord } from './orderRecords';
+
+const updatePaidOrder = definePreparedQuery(db => {
+  const orderId = sql.placeholder('orderId');
+  const queuedSubOrders = db.$with('queued_sub_orders').as(
+    db
+      .update(subOrders)
+      .set({ queuedAt: sql`${sql.placeholder('now')}` })
+      .where(eq(subOrders.orderId, orderId)),
+  );
+  return db
+    .with(queuedSubOrders)
+    .update(orders)
+    .set({ paymentStatus: 'paid', paymentMethod: sql`${sql.placeholder('method')}` })
+    .where(eq(orders.id, orderId))
+    .prepare('update_paid_order');
+});
 
 /** Returns why the captured `payment` cannot pay `order`, or undefined if it does. */
 function findRefundReason(order: OrderRecord, payment: PaymentRow): RefundReason | undefined {
@@ -23,11 +39,7 @@ async function markOrderPaid(
   payment: PaymentRow,
   now: Date,
 ): Promise<void> {
-  await tx
-    .update(orders)
-    .set({ paymentStatus: 'paid', paymentMethod: payment.method })
-    .where(eq(orders.id, order.id));
-  await tx.update(subOrders).set({ queuedAt: now }).where(eq(subOrders.orderId, order.id));
+  await updatePaidOrder(tx).execute({ orderId: order.id, method: payment.method, now });
   await publishOrderChange(tx, order, order.subOrders);
   const message = { title: 'We received your payment', detail: formatPesos(order.total) };
   await notifyShopper(tx, order, message, now);

@@ -9,7 +9,7 @@ import { definePreparedQuery, getOnlyRow, type Database, type Queryable } from '
 import { createPage, decodeCursor } from '../../db/pagination';
 import { malls } from '../../db/schema/malls';
 import { orders } from '../../db/schema/orders';
-import { activeOrdersCondition } from './findActiveOrder';
+import { activeOrdersCondition } from './activeOrders';
 import { loadOrder, orderRecordColumns, requireOwner } from './orderRecords';
 import { serializeOrder } from './serializeOrder';
 

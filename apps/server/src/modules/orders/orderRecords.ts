@@ -3,14 +3,13 @@ import type { OrderStatus } from '@pasyal/core/contracts/enums';
 import type { Refund } from '@pasyal/core/contracts/payments';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { definePreparedQuery, type Queryable, type Transaction } from '../../db/database';
-import { aggregateJson, buildJsonObject } from '../../db/json';
+import { buildJsonArray, selectJson } from '../../db/json';
 import { brandColumns, brands, stores } from '../../db/schema/catalog';
 import { malls } from '../../db/schema/malls';
 import { orderLines, orders, statusEvents, subOrders, type OrderRow } from '../../db/schema/orders';
 import { payments, refunds } from '../../db/schema/payments';
 import { ApiError, requireFound } from '../../errors';
 
-/** Timestamps inside aggregated JSON are ISO 8601 strings in PostgreSQL's time zone. */
 export interface SubOrderRecord extends Pick<SubOrder, 'id' | 'store' | 'status' | 'pickupCode'> {
   queuedAt: string | null;
   lines: OrderLine[];
@@ -40,9 +39,12 @@ const lineColumns = {
 };
 
 /** The lines of the `subOrders` row of the surrounding query. */
-export const linesJson = sql<OrderLine[]>`(
-  select ${aggregateJson(lineColumns, orderLines.sortIndex)}
-  from ${orderLines} where ${eq(orderLines.subOrderId, subOrders.id)})`;
+export const linesJson = buildJsonArray(
+  selectJson(lineColumns)
+    .from(orderLines)
+    .where(eq(orderLines.subOrderId, subOrders.id))
+    .orderBy(orderLines.sortIndex),
+);
 
 const eventColumns = {
   status: statusEvents.status,
@@ -55,19 +57,22 @@ const subOrderColumns = {
   status: subOrders.status,
   pickupCode: subOrders.pickupCode,
   queuedAt: subOrders.queuedAt,
-  store: buildJsonObject({
+  store: {
     id: stores.id,
-    brand: buildJsonObject(brandColumns),
+    brand: brandColumns,
     category: stores.category,
     location: stores.location,
     openTime: stores.openTime,
     closeTime: stores.closeTime,
-  }),
+  },
   lines: linesJson,
   // The enum lists the statuses in the order in which a sub-order enters them.
-  events: sql`(
-    select ${aggregateJson(eventColumns, statusEvents.status)}
-    from ${statusEvents} where ${eq(statusEvents.subOrderId, subOrders.id)})`,
+  events: buildJsonArray(
+    selectJson(eventColumns)
+      .from(statusEvents)
+      .where(eq(statusEvents.subOrderId, subOrders.id))
+      .orderBy(statusEvents.status),
+  ),
 };
 
 const refundColumns = {
@@ -88,16 +93,21 @@ export const orderRecordColumns = {
     deskPhone: malls.deskPhone,
     parkingEnabled: malls.parkingEnabled,
   },
-  subOrders: sql<SubOrderRecord[]>`(
-    select ${aggregateJson(subOrderColumns, subOrders.sortIndex)}
-    from ${subOrders}
-    join ${stores} on ${eq(stores.id, subOrders.storeId)}
-    join ${brands} on ${eq(brands.id, stores.brandId)}
-    where ${eq(subOrders.orderId, orders.id)})`,
-  refunds: sql<Refund[]>`(
-    select ${aggregateJson(refundColumns, refunds.sequenceNumber)}
-    from ${payments} join ${refunds} on ${eq(refunds.paymentId, payments.id)}
-    where ${eq(payments.orderId, orders.id)})`,
+  subOrders: buildJsonArray(
+    selectJson(subOrderColumns)
+      .from(subOrders)
+      .innerJoin(stores, eq(stores.id, subOrders.storeId))
+      .innerJoin(brands, eq(brands.id, stores.brandId))
+      .where(eq(subOrders.orderId, orders.id))
+      .orderBy(subOrders.sortIndex),
+  ),
+  refunds: buildJsonArray(
+    selectJson(refundColumns)
+      .from(payments)
+      .innerJoin(refunds, eq(refunds.paymentId, payments.id))
+      .where(eq(payments.orderId, orders.id))
+      .orderBy(refunds.sequenceNumber),
+  ),
 };
 
 const selectOrder = definePreparedQuery(db =>

@@ -17,7 +17,7 @@ import { emptyCart, lockCart } from '../carts/cartLines';
 import { loadCart } from '../carts/loadCart';
 import { priceCart } from '../carts/priceCart';
 import { reserveDiscounts } from './discountReservations';
-import { activeOrdersCondition } from './findActiveOrder';
+import { activeOrdersCondition } from './activeOrders';
 import { insertOrder, type Checkout } from './insertOrder';
 import { publishOrderChange } from './orderNotifications';
 import { loadOrder, lockOrder, type OrderRecord } from './orderRecords';

@@ -6,10 +6,6 @@ import { getPaymentDueAt, isAwaitingPayment } from '@pasyal/core/rules/orderDead
 import { isActiveStatus } from '@pasyal/core/rules/orderStatus';
 import type { OrderRecord, SubOrderRecord } from './orderRecords';
 
-function convertToUtc(timestamp: string): string {
-  return new Date(timestamp).toISOString();
-}
-
 export function getInstallmentTerms(order: OrderRecord): InstallmentTerms | undefined {
   const { installmentMonths: months, installmentInterestPct: interestPct } = order;
   return months === null || interestPct === null ? undefined : { months, interestPct };
@@ -26,10 +22,7 @@ function serializeSubOrder(order: OrderRecord, subOrder: SubOrderRecord): SubOrd
     subtotal: sumLines(lines).subtotal,
     canCancel: canShopperCancelSubOrder(order, subOrder),
     lines,
-    events: events.map(event => ({
-      status: event.status,
-      createdAt: convertToUtc(event.createdAt),
-    })),
+    events: events.map(event => ({ status: event.status, createdAt: event.createdAt })),
   };
 }
 
@@ -70,10 +63,7 @@ export function serializeOrder(order: OrderRecord): Order {
     dispatchedAt: order.dispatchedAt?.toISOString() ?? null,
     canCancel: canShopperCancelOrder(order),
     subOrders: order.subOrders.map(subOrder => serializeSubOrder(order, subOrder)),
-    refunds: order.refunds.map(refund => ({
-      ...refund,
-      createdAt: convertToUtc(refund.createdAt),
-    })),
+    refunds: order.refunds,
     createdAt: order.createdAt.toISOString(),
   };
 }

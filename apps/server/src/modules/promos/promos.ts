@@ -1,9 +1,10 @@
 import type { InputOf } from '@pasyal/core/contracts/endpoint';
 import type { Page } from '@pasyal/core/contracts/fields';
 import type { PromoDetail, promoEndpoints, PromoSummary } from '@pasyal/core/contracts/promos';
-import { and, eq, gt, isNull, lte, ne, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNull, lte, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context';
-import { definePreparedQuery, type Queryable } from '../../db/database';
+import type { Queryable } from '../../db/database';
+import { buildJsonArray, selectJson } from '../../db/json';
 import { createPage, matchLaterThanCursor } from '../../db/pagination';
 import { malls } from '../../db/schema/malls';
 import { promos } from '../../db/schema/promos';
@@ -12,7 +13,6 @@ import { requireFound } from '../../errors';
 /** A banner or sale is listed this many days before it starts. News is listed from its start. */
 const ANNOUNCEMENT_DAYS = 14;
 const EXCERPT_LENGTH = 160;
-const MAX_FEATURED_COUNT = 50;
 
 const summaryColumns = {
   id: promos.id,
@@ -47,24 +47,19 @@ function serializePeriod(promo: {
   return { startsAt: promo.startsAt.toISOString(), endsAt: promo.endsAt.toISOString() };
 }
 
-const selectFeaturedPromos = definePreparedQuery(db =>
-  db
-    .select(summaryColumns)
-    .from(promos)
-    .leftJoin(malls, eq(malls.id, promos.mallId))
-    .where(and(isListed, matchMall(sql.placeholder('mallId')), ne(promos.kind, 'news')))
-    .orderBy(promos.endsAt, promos.id)
-    .limit(MAX_FEATURED_COUNT)
-    .prepare('select_featured_promos'),
-);
-
-/** Returns the banners and sales of a mall, ending soonest first. */
-export async function listFeaturedPromos(
-  { db, clock }: AppContext,
-  mallId: string,
-): Promise<PromoSummary[]> {
-  const rows = await selectFeaturedPromos(db).execute({ mallId, now: clock.now() });
-  return rows.map(row => ({ ...row, ...serializePeriod(row) }));
+/** A mall's promos of `kind`, ending soonest first. Placeholders: `mallId`, `now`. */
+export function buildFeaturedPromosJson(
+  kind: PromoSummary['kind'],
+  limit: number,
+): SQL<PromoSummary[]> {
+  return buildJsonArray(
+    selectJson(summaryColumns)
+      .from(promos)
+      .leftJoin(malls, eq(malls.id, promos.mallId))
+      .where(and(isListed, matchMall(sql.placeholder('mallId')), eq(promos.kind, kind)))
+      .orderBy(promos.endsAt, promos.id)
+      .limit(limit),
+  );
 }
 
 export async function listPromos(

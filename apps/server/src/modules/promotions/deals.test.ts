@@ -1,10 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { createShopperClient } from '../../../test/clients';
-import { createBrand, createMall } from '../../../test/helpers/catalog';
+import { createMall } from '../../../test/helpers/catalog';
 import { createCoupon, createUserCoupon } from '../../../test/helpers/promotions';
-import { getTestContext } from '../../../test/testServer';
 import { useTestServer } from '../../../test/useTestServer';
-import { listFeaturedDeals } from './deals';
 
 useTestServer();
 
@@ -76,30 +74,5 @@ describe('GET /coupons', () => {
     const subjects = await listSubjects({ mallId: mall.id, cursor: firstPage.body.nextCursor });
 
     expect(subjects).toEqual(['second']);
-  });
-});
-
-describe('listFeaturedDeals', () => {
-  async function listDiscounts(filter: { mallId: string; brandId?: string }) {
-    const { db, clock } = getTestContext();
-    const deals = await listFeaturedDeals(db, { ...filter, now: clock.now() });
-    return deals.map(deal => deal.discountPct);
-  }
-
-  it('returns the largest discount first', async () => {
-    const mall = await createMall();
-    await createCoupon({ discountPct: 10 });
-    await createCoupon({ discountPct: 50 });
-
-    expect(await listDiscounts({ mallId: mall.id })).toEqual([50, 10]);
-  });
-
-  it('filters by brandId', async () => {
-    const mall = await createMall();
-    const brand = await createBrand();
-    await createCoupon({ discountPct: 10, brandId: brand.id });
-    await createCoupon({ discountPct: 50 });
-
-    expect(await listDiscounts({ mallId: mall.id, brandId: brand.id })).toEqual([10]);
   });
 });

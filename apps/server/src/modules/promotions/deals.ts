@@ -13,9 +13,10 @@ import {
   sql,
   type Placeholder,
   type SQL,
+  type SQLWrapper,
 } from 'drizzle-orm';
 import type { AppContext } from '../../context';
-import { definePreparedQuery, type Queryable } from '../../db/database';
+import { buildJsonArray, selectJson } from '../../db/json';
 import { createPage, matchLaterThanCursor } from '../../db/pagination';
 import { brandColumns, brands } from '../../db/schema/catalog';
 import { malls } from '../../db/schema/malls';
@@ -58,49 +59,29 @@ export function matchCurrentCoupons(now: Date | Placeholder): SQL | undefined {
   return and(isNull(coupons.archivedAt), lte(coupons.validFrom, now), gte(coupons.validTo, now));
 }
 
-// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers the row type from the builder type.
-function selectDeals(
-  db: Queryable,
-  { mallId, now }: { mallId: string | Placeholder; now: Date | Placeholder },
-  condition?: SQL,
-) {
-  return db
-    .select(dealColumns)
-    .from(coupons)
-    .innerJoin(brands, and(eq(brands.id, coupons.brandId), isNull(brands.archivedAt)))
-    .leftJoin(malls, eq(malls.id, coupons.mallId))
-    .where(
-      and(
-        matchCurrentCoupons(now),
-        or(isNull(coupons.mallId), eq(coupons.mallId, mallId)),
-        condition,
-      ),
-    );
+const isBrandOfCoupon = and(eq(brands.id, coupons.brandId), isNull(brands.archivedAt));
+
+function matchMall(mallId: string | SQLWrapper): SQL | undefined {
+  return or(isNull(coupons.mallId), eq(coupons.mallId, mallId));
 }
 
-const placeholders = { mallId: sql.placeholder('mallId'), now: sql.placeholder('now') };
-
-const selectMallDeals = definePreparedQuery(db =>
-  selectDeals(db, placeholders)
-    .orderBy(desc(coupons.discountPct), desc(coupons.id))
-    .limit(FEATURED_DEAL_COUNT)
-    .prepare('select_featured_mall_deals'),
-);
-
-const selectBrandDeals = definePreparedQuery(db =>
-  selectDeals(db, placeholders, eq(coupons.brandId, sql.placeholder('brandId')))
-    .orderBy(desc(coupons.discountPct), desc(coupons.id))
-    .limit(FEATURED_DEAL_COUNT)
-    .prepare('select_featured_brand_deals'),
-);
-
-/** Returns the current coupons with the largest discounts at `mallId`, optionally of one brand. */
-export async function listFeaturedDeals(
-  db: Queryable,
-  filter: { mallId: string; brandId?: string; now: Date },
-): Promise<Deal[]> {
-  const query = filter.brandId ? selectBrandDeals(db) : selectMallDeals(db);
-  return (await query.execute(filter)).map(serializeDeal);
+/** A mall's coupons with the largest discounts, optionally of one brand. Placeholder: `now`. */
+export function buildFeaturedDealsJson(mallId: SQLWrapper, brandId?: SQLWrapper): SQL<Deal[]> {
+  return buildJsonArray(
+    selectJson(dealColumns)
+      .from(coupons)
+      .innerJoin(brands, isBrandOfCoupon)
+      .leftJoin(malls, eq(malls.id, coupons.mallId))
+      .where(
+        and(
+          matchCurrentCoupons(sql.placeholder('now')),
+          matchMall(mallId),
+          brandId && eq(coupons.brandId, brandId),
+        ),
+      )
+      .orderBy(desc(coupons.discountPct), desc(coupons.id))
+      .limit(FEATURED_DEAL_COUNT),
+  );
 }
 
 export async function listUnclaimedDeals(
@@ -113,11 +94,18 @@ export async function listUnclaimedDeals(
     .from(userCoupons)
     .where(and(eq(userCoupons.userId, userId), eq(userCoupons.couponId, coupons.id)));
   const condition = and(
+    matchCurrentCoupons(clock.now()),
+    matchMall(mallId),
     notExists(userClaim),
     category && eq(coupons.category, category),
     matchLaterThanCursor(cursor, coupons.validTo, coupons.id),
   );
-  const rows = await selectDeals(db, { mallId, now: clock.now() }, condition)
+  const rows = await db
+    .select(dealColumns)
+    .from(coupons)
+    .innerJoin(brands, isBrandOfCoupon)
+    .leftJoin(malls, eq(malls.id, coupons.mallId))
+    .where(condition)
     .orderBy(coupons.validTo, coupons.id)
     .limit(limit + 1);
   return createPage(rows.map(serializeDeal), limit, deal => [deal.validTo, deal.id]);

@@ -1,0 +1,53 @@
+import type { ActiveOrder } from '@pasyal/core/contracts/orders';
+import { getPaymentDueAt } from '@pasyal/core/rules/orderDeadlines';
+import { and, desc, eq, sql } from 'drizzle-orm';
+import { queryBuilder } from '../../db/database';
+import { buildJsonArray, selectJson, type JsonObject } from '../../db/json';
+import { brands, stores } from '../../db/schema/catalog';
+import { ACTIVE_STATUSES_SQL, orders, subOrders } from '../../db/schema/orders';
+
+/** Matches the active orders of the placeholder `userId`. */
+export const activeOrdersCondition = and(
+  eq(orders.userId, sql.placeholder('userId')),
+  sql`${orders.status} in ${ACTIVE_STATUSES_SQL}`,
+);
+
+const activeOrderColumns = {
+  id: orders.id,
+  number: orders.number,
+  status: orders.status,
+  mode: orders.mode,
+  fulfillmentDate: orders.fulfillmentDate,
+  paymentMethod: orders.paymentMethod,
+  paymentStatus: orders.paymentStatus,
+  createdAt: orders.createdAt,
+  brandNames: buildJsonArray(
+    queryBuilder
+      .select({ item: brands.name })
+      .from(subOrders)
+      .innerJoin(stores, eq(stores.id, subOrders.storeId))
+      .innerJoin(brands, eq(brands.id, stores.brandId))
+      .where(
+        and(eq(subOrders.orderId, orders.id), sql`${subOrders.status} in ${ACTIVE_STATUSES_SQL}`),
+      )
+      .orderBy(brands.name),
+  ),
+};
+
+/** The newest active order of the placeholder `userId`, as a list of one or none. */
+export const newestActiveOrderJson = buildJsonArray(
+  selectJson(activeOrderColumns)
+    .from(orders)
+    .where(activeOrdersCondition)
+    .orderBy(desc(orders.createdAt))
+    .limit(1),
+);
+
+export function serializeActiveOrder({
+  paymentMethod,
+  createdAt,
+  ...order
+}: JsonObject<typeof activeOrderColumns>): ActiveOrder {
+  const paymentDueAt = getPaymentDueAt({ ...order, paymentMethod, createdAt: new Date(createdAt) });
+  return { ...order, paymentDueAt: paymentDueAt?.toISOString() ?? null };
+}
