@@ -43,11 +43,10 @@ test('mall picker', async ({ phone, server, shopper }) => {
 test('expired token', async ({ phone, server, mall }) => {
   await phone.openApp({
     user: await server.createUser({ preferredMallId: mall.id }),
-    link: 'account/data',
   });
-  await phone.waitForText('Everything we keep about you');
+  await phone.waitForText(mall.name);
   await server.setClock('2027-06-01T12:00:00+08:00');
-  await phone.pressButton('Download');
+  await phone.page.reload();
   await phone.waitForText('You’ve been signed out');
   await phone.captureScreen('welcome-token-expired');
 });

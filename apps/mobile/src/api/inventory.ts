@@ -39,8 +39,10 @@ export const {
     }),
     updateInventoryItem: buildMutation(builder, inventoryEndpoints.updateInventoryItem, {
       invalidatesTags: ['Inventory'],
-      async onQueryStarted({ variantId, stock, soldOut }, { dispatch, getState, queryFulfilled }) {
-        const patches = selectCachedArgsForQuery(getState(), 'listInventoryItems').map(request =>
+      async onQueryStarted({ variantId, stock, soldOut }, lifecycle) {
+        const { dispatch, queryFulfilled } = lifecycle;
+        const requests = selectCachedArgsForQuery(lifecycle.getState(), 'listInventoryItems');
+        const patches = requests.map(request =>
           dispatch(
             updateQueryData('listInventoryItems', request, ({ pages }) => {
               const item = pages.flatMap(page => page.items).find(({ id }) => id === variantId);

@@ -1,5 +1,5 @@
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { pressButton } from '../../test/actions';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton, pressControl } from '../../test/actions';
 import { server, useAppServer } from '../../test/appServer';
 import { deferResponses } from '../../test/interceptRequests';
 import { openLink } from '../../test/nativeEvents';
@@ -96,16 +96,31 @@ describe('a deep link', () => {
   });
 });
 
-it('returns after sign-in to the screen on which the token expired', async () => {
-  await renderSignedInApp({ user, link: 'profile' });
-  await pressButton('Download my data');
-  await server.advanceClock({ minutes: TOKEN_LIFETIME_MINUTES + 1 });
-  await pressButton('Download');
-  await screen.findByText('You’ve been signed out');
+describe('an expired token', () => {
+  beforeEach(async () => {
+    // With push off and Profile loaded, Download sends the first request after the expiry.
+    const services = createTestServices();
+    services.pushChannel.isForwarding = false;
+    await renderSignedInApp({ user, services, link: 'profile' });
+    for (const name of ['0 Points', '0 Coupons', '0 Tickets'])
+      await screen.findByRole('button', { name });
+    await pressButton('Download my data');
+    await server.advanceClock({ minutes: TOKEN_LIFETIME_MINUTES + 1 });
+    await pressButton('Download');
+    await screen.findByText('You’ve been signed out');
+  });
 
-  await signIn(MOBILE_NUMBER);
+  it('shows no error for the request that it ended', async () => {
+    await pressControl('radio', 'Email');
 
-  expect(await findHeading('Download my data')).toBeOnTheScreen();
+    expect(screen.queryByText(/Something went wrong|Please sign in again/)).toBeNull();
+  });
+
+  it('returns to its screen after sign-in', async () => {
+    await signIn(MOBILE_NUMBER);
+
+    expect(await findHeading('Download my data')).toBeOnTheScreen();
+  });
 });
 
 describe('a double tap', () => {

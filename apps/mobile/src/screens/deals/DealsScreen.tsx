@@ -66,7 +66,6 @@ function EndOfStack({ stack }: { stack: DealStackState }): ReactNode {
 }
 
 function MallDeals({ initialMall }: { initialMall: Mall }): ReactNode {
-  const navigation = useNavigation();
   const [mall, setMall] = useState(initialMall);
   const [category, setCategory] = useState<DealCategory>();
   const [isCompact, setIsCompact] = useState(false);
