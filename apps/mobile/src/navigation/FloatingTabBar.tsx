@@ -8,7 +8,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withSpring } from 'react-native-reanimated';
-import { Scrim } from '../components/Scrim';
+import { BottomFade } from '../components/BottomFade';
 import { Gradient } from '../design-system/components/Gradient';
 import { Icon } from '../design-system/components/Icon';
 import { Text } from '../design-system/components/Text';
@@ -48,12 +48,9 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactN
     if (!event.defaultPrevented) navigation.navigate(route.name);
   }
 
-  const fadeHeight = bottomOffset + sizes.tabBar;
   return (
     <>
-      <View style={[styles.fade, { height: fadeHeight }]}>
-        <Scrim height={fadeHeight} color={colors.background} opacity={1} />
-      </View>
+      <BottomFade />
       <View style={[styles.bar, { bottom: bottomOffset }]}>
         <View
           role="tablist"
@@ -88,15 +85,6 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactN
 }
 
 const useStyles = createThemedStyles(colors => ({
-  // Fades out the content that scrolls between the bar and the home indicator.
-  fade: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    transform: [{ scaleY: -1 }],
-    pointerEvents: 'none',
-  },
   bar: {
     position: 'absolute',
     left: spacing.md,

@@ -41,7 +41,7 @@ export interface PushChannel {
   onMessage(handler: (event: LiveEvent) => void): Dispose;
 }
 
-export interface MapMarker extends Coordinates {
+interface MapMarker extends Coordinates {
   id: string;
   title: string;
   isSelected: boolean;

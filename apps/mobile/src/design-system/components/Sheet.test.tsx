@@ -1,3 +1,4 @@
+import BottomSheet from '@gorhom/bottom-sheet';
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { FakeSafeAreaProvider } from '../../../dev/fakes/FakeSafeAreaProvider';
@@ -37,4 +38,21 @@ it('opens again after it was closed', async () => {
   await pressButton('Open');
 
   expect(await screen.findByText('Sort by')).toBeOnTheScreen();
+});
+
+it('does not call onClose when the animation ends after its owner closed it', async () => {
+  const onClose = jest.fn();
+  const renderSheet = isOpen => (
+    <SheetProvider>
+      <Sheet isOpen={isOpen} title="Sort by" onClose={onClose} />
+    </SheetProvider>
+  );
+  render(renderSheet(true), { wrapper: FakeSafeAreaProvider });
+  await screen.findByText('Sort by');
+  const endAnimation = screen.UNSAFE_getByType(BottomSheet.type).props.onClose;
+  screen.rerender(renderSheet(false));
+
+  endAnimation();
+
+  expect(onClose).not.toHaveBeenCalled();
 });

@@ -79,8 +79,10 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactNo
   const sheetRef = useRef<BottomSheet>(null);
   // Stays true while the closing animation runs.
   const [isMounted, setIsMounted] = useState(false);
+  const isOpenRef = useRef(isOpen);
 
   useEffect(() => {
+    isOpenRef.current = isOpen;
     if (isOpen) {
       Keyboard.dismiss();
       setIsMounted(true);
@@ -96,6 +98,11 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactNo
   useModalFocus(isOpen);
   useAnnouncement(isOpen ? title : undefined);
 
+  /** Reports only a close by gesture. The library calls the handler from before its animation began. */
+  function handleClosed(): void {
+    if (isOpenRef.current) onClose();
+  }
+
   if (!isMounted) return null;
   return (
     <Portal>
@@ -108,7 +115,7 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactNo
         backdropComponent={Backdrop}
         backgroundComponent={Background}
         handleComponent={Handle}
-        onClose={isOpen ? onClose : undefined}
+        onClose={handleClosed}
       >
         <BottomSheetScrollView>
           <Column
