@@ -21,7 +21,7 @@ import { createDirectoryMediaStorage } from '../src/providers/MediaStorage';
 import { FakeClock } from './FakeClock';
 import { FakePaymentGateway } from './FakePaymentGateway';
 
-export interface TestContext extends AppContext {
+interface TestContext extends AppContext {
   clock: FakeClock;
   paymentGateway: FakePaymentGateway;
   messageSender: FakeMessageSender;

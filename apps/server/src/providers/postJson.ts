@@ -1,3 +1,5 @@
+import { request } from 'undici';
+
 interface JsonRequest {
   url: string;
   body: string;
@@ -7,15 +9,14 @@ interface JsonRequest {
 
 /** Returns the response body. Throws on a timeout, a redirect or a status other than 2xx. */
 export async function postJson({ url, body, headers, timeoutMs }: JsonRequest): Promise<string> {
-  const response = await fetch(url, {
+  const response = await request(url, {
     method: 'POST',
     body,
     headers: { 'Content-Type': 'application/json', ...headers },
-    redirect: 'error',
     signal: AbortSignal.timeout(timeoutMs),
   });
-  const responseBody = await response.text();
-  if (!response.ok)
-    throw new Error(`POST ${new URL(url).pathname} returned status ${response.status}`);
+  const responseBody = await response.body.text();
+  if (response.statusCode >= 300)
+    throw new Error(`POST ${new URL(url).pathname} returned status ${response.statusCode}`);
   return responseBody;
 }
