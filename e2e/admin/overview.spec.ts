@@ -43,7 +43,7 @@ test('"View all" drops an earlier filter of the order list', async ({ admin, ser
   await expect(admin.page.getByRole('status')).toHaveText('1 result');
 });
 
-test('keeps to the chosen mall when the period changes', async ({ admin, server }) => {
+test('keeps the mall filter when the period changes', async ({ admin, server }) => {
   await createDelivery(server);
   const { variant } = await server.createProduct(await server.createStore());
   await server.createOrder({ lines: [{ variantId: variant.id }] });

@@ -8,7 +8,7 @@ import { getErrorMessage } from '../api/getErrorMessage';
 import { hasErrorCode, RequestError } from '../api/RequestError';
 import { clearToken, getToken, saveToken } from '../api/tokenStorage';
 
-/** This browser forgets the token even if the server cannot be reached to revoke it. */
+/** Clears the stored token even if the server cannot be reached to revoke it. */
 async function signOut(): Promise<void> {
   if (getToken()) await Promise.allSettled([callEndpoint(authEndpoints.logOut, {})]);
   clearToken();

@@ -14,7 +14,7 @@ export const addressFieldsSchema = z.object({
   landmark: createTextSchema(160).default(''),
   lat: latitudeSchema,
   lng: longitudeSchema,
-  /** A user with addresses always has one default: false never takes it away. */
+  /** A user with addresses always has one default: `false` does not unset it. */
   isDefault: z.boolean().default(false),
 });
 export type AddressFields = z.infer<typeof addressFieldsSchema>;

@@ -77,7 +77,7 @@ it('checks in a code that is typed in lower case with spaces', async () => {
   });
 });
 
-it('counts the whole party as checked in', async () => {
+it('adds the headcount to checkedInCount', async () => {
   await checkIn();
 
   expect((await admin.get(path)).body.checkedInCount).toBe(3);

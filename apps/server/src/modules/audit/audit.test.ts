@@ -59,6 +59,17 @@ it('finds entries by the record label', async () => {
   expect(await listEntries({ q: 'pet' })).toMatchObject([{ recordLabel: 'Pet Parents' }]);
 });
 
+it('finds entries by the name of a staff member', async () => {
+  await admin
+    .post('/admin/staff')
+    .send({ name: 'Jun Cruz', authId: 'jun@example.com', role: 'admin' });
+  await admin
+    .post('/admin/staff')
+    .send({ name: 'Lea Tan', authId: 'lea@example.com', role: 'admin' });
+
+  expect(await listEntries({ q: 'cruz' })).toMatchObject([{ recordLabel: 'Jun Cruz' }]);
+});
+
 it('omits the values of a card holder', async () => {
   const card = await createLoyaltyCard({
     cardNumber: '7000000000000005',

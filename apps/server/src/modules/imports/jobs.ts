@@ -76,7 +76,7 @@ async function processImports(context: AppContext): Promise<void> {
     const importId = await findRunningImportId(db);
     if (importId) await runImportProcess(context, importId);
   };
-  // Looking again after each unlock finds an import whose own job could not get the lock.
+  // Querying again after each unlock finds an import whose own job could not get the lock.
   while (await findRunningImportId(db)) {
     if (!(await tryWithImportLock(db, processNextImport))) return;
   }

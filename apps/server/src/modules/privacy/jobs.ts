@@ -1,8 +1,11 @@
+import { IDLE_IMPORT_STATUSES, IMPORT_RETENTION_DAYS } from '@pasyal/core/contracts/admin/imports';
 import { DELETION_GRACE_DAYS } from '@pasyal/core/contracts/privacy';
+import { addDays } from 'date-fns/addDays';
 import { subDays } from 'date-fns/subDays';
-import { and, eq, inArray, isNull, lte, notExists, or } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, lte, notExists, or } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { runTransaction, type Transaction } from '../../db/database';
+import { imports } from '../../db/schema/imports';
 import { ACTIVE_STATUSES_SQL, orders } from '../../db/schema/orders';
 import { users } from '../../db/schema/users';
 import { EVERY_HOUR, type Job } from '../../jobs/Job';
@@ -10,6 +13,19 @@ import { removePersonalData } from './removePersonalData';
 
 /** A day short of the promised 30, so that a missed run does not break the promise. */
 const DELETION_DEADLINE_DAYS = 29;
+
+/** Deletes the unimported card files that would be kept past `deadline`. Any can list the user. */
+async function discardCardImports(tx: Transaction, deadline: Date): Promise<void> {
+  await tx
+    .delete(imports)
+    .where(
+      and(
+        eq(imports.kind, 'loyaltyCards'),
+        inArray(imports.status, IDLE_IMPORT_STATUSES),
+        gt(imports.createdAt, subDays(deadline, IMPORT_RETENTION_DAYS)),
+      ),
+    );
+}
 
 /** Returns false if no account is due. */
 async function removeNextAccount(tx: Transaction, now: Date): Promise<boolean> {
@@ -32,8 +48,11 @@ async function removeNextAccount(tx: Transaction, now: Date): Promise<boolean> {
     )
     .limit(1)
     .for('no key update', { skipLocked: true });
-  if (user) await removePersonalData(tx, user, now);
-  return user !== undefined;
+  if (!user?.deletionRequestedAt) return false;
+
+  await removePersonalData(tx, user, now);
+  await discardCardImports(tx, addDays(user.deletionRequestedAt, DELETION_DEADLINE_DAYS));
+  return true;
 }
 
 async function removeDeletedAccounts({ db }: AppContext, now: Date): Promise<void> {

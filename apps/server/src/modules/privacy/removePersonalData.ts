@@ -1,13 +1,14 @@
-import { and, eq, gt, inArray, or, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, or, sql } from 'drizzle-orm';
 import type { Transaction } from '../../db/database';
 import { auditEntries } from '../../db/schema/audit';
 import { oneTimeCodes } from '../../db/schema/auth';
 import { carts } from '../../db/schema/carts';
 import { eventRegistrations, events } from '../../db/schema/events';
 import { favorites } from '../../db/schema/favorites';
-import { loyaltyCards, loyaltyLinks } from '../../db/schema/loyalty';
+import { loyaltyCards, loyaltyEntries, loyaltyLinks } from '../../db/schema/loyalty';
 import { notifications } from '../../db/schema/notifications';
 import { orderLines, orders, statusEvents, subOrders } from '../../db/schema/orders';
+import { userCoupons, userVouchers } from '../../db/schema/promotions';
 import { addresses, users, type UserRow } from '../../db/schema/users';
 import { revokeAllTokens } from '../auth/authTokens';
 import { deleteMemberships, listJoinedCommunityIds } from '../communities/memberships';
@@ -53,7 +54,7 @@ async function anonymizeLoyaltyCards(tx: Transaction, { id, authId }: UserRow): 
     .select({ id: loyaltyLinks.cardId })
     .from(loyaltyLinks)
     .where(eq(loyaltyLinks.userId, id));
-  await tx
+  const cards = await tx
     .update(loyaltyCards)
     .set({ holderName: null, holderPhone: null, holderEmail: null })
     .where(
@@ -63,7 +64,23 @@ async function anonymizeLoyaltyCards(tx: Transaction, { id, authId }: UserRow): 
         eq(loyaltyCards.holderPhone, authId),
         eq(loyaltyCards.holderEmail, authId),
       ),
-    );
+    )
+    .returning({ id: loyaltyCards.id });
+
+  // An admin types the description of an adjustment, so it can name the holder.
+  const cardIds = cards.map(card => card.id);
+  await tx
+    .update(loyaltyEntries)
+    .set({ description: 'Balance adjustment' })
+    .where(and(inArray(loyaltyEntries.cardId, cardIds), isNull(loyaltyEntries.subOrderId)));
+}
+
+/** Orders refer to claims without an index, so deleting a claim would scan every order. */
+async function expireCoupons(tx: Transaction, userId: string): Promise<void> {
+  await tx
+    .update(userCoupons)
+    .set({ status: 'expired' })
+    .where(and(eq(userCoupons.userId, userId), eq(userCoupons.status, 'claimed')));
 }
 
 /** Removes everything that identifies `user`. Orders and payments keep their amounts. */
@@ -71,13 +88,14 @@ export async function removePersonalData(tx: Transaction, user: UserRow, now: Da
   await anonymizeOrders(tx, user.id);
   await anonymizeRegistrations(tx, user.id, now);
   await anonymizeLoyaltyCards(tx, user);
+  await expireCoupons(tx, user.id);
   await deleteMemberships(tx, user.id, await listJoinedCommunityIds(tx, user.id));
-  for (const table of [carts, addresses, favorites, loyaltyLinks, notifications]) {
+  for (const table of [carts, addresses, favorites, loyaltyLinks, notifications, userVouchers]) {
     await tx.delete(table).where(eq(table.userId, user.id));
   }
   await tx
     .update(auditEntries)
-    .set({ recordLabel: DELETED_USER_LABEL, changes: {} })
+    .set({ recordLabel: DELETED_USER_LABEL })
     .where(eq(auditEntries.recordId, user.id));
   await tx.delete(oneTimeCodes).where(eq(oneTimeCodes.recipient, user.authId));
   await revokeAllTokens(tx, user.id);

@@ -161,7 +161,7 @@ it('accepts a period of 92 days', async () => {
   expect((await requestReport({ endDate: '2027-04-09' })).status).toBe(200);
 });
 
-it('refuses a startDate that is no date', async () => {
+it('refuses a malformed startDate', async () => {
   expect((await requestReport({ startDate: '1' })).body.code).toBe('VALIDATION_FAILED');
 });
 

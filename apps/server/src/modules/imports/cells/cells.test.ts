@@ -115,6 +115,8 @@ describe('textCell', () => {
   it.each([
     ['4.80002E+12', 'shortened this number'],
     ['#REF!', 'formula'],
+    ['#NULL!', 'formula'],
+    ['#SPILL!', 'formula'],
     [new Date('2027-06-12'), 'into a date'],
   ])('names the damage to %j', (cell, expected) => {
     expect(textCell.parseCell(cell).message).toContain(expected);

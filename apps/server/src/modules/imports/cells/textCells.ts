@@ -4,7 +4,8 @@ import { unescapeText } from '../../csv/escapedText';
 import { InvalidCell, type Cell, type CellType } from './CellType';
 
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;
-const FORMULA_ERROR_PATTERN = /^#(N\/A|NAME\?|REF!|VALUE!|DIV\/0!|NUM!|ERROR!)$/;
+const FORMULA_ERROR_PATTERN =
+  /^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|CALC|FIELD|BLOCKED|CONNECT|BUSY|UNKNOWN|ERROR)!)$/;
 
 export function normalizeLineBreaks(text: string): string {
   return text.replace(/\r\n?/g, '\n');

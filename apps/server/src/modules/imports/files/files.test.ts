@@ -1,4 +1,4 @@
-import { zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { randomBytes } from 'node:crypto';
 import { beforeEach, expect, it } from 'vitest';
 import { createWorkbook } from '../../../../test/createWorkbook';
@@ -11,6 +11,11 @@ useTestServer();
 const HEADER = 'Mall,Brand,Category,Opens,Closes';
 const ROW = 'Bay City,Café Niño,Food,10:00 AM,9:00 PM';
 const EXPECTED_STORE = { brand: { name: 'Café Niño' }, openTime: '10:00', closeTime: '21:00' };
+const FORMULA_ERROR = {
+  rowNumber: 2,
+  column: 'Location',
+  message: 'A formula in the spreadsheet failed here. Enter the value',
+};
 
 let client;
 
@@ -49,6 +54,30 @@ it('reads the time cells of a workbook', async () => {
   await client.importFile(workbook);
 
   expect(await client.listRecords('stores')).toMatchObject([EXPECTED_STORE]);
+});
+
+/** write-excel-file cannot write an error cell, so this replaces the XML of cell F2. */
+async function createWorkbookWithLocation(cellXml) {
+  const sheetPath = 'xl/worksheets/sheet1.xml';
+  const rows = [`${HEADER},Location`, `${ROW},Level 2`].map(line => line.split(','));
+  const entries = unzipSync(await createWorkbook(rows));
+  const sheetXml = strFromU8(entries[sheetPath]).replace(/<c [^>]*r="F2".*?<\/c>/, cellXml);
+  return Buffer.from(zipSync({ ...entries, [sheetPath]: strToU8(sheetXml) }));
+}
+
+it.each([
+  ['#N/A', '<c r="F2" t="e"><f>NA()</f><v>#N/A</v></c>'],
+  ['#REF!', '<c t="e" r="F2"><v>#REF!</v></c>'],
+])('reports the error cell %s of a workbook', async (value, cellXml) => {
+  const { errors } = await client.previewFile(await createWorkbookWithLocation(cellXml));
+
+  expect(errors).toEqual([{ ...FORMULA_ERROR, value }]);
+});
+
+it('reports an error value in a CSV file', async () => {
+  const { errors } = await client.previewFile([`${HEADER},Location`, `${ROW},#N/A`]);
+
+  expect(errors).toEqual([{ ...FORMULA_ERROR, value: '#N/A' }]);
 });
 
 it('finds the sheet that has the header', async () => {

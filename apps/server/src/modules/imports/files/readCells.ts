@@ -4,6 +4,7 @@ import readExcelFile from 'read-excel-file/universal';
 import type { ImportRow } from '../../../db/schema/imports';
 import type { Cell } from '../cells/CellType';
 import { normalizeLineBreaks } from '../cells/textCells';
+import { convertErrorCells } from './convertErrorCells';
 import { FileError } from './FileError';
 import { findHeader, HEADER_SEARCH_ROW_COUNT, listMissingLabels } from './header';
 
@@ -37,18 +38,24 @@ function readCsv(content: Buffer, columns: ImportColumns): Cell[][] {
   return data;
 }
 
-async function readWorkbook(content: Buffer, columns: ImportColumns): Promise<Cell[][]> {
-  const workbook = await readExcelFile(content).catch((error: unknown) => {
+async function readSheets(content: Buffer): Promise<{ name: string; rows: Cell[][] }[]> {
+  try {
+    const workbook = await readExcelFile(convertErrorCells(content));
+    return workbook.map(({ sheet, data }) => ({
+      name: sheet,
+      rows: data.map(cells => cells.map(cell => cell ?? '')),
+    }));
+  } catch (error) {
     throw new FileError(
       'This is not a readable Excel workbook. Open it and save it again as .xlsx',
       null,
       { cause: error },
     );
-  });
-  const sheets = workbook.map(({ sheet, data }) => ({
-    name: sheet,
-    rows: data.map(cells => cells.map(cell => cell ?? '')),
-  }));
+  }
+}
+
+async function readWorkbook(content: Buffer, columns: ImportColumns): Promise<Cell[][]> {
+  const sheets = await readSheets(content);
   const matchingSheets = sheets.filter(
     ({ rows }) => listMissingLabels(findHeader(rows, columns), columns).length === 0,
   );

@@ -160,7 +160,7 @@ describe('current SKUs', () => {
     ]);
   });
 
-  it('leaves the same SKU of another store alone', async () => {
+  it('does not change the same SKU in another store', async () => {
     const otherStore = await createStore();
     await createProduct(otherStore, { variant: { sku: 'A' } });
 
