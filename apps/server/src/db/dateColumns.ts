@@ -5,10 +5,10 @@ type Formatted<C extends Column> = SQL<C['_']['notNull'] extends true ? string :
 
 /** Selects a timestamp column as an ISO 8601 string. */
 export function formatTimestampColumn<C extends Column>(column: C): Formatted<C> {
-  return sql`${column}`.mapWith((value: string) => new Date(value).toISOString()) as Formatted<C>;
+  return sql`${column}`.mapWith((value: string) => new Date(value).toISOString());
 }
 
 /** Selects a timestamp column as its calendar date in Manila. */
 export function formatLocalDateColumn<C extends Column>(column: C): Formatted<C> {
-  return sql`${column}`.mapWith(getLocalDate) as Formatted<C>;
+  return sql`${column}`.mapWith(getLocalDate);
 }

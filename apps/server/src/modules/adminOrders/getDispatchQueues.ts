@@ -14,7 +14,7 @@ import { matchFilter } from '../../db/adminLists';
 import type { Queryable } from '../../db/database';
 import { malls } from '../../db/schema/malls';
 import { orders } from '../../db/schema/orders';
-import { orderRecordColumns, type OrderRecord } from '../orders/orderRecords';
+import { orderRecordJson, type OrderRecord } from '../orders/orderRecords';
 import { serializeOrder } from '../orders/serializeOrder';
 import { IS_CONFIRMED_ORDER, matchOrderSearch } from './conditions';
 
@@ -53,17 +53,17 @@ async function getQueue(
   statuses: OrderStatus[],
 ): Promise<DeliveryQueue> {
   const condition = and(filter, inArray(orders.status, statuses));
-  const records = await db
-    .select(orderRecordColumns)
+  const rows = await db
+    .select({ order: orderRecordJson })
     .from(orders)
     .innerJoin(malls, eq(malls.id, orders.mallId))
     .where(condition)
     .orderBy(orders.fulfillmentDate, orders.createdAt, orders.id)
     .limit(MAX_QUEUE_LENGTH);
-  const isTruncated = records.length === MAX_QUEUE_LENGTH;
+  const isTruncated = rows.length === MAX_QUEUE_LENGTH;
   return {
-    items: records.map(serializeDelivery),
-    totalCount: isTruncated ? await db.$count(orders, condition) : records.length,
+    items: rows.map(row => serializeDelivery(row.order)),
+    totalCount: isTruncated ? await db.$count(orders, condition) : rows.length,
   };
 }
 

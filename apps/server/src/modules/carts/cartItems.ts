@@ -3,7 +3,7 @@ import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import { definePreparedQuery, type Queryable } from '../../db/database';
 import { buildJsonArray, selectJson } from '../../db/json';
-import { matchAnyId } from '../../db/matchAnyId';
+import { matchAnyId } from '../../db/placeholders';
 import { cartLines } from '../../db/schema/carts';
 import { brandColumns, brands, products, stores, variants } from '../../db/schema/catalog';
 import { malls } from '../../db/schema/malls';

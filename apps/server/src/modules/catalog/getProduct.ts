@@ -1,15 +1,15 @@
 import type { ProductDetail } from '@pasyal/core/contracts/catalog';
 import { getLocalTime } from '@pasyal/core/rules/manilaTime';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, isNull, ne, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
-import { definePreparedQuery } from '../../db/database';
-import { buildJsonArray, selectJson } from '../../db/json';
+import { definePreparedQuery, queryBuilder } from '../../db/database';
+import { buildJsonArray, buildJsonObject, selectJson } from '../../db/json';
 import { brands, products, stores, variants } from '../../db/schema/catalog';
 import { productListings as listings } from '../../db/schema/listings';
 import { malls } from '../../db/schema/malls';
 import { requireFound } from '../../errors';
-import { calculateMonthlyPrices, productPlans } from './installmentPlans';
-import { availableStock, buildSummariesJson, serializeSummary } from './productSummaries';
+import { calculateMonthlyPrices } from './installmentPlans';
+import { availableStock, serializeSummary, summaryJson } from './productSummaries';
 import { serializeStore, storeColumns } from './storeSummaries';
 
 const RELATED_PRODUCT_COUNT = 6;
@@ -27,58 +27,60 @@ const productVariants = buildJsonArray(
     .orderBy(variants.sortIndex, variants.sku),
 );
 
-const relatedProductIds = sql`array(
-  select ${listings.productId} from ${listings}
-  where ${listings.storeId} = ${products.storeId} and ${listings.productId} <> ${products.id}
-  order by ${listings.popularity} desc, ${listings.productId} desc
-  limit ${RELATED_PRODUCT_COUNT})`;
+const relatedSummaries = buildJsonArray(
+  queryBuilder
+    .select({ item: summaryJson })
+    .from(listings)
+    .where(and(eq(listings.storeId, products.storeId), ne(listings.productId, products.id)))
+    .orderBy(desc(listings.popularity), desc(listings.productId))
+    .limit(RELATED_PRODUCT_COUNT),
+);
+
+const detailColumns = {
+  summary: summaryJson,
+  details: {
+    description: products.description,
+    imageUrls: products.imageUrls,
+    installmentPlanIds: products.installmentPlanIds,
+    mallName: malls.name,
+  },
+  variants: productVariants,
+  store: storeColumns,
+  relatedSummaries,
+};
 
 const selectProductDetail = definePreparedQuery(db =>
   db
-    .select({
-      ...storeColumns,
-      mallName: malls.name,
-      product: {
-        id: products.id,
-        description: products.description,
-        imageUrls: products.imageUrls,
-        installmentPlanIds: products.installmentPlanIds,
-      },
-      variantRows: productVariants,
-      plans: productPlans,
-      summaryRows: buildSummariesJson(sql`${products.id} || ${relatedProductIds}`),
-    })
-    .from(products)
+    .select({ product: buildJsonObject(detailColumns) })
+    .from(listings)
+    .innerJoin(products, eq(products.id, listings.productId))
     .innerJoin(stores, eq(stores.id, products.storeId))
     .innerJoin(brands, eq(brands.id, stores.brandId))
     .innerJoin(malls, eq(malls.id, stores.mallId))
-    .where(eq(products.id, sql.placeholder('productId')))
+    .where(eq(listings.productId, sql.placeholder('productId')))
     .prepare('select_product_detail'),
 );
 
-export async function getProduct(context: AppContext, productId: string): Promise<ProductDetail> {
-  const now = context.clock.now();
-  const [row] = await selectProductDetail(context.db).execute({
+export async function getProduct(
+  { db, clock }: AppContext,
+  productId: string,
+): Promise<ProductDetail> {
+  const now = clock.now();
+  const [row] = await selectProductDetail(db).execute({
     productId,
     now,
     localTime: getLocalTime(now),
   });
-  const { product, mallName, variantRows, plans, summaryRows, ...store } = requireFound(
-    row,
-    `productId ${productId}`,
-  );
-  const summaries = summaryRows.map(serializeSummary);
-  const summary = summaries.find(({ id }) => id === product.id);
+  const { product } = requireFound(row, `productId ${productId}`);
 
   return {
-    ...requireFound(summary, `productId ${productId}`),
-    ...product,
-    mallName,
-    variants: variantRows.map(variant => ({
+    ...serializeSummary(product.summary),
+    ...product.details,
+    variants: product.variants.map(variant => ({
       ...variant,
-      installments: calculateMonthlyPrices(variant, plans),
+      installments: calculateMonthlyPrices(variant, product.summary.plans),
     })),
-    store: serializeStore(store, now),
-    moreFromStore: summaries.slice(1),
+    store: serializeStore(product.store, now),
+    moreFromStore: product.relatedSummaries.map(serializeSummary),
   };
 }

@@ -173,3 +173,13 @@ describe('summary', () => {
     expect((await getSummary(product)).installment).toEqual(expectedInstallment);
   });
 });
+
+it('serves more query shapes than it keeps prepared', async () => {
+  const store = await createStore();
+  await createProduct(store, { name: 'Adobo' });
+
+  for (let limit = 1; limit <= 40; limit++) {
+    expect(await listNames({ storeId: store.id, sort: 'priceAsc', limit })).toEqual(['Adobo']);
+    expect(await listNames({ storeId: store.id, sort: 'priceDesc', limit })).toEqual(['Adobo']);
+  }
+});

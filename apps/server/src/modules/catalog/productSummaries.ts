@@ -1,15 +1,12 @@
 import type { ProductSummary } from '@pasyal/core/contracts/catalog';
-import type { Page } from '@pasyal/core/contracts/fields';
-import { getLocalTime } from '@pasyal/core/rules/manilaTime';
-import { and, desc, eq, isNull, sql, type SQL } from 'drizzle-orm';
-import type { AppContext } from '../../context';
-import { definePreparedQuery, getOnlyRow, queryBuilder } from '../../db/database';
-import { buildJsonArray, selectJson, type JsonObject } from '../../db/json';
+import { and, desc, eq, isNull, sql } from 'drizzle-orm';
+import { queryBuilder } from '../../db/database';
+import { selectJson, type JsonObject } from '../../db/json';
 import { brands, products, stores, variants } from '../../db/schema/catalog';
+import { productListings } from '../../db/schema/listings';
 import { malls } from '../../db/schema/malls';
-import { isStoreVisible, storeState } from './conditions';
+import { storeState } from './conditions';
 import { calculateMonthlyPrices, productPlans } from './installmentPlans';
-import { findListings, type ListingRequest } from './listings';
 
 const SUMMARY_DESCRIPTION_LENGTH = 120;
 
@@ -55,52 +52,16 @@ const summaryColumns = {
   plans: productPlans,
 };
 
-/** The products in the SQL array `productIds`, in its order, without hidden ones. Placeholder: `localTime`. */
-export function buildSummariesJson(productIds: SQL): SQL<JsonObject<typeof summaryColumns>[]> {
-  return buildJsonArray(
-    selectJson(summaryColumns)
-      .from(sql`unnest(${productIds}) with ordinality as requested (id, position)`)
-      .innerJoin(products, sql`${products.id} = requested.id`)
-      .innerJoin(stores, eq(stores.id, products.storeId))
-      .innerJoin(brands, eq(brands.id, stores.brandId))
-      .innerJoin(malls, eq(malls.id, stores.mallId))
-      .crossJoinLateral(cheapest)
-      .where(and(isNull(products.archivedAt), isStoreVisible))
-      .orderBy(sql`requested.position`),
-  );
-}
+export type SummaryRow = JsonObject<typeof summaryColumns>;
 
-export function serializeSummary({
-  product,
-  plans,
-}: JsonObject<typeof summaryColumns>): ProductSummary {
+/** For a query on `productListings` that joins `stores`. Placeholder: `localTime`. */
+export const summaryJson = sql<SummaryRow>`${selectJson(summaryColumns)
+  .from(products)
+  .innerJoin(brands, eq(brands.id, stores.brandId))
+  .innerJoin(malls, eq(malls.id, stores.mallId))
+  .crossJoinLateral(cheapest)
+  .where(eq(products.id, productListings.productId))}`;
+
+export function serializeSummary({ product, plans }: SummaryRow): ProductSummary {
   return Object.assign(product, { installment: calculateMonthlyPrices(product, plans)[0] ?? null });
-}
-
-const selectProductSummaries = definePreparedQuery(db =>
-  db
-    .select({ summaries: buildSummariesJson(sql`product_ids`) })
-    .from(sql`cast(${sql.placeholder('productIds')} as uuid[]) as product_ids`)
-    .prepare('select_product_summaries'),
-);
-
-/** Returns the summaries in the order of `productIds`, without the products that are hidden. */
-export async function getProductSummaries(
-  { db, clock }: AppContext,
-  productIds: string[],
-): Promise<ProductSummary[]> {
-  if (productIds.length === 0) return [];
-
-  const localTime = getLocalTime(clock.now());
-  const rows = await selectProductSummaries(db).execute({ productIds, localTime });
-  return getOnlyRow(rows).summaries.map(serializeSummary);
-}
-
-export async function listProducts(
-  context: AppContext,
-  request: ListingRequest,
-): Promise<Page<ProductSummary>> {
-  const { items, nextCursor } = await findListings(context, request);
-  const productIds = items.map(listing => listing.productId);
-  return { items: await getProductSummaries(context, productIds), nextCursor };
 }

@@ -4,7 +4,7 @@ import { getProduct } from './getProduct';
 import { getStore } from './getStore';
 import { listInstallmentPlans } from './installmentPlans';
 import { listStores } from './listStores';
-import { listProducts } from './productSummaries';
+import { listProducts } from './listProducts';
 
 export const catalogRoutes: Route[] = [
   defineRoute(catalogEndpoints.listStores, ({ context, input }) => listStores(context, input)),

@@ -1,16 +1,18 @@
 import type { ProductSummary } from '@pasyal/core/contracts/catalog';
 import { MAX_FAVORITE_COUNT } from '@pasyal/core/contracts/favorites';
 import type { Page, PageRequest } from '@pasyal/core/contracts/fields';
+import { getLocalTime } from '@pasyal/core/rules/manilaTime';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { getOnlyRow, queryBuilder, runTransaction, type Queryable } from '../../db/database';
 import { buildJsonArray } from '../../db/json';
 import { createPage, matchOlderThanCursor } from '../../db/pagination';
+import { stores } from '../../db/schema/catalog';
 import { favorites } from '../../db/schema/favorites';
 import { productListings } from '../../db/schema/listings';
 import { users } from '../../db/schema/users';
 import { ApiError, requireFound } from '../../errors';
-import { getProductSummaries } from '../catalog/productSummaries';
+import { serializeSummary, summaryJson } from '../catalog/productSummaries';
 import { lockUser } from '../users/lockUser';
 
 // The join on listings omits hidden products. Their favorites return when they are visible again.
@@ -41,15 +43,16 @@ export async function listFavorites(
 ): Promise<Page<ProductSummary>> {
   const { productId, createdAt } = favorites;
   const rows = await context.db
-    .select({ productId, createdAt })
+    .select({ productId, createdAt, summary: summaryJson })
     .from(favorites)
     .innerJoin(productListings, isListingOfFavorite)
+    .innerJoin(stores, eq(stores.id, productListings.storeId))
     .where(and(eq(favorites.userId, userId), matchOlderThanCursor(cursor, createdAt, productId)))
     .orderBy(desc(createdAt), desc(productId))
-    .limit(limit + 1);
+    .limit(limit + 1)
+    .execute({ localTime: getLocalTime(context.clock.now()) });
   const { items, nextCursor } = createPage(rows, limit, row => [row.createdAt, row.productId]);
-  const productIds = items.map(item => item.productId);
-  return { items: await getProductSummaries(context, productIds), nextCursor };
+  return { items: items.map(item => serializeSummary(item.summary)), nextCursor };
 }
 
 export async function addFavorite(

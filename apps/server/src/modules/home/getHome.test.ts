@@ -133,7 +133,8 @@ it("counts the mall's visible stores", async () => {
 
 it("counts the caller's unread notifications", async () => {
   await createNotification(client.user.id);
-  await createNotification(client.user.id, { readAt: new Date() });
+  await client.post('/notifications/read').send({});
+  await createNotification(client.user.id);
   await createNotification((await createUser()).id);
 
   expect((await getHome()).unreadNotificationCount).toBe(1);

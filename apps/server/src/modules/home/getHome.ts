@@ -8,7 +8,7 @@ import { brands, stores } from '../../db/schema/catalog';
 import { malls } from '../../db/schema/malls';
 import { notifications } from '../../db/schema/notifications';
 import { requireFound } from '../../errors';
-import { listProducts } from '../catalog/productSummaries';
+import { listProducts } from '../catalog/listProducts';
 import { serializeStore } from '../catalog/storeSummaries';
 import { upcomingEventsJson } from '../events/listEvents';
 import { favoriteIdsJson } from '../favorites/favorites';

@@ -1,10 +1,18 @@
 import type { PaymentMethod } from '@pasyal/core/contracts/enums';
 import { PICKUP_CODE_LENGTH } from '@pasyal/core/contracts/staffOrders';
 import { isAwaitingPayment, type PaymentState } from '@pasyal/core/rules/orderDeadlines';
+import { getTableColumns, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
-import type { Transaction } from '../../db/database';
+import { buildJsonInsert } from '../../db/buildJsonInsert';
+import { definePreparedQuery, type Transaction } from '../../db/database';
 import type { InstallmentPlanRow } from '../../db/schema/catalog';
-import { orderLines, orders, subOrders } from '../../db/schema/orders';
+import {
+  orderLines,
+  orders,
+  subOrders,
+  type OrderLineRow,
+  type SubOrderRow,
+} from '../../db/schema/orders';
 import { generateDigits, generateReadableCode } from '../../randomCodes';
 import type { PricedCart } from '../carts/priceCart';
 
@@ -23,7 +31,7 @@ export interface Checkout extends PricedCart {
   now: Date;
 }
 
-type OrderValues = Omit<typeof orders.$inferInsert, 'number'> & PaymentState;
+type OrderValues = Omit<typeof orders.$inferInsert, 'number'> & PaymentState & { id: string };
 
 function buildDeliveryValues({ cart }: Checkout): Partial<OrderValues> {
   if (cart.mode === 'pickup' || !cart.address) return {};
@@ -37,6 +45,7 @@ function buildOrderValues(checkout: Checkout): OrderValues {
   const coupon = cart.couponDiscount > 0 ? cart.coupon : null;
   const voucher = cart.voucherDiscount > 0 ? cart.voucher : null;
   return {
+    id: randomUUID(),
     userId,
     mallId,
     idempotencyKey,
@@ -50,27 +59,47 @@ function buildOrderValues(checkout: Checkout): OrderValues {
     deliveryFee: cart.deliveryFee,
     discount: cart.couponDiscount + cart.voucherDiscount,
     total: cart.total,
+    cancelledAmount: 0,
     userCouponId: coupon?.userCouponId,
     voucherId: voucher?.voucherId,
-    voucherMinSpend: voucher?.minSpend,
+    voucherMinSpend: voucher?.minSpend ?? 0,
     paymentMethod,
     paymentStatus: cart.total === 0 ? 'paid' : 'pending',
     installmentPlanId: plan?.id,
     installmentMonths: plan?.months,
     installmentInterestPct: plan?.interestPct,
-    installmentMinAmount: plan?.minAmountCentavos,
+    installmentMinAmount: plan?.minAmountCentavos ?? 0,
     createdAt: now,
   };
 }
 
-async function insertWithUniqueNumber(tx: Transaction, values: OrderValues): Promise<string> {
+/** Inserts and returns nothing if the order's number is taken. */
+const insertOrderRows = definePreparedQuery(db => {
+  const newOrder = db
+    .$with('new_order', { id: orders.id })
+    .as(sql`${buildJsonInsert(orders, 'ordersJson')} on conflict (number) do nothing returning id`);
+  const newSubOrders = db
+    .$with('new_sub_orders', {})
+    .as(sql`${buildJsonInsert(subOrders, 'subOrdersJson')} where exists (table new_order)`);
+  const newLines = db
+    .$with('new_lines', {})
+    .as(sql`${buildJsonInsert(orderLines, 'linesJson')} where exists (table new_order)`);
+  return db.with(newOrder, newSubOrders, newLines).select().from(newOrder).prepare('insert_order');
+});
+
+async function insertWithUniqueNumber(
+  tx: Transaction,
+  order: OrderValues,
+  subOrderRows: SubOrderRow[],
+  lineRows: OrderLineRow[],
+): Promise<void> {
   for (let attemptCount = 0; attemptCount < MAX_NUMBER_ATTEMPT_COUNT; attemptCount++) {
-    const [order] = await tx
-      .insert(orders)
-      .values({ ...values, number: generateReadableCode(ORDER_NUMBER_LENGTH) })
-      .onConflictDoNothing({ target: orders.number })
-      .returning({ id: orders.id });
-    if (order) return order.id;
+    const [insertedOrder] = await insertOrderRows(tx).execute({
+      ordersJson: JSON.stringify([{ number: generateReadableCode(ORDER_NUMBER_LENGTH), ...order }]),
+      subOrdersJson: JSON.stringify(subOrderRows),
+      linesJson: JSON.stringify(lineRows),
+    });
+    if (insertedOrder) return;
   }
   throw new Error(`no unused order number in ${MAX_NUMBER_ATTEMPT_COUNT} attempts`);
 }
@@ -79,20 +108,22 @@ async function insertWithUniqueNumber(tx: Transaction, values: OrderValues): Pro
 export async function insertOrder(tx: Transaction, checkout: Checkout): Promise<string> {
   const { cart, lines, mallId, now } = checkout;
   const order = buildOrderValues(checkout);
-  const orderId = await insertWithUniqueNumber(tx, order);
   const subOrderValues = cart.groups.map(({ store }, sortIndex) => ({
     id: randomUUID(),
-    orderId,
+    orderId: order.id,
     mallId,
     storeId: store.id,
+    status: order.status,
     pickupCode: order.mode === 'pickup' ? generateReadableCode(PICKUP_CODE_LENGTH) : null,
     queuedAt: isAwaitingPayment(order) ? null : now,
+    acceptedAt: null,
     sortIndex,
   }));
   const lineValues = subOrderValues.flatMap(({ id: subOrderId, storeId }) =>
     lines
       .filter(line => line.store.id === storeId)
       .map((line, sortIndex) => ({
+        id: randomUUID(),
         subOrderId,
         mallId,
         productId: line.productId,
@@ -105,10 +136,10 @@ export async function insertOrder(tx: Transaction, checkout: Checkout): Promise<
         note: line.note,
         couponDiscountCentavos: line.couponDiscountCentavos,
         voucherDiscountCentavos: line.voucherDiscountCentavos,
+        outOfStock: false,
         sortIndex,
       })),
   );
-  await tx.insert(subOrders).values(subOrderValues);
-  await tx.insert(orderLines).values(lineValues);
-  return orderId;
+  await insertWithUniqueNumber(tx, order, subOrderValues, lineValues);
+  return order.id;
 }

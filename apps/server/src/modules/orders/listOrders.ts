@@ -10,7 +10,7 @@ import { createPage, decodeCursor } from '../../db/pagination';
 import { malls } from '../../db/schema/malls';
 import { orders } from '../../db/schema/orders';
 import { activeOrdersCondition } from './activeOrders';
-import { loadOrder, orderRecordColumns, requireOwner } from './orderRecords';
+import { loadOrder, orderRecordJson, requireOwner } from './orderRecords';
 import { serializeOrder } from './serializeOrder';
 
 const STATUSES_BY_FILTER: Record<OrderFilter, readonly OrderStatus[]> = {
@@ -26,7 +26,7 @@ const FIRST_PAGE_SORT_KEY = ['infinity', '00000000-0000-0000-0000-000000000000']
 
 const selectOrderPage = definePreparedQuery(db =>
   db
-    .select(orderRecordColumns)
+    .select({ order: orderRecordJson })
     .from(orders)
     .innerJoin(malls, eq(malls.id, orders.mallId))
     .where(
@@ -56,10 +56,11 @@ export async function listOrders(
 ): Promise<ResponseOf<typeof orderEndpoints.listOrders>> {
   const [createdAt, id] = decodeCursor(cursor, sortKeySchema) ?? FIRST_PAGE_SORT_KEY;
   const statuses = STATUSES_BY_FILTER[filter];
-  const [records, counts] = await Promise.all([
+  const [rows, counts] = await Promise.all([
     selectOrderPage(db).execute({ userId, statuses, createdAt, id, rowCount: limit + 1 }),
     countActiveOrders(db).execute({ userId }),
   ]);
+  const records = rows.map(row => row.order);
   const { items, nextCursor } = createPage(records, limit, order => [order.createdAt, order.id]);
   return { items: items.map(serializeOrder), nextCursor, ...getOnlyRow(counts) };
 }

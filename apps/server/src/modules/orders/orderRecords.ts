@@ -3,7 +3,7 @@ import type { OrderStatus } from '@pasyal/core/contracts/enums';
 import type { Refund } from '@pasyal/core/contracts/payments';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { definePreparedQuery, type Queryable, type Transaction } from '../../db/database';
-import { buildJsonArray, selectJson } from '../../db/json';
+import { buildJsonArray, buildJsonObject, selectJson, type JsonObject } from '../../db/json';
 import { brandColumns, brands, stores } from '../../db/schema/catalog';
 import { malls } from '../../db/schema/malls';
 import { orderLines, orders, statusEvents, subOrders, type OrderRow } from '../../db/schema/orders';
@@ -84,8 +84,7 @@ const refundColumns = {
   createdAt: refunds.createdAt,
 };
 
-/** The selection that yields an OrderRecord from `orders` joined with `malls`. */
-export const orderRecordColumns = {
+const orderColumns = {
   ...getTableColumns(orders),
   mall: {
     id: malls.id,
@@ -110,9 +109,21 @@ export const orderRecordColumns = {
   ),
 };
 
+function parseOrderRecord(order: JsonObject<typeof orderColumns>): OrderRecord {
+  const { createdAt, dispatchedAt } = order;
+  return {
+    ...order,
+    createdAt: new Date(createdAt),
+    dispatchedAt: dispatchedAt ? new Date(dispatchedAt) : null,
+  };
+}
+
+/** Selects an OrderRecord from `orders` joined with `malls`. */
+export const orderRecordJson = buildJsonObject(orderColumns).mapWith(parseOrderRecord);
+
 const selectOrder = definePreparedQuery(db =>
   db
-    .select(orderRecordColumns)
+    .select({ order: orderRecordJson })
     .from(orders)
     .innerJoin(malls, eq(malls.id, orders.mallId))
     .where(eq(orders.id, sql.placeholder('orderId')))
@@ -129,8 +140,8 @@ const selectOrderForUpdate = definePreparedQuery(db =>
 );
 
 export async function loadOrder(db: Queryable, orderId: string): Promise<OrderRecord> {
-  const [order] = await selectOrder(db).execute({ orderId });
-  return requireFound(order, `orderId ${orderId}`);
+  const [row] = await selectOrder(db).execute({ orderId });
+  return requireFound(row, `orderId ${orderId}`).order;
 }
 
 /**

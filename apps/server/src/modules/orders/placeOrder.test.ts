@@ -94,7 +94,7 @@ it('draws another order number after a collision', async () => {
     .mockReturnValueOnce(number)
     .mockReturnValueOnce('7K4M29');
 
-  expect((await placeOrder({ lines })).number).toBe('7K4M29');
+  expect((await placeOrder({ lines, mode: 'delivery' })).number).toBe('7K4M29');
 });
 
 it('stays same-day when placed at 18:55 but paid at 19:10', async () => {

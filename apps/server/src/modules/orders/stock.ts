@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { definePreparedQuery, type Transaction } from '../../db/database';
-import { matchAnyId } from '../../db/matchAnyId';
+import { matchAnyId } from '../../db/placeholders';
 import { variants } from '../../db/schema/catalog';
 import { ApiError } from '../../errors';
 

@@ -1,11 +1,40 @@
-import { and, eq, inArray } from 'drizzle-orm';
-import { runTransaction, type Database, type Transaction } from '../../db/database';
+import { and, eq, ne, sql } from 'drizzle-orm';
+import {
+  definePreparedQuery,
+  runTransaction,
+  type Database,
+  type Transaction,
+} from '../../db/database';
 import { payments, type PaymentRow } from '../../db/schema/payments';
 import { requireFound } from '../../errors';
 import type { PaymentResult } from '../../providers/PaymentGateway';
 import { applyOrderPayment } from '../orders/applyOrderPayment';
 import { lockOrder } from '../orders/orderRecords';
 import { applyParkingPayment } from '../parking/applyParkingPayment';
+
+const hasPaymentId = eq(payments.id, sql.placeholder('paymentId'));
+
+const selectOrderId = definePreparedQuery(db =>
+  db
+    .select({ orderId: payments.orderId })
+    .from(payments)
+    .where(hasPaymentId)
+    .prepare('select_payment_order_id'),
+);
+
+const updatePaidPayment = definePreparedQuery(db =>
+  db
+    .update(payments)
+    .set({
+      status: 'paid',
+      capturedCentavos: sql`${sql.placeholder('amountCentavos')}`,
+      paidAt: sql`${sql.placeholder('now')}`,
+      nextCheckAt: null,
+    })
+    .where(and(hasPaymentId, ne(payments.status, 'paid')))
+    .returning()
+    .prepare('update_paid_payment'),
+);
 
 /**
  * Returns the payment if `result` changes it. `paid` is final, and it can follow `failed`, because
@@ -17,21 +46,14 @@ async function recordResult(
   now: Date,
 ): Promise<PaymentRow | undefined> {
   const { paymentId, status, amountCentavos } = result;
-  const isPaid = status === 'paid';
-  const [payment] = await tx
-    .update(payments)
-    .set(
-      isPaid
-        ? { status, capturedCentavos: amountCentavos, paidAt: now, nextCheckAt: null }
-        : { status },
-    )
-    .where(
-      and(
-        eq(payments.id, paymentId),
-        inArray(payments.status, isPaid ? ['pending', 'failed'] : ['pending']),
-      ),
-    )
-    .returning();
+  const [payment] =
+    status === 'paid'
+      ? await updatePaidPayment(tx).execute({ paymentId, amountCentavos, now })
+      : await tx
+          .update(payments)
+          .set({ status })
+          .where(and(eq(payments.id, paymentId), eq(payments.status, 'pending')))
+          .returning();
   return payment;
 }
 
@@ -42,10 +64,7 @@ export async function applyPaymentResult(
   now: Date,
 ): Promise<void> {
   if (result.status === 'pending') return;
-  const [subject] = await db
-    .select({ orderId: payments.orderId })
-    .from(payments)
-    .where(eq(payments.id, result.paymentId));
+  const [subject] = await selectOrderId(db).execute({ paymentId: result.paymentId });
   const { orderId } = requireFound(subject, `paymentId ${result.paymentId}`);
 
   await runTransaction(db, async tx => {

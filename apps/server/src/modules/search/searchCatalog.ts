@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import type { Queryable } from '../../db/database';
 import { stores } from '../../db/schema/catalog';
-import { listProducts } from '../catalog/productSummaries';
+import { listProducts } from '../catalog/listProducts';
 import { buildListingSearch, parseQuery } from './searchQuery';
 import { searchStores } from './searchStores';
 

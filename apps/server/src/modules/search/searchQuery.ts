@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { definePreparedQuery, type Queryable } from '../../db/database';
-import type { ListingSearch } from '../catalog/listings';
+import type { ListingSearch } from '../catalog/listProducts';
 
 const MAX_WORD_COUNT = 8;
 /** Must equal the prefix length in the SQL function `build_listing_vector`. */
