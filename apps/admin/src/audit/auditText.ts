@@ -33,6 +33,8 @@ const ACTION_BADGES: Record<string, BadgeProps> = {
   archive: { label: 'Archived', tone: 'error' },
   cancel: { label: 'Cancelled', tone: 'error' },
   checkIn: { label: 'Checked in', tone: 'success' },
+  undoCheckIn: { label: 'Undid check-in', tone: 'warning' },
+  removeGuest: { label: 'Removed guest', tone: 'error' },
   adjust: { label: 'Adjusted', tone: 'warning' },
   unlink: { label: 'Unlinked', tone: 'warning' },
   dispatch: { label: 'Dispatched', tone: 'info' },

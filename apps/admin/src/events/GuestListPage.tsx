@@ -1,18 +1,14 @@
-import { Button, Card, Stack } from '@mui/material';
+import { Card, Stack } from '@mui/material';
 import {
   adminEventEndpoints,
-  adminRegistrationEndpoints,
   type AdminEvent,
   type AdminRegistration,
 } from '@pasyal/core/contracts/admin/events';
-import { formatTime } from '@pasyal/core/rules/manilaTime';
 import { formatCode, formatCount, formatInteger } from '@pasyal/core/rules/text';
 import { UsersRound } from 'lucide-react';
 import type { ReactElement } from 'react';
-import { useNotify } from 'react-admin';
 import { useParams } from 'react-router-dom';
-import { useEndpointMutation, useEndpointQuery } from '../api/endpointHooks';
-import { getErrorMessage } from '../api/getErrorMessage';
+import { useEndpointQuery } from '../api/endpointHooks';
 import { Badge } from '../components/Badge';
 import { Page } from '../components/Page';
 import { QueryView } from '../components/QueryView';
@@ -23,39 +19,7 @@ import { ListView } from '../lists/ListView';
 import type { Column } from '../lists/RecordTable';
 import { CheckInSection } from './CheckInSection';
 import { EVENT_BADGES } from './eventBadges';
-
-function CheckInCell({
-  event,
-  registration,
-}: {
-  event: AdminEvent;
-  registration: AdminRegistration;
-}): ReactElement {
-  const checkIn = useEndpointMutation(adminRegistrationEndpoints.checkIn);
-  const notify = useNotify();
-  if (registration.checkedInAt)
-    return <Badge label={`In at ${formatTime(registration.checkedInAt)}`} tone="success" />;
-  if (event.status === 'cancelled') return <Badge {...EVENT_BADGES.cancelled} />;
-
-  function checkInGuest(): void {
-    checkIn.mutate(
-      { eventId: event.id, ticketCode: registration.ticketCode },
-      { onError: error => notify(getErrorMessage(error), { type: 'error' }) },
-    );
-  }
-
-  return (
-    <Button
-      size="small"
-      variant="outlined"
-      aria-label={`Check in ${registration.name}`}
-      loading={checkIn.isPending}
-      onClick={checkInGuest}
-    >
-      Check in
-    </Button>
-  );
-}
+import { GuestActions } from './GuestActions';
 
 const GUEST_COLUMNS: Column<AdminRegistration>[] = [
   {
@@ -94,7 +58,7 @@ function GuestList({ event }: { event: AdminEvent }): ReactElement {
             {
               label: 'Check-in',
               align: 'right',
-              render: registration => <CheckInCell event={event} registration={registration} />,
+              render: registration => <GuestActions event={event} registration={registration} />,
             },
           ]}
           sort={{ field: 'name', order: 'ASC' }}

@@ -176,6 +176,8 @@ export const EXPECTED_ACCESS = {
   'DELETE /admin/promos/:id': ADMIN,
   'GET /admin/events/:eventId/registrations': ADMIN,
   'POST /admin/events/:eventId/check-ins': ADMIN,
+  'DELETE /admin/events/:eventId/check-ins/:registrationId': ADMIN,
+  'DELETE /admin/events/:eventId/registrations/:registrationId': ADMIN,
   'GET /admin/staff': ADMIN,
   'GET /admin/staff/:id': ADMIN,
   'POST /admin/staff': ADMIN,

@@ -96,6 +96,11 @@ const RECORD_FIELDS = {
   }),
 };
 
+async function createRegistrationKey({ userId }) {
+  const { id: eventId } = await createEvent();
+  return { eventId, registrationId: (await createRegistration({ eventId, userId })).id };
+}
+
 /** The admin console's part of VALID_INPUTS. */
 export const VALID_ADMIN_INPUTS = {
   ...Object.fromEntries(
@@ -116,6 +121,8 @@ export const VALID_ADMIN_INPUTS = {
     const { id: eventId } = await createEvent();
     return { eventId, ticketCode: (await createRegistration({ eventId, userId })).ticketCode };
   },
+  'DELETE /admin/events/:eventId/check-ins/:registrationId': createRegistrationKey,
+  'DELETE /admin/events/:eventId/registrations/:registrationId': createRegistrationKey,
   'POST /admin/orders/:orderId/dispatch': async ({ lines }) => ({
     orderId: (await createOrder({ lines, mode: 'delivery', status: 'ready' })).id,
     riderName: 'Ben',

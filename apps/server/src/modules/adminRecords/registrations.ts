@@ -3,17 +3,19 @@ import {
   type AdminRegistration,
 } from '@pasyal/core/contracts/admin/events';
 import type { List } from '@pasyal/core/contracts/admin/lists';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import { matchPresence, matchWords, selectList } from '../../db/adminLists';
 import { runTransaction, type Transaction } from '../../db/database';
 import { formatTimestampColumn } from '../../db/dateColumns';
 import { eventRegistrations, events } from '../../db/schema/events';
-import { ApiError } from '../../errors';
+import { ApiError, requireFound } from '../../errors';
 import { defineRoute, type Route } from '../../http/defineRoute';
 import { getChanges } from '../audit/changes';
 import { recordAuditEntry } from '../audit/recordAuditEntry';
-import type { AdminRequest } from './runAuditedChange';
+import { notifyUsers } from '../notifications/notifyUsers';
 import { lockActiveEvent } from './events';
+import { updateRecord } from './rows';
+import { runAuditedChange, type AdminRequest } from './runAuditedChange';
 
 type Endpoints = typeof adminRegistrationEndpoints;
 
@@ -98,7 +100,55 @@ function checkInTicket({
   });
 }
 
+function matchRegistration(eventId: string, registrationId: string): SQL | undefined {
+  return and(eq(eventRegistrations.eventId, eventId), eq(eventRegistrations.id, registrationId));
+}
+
+async function undoCheckIn(request: AdminRequest<Endpoints['undoCheckIn']>): Promise<void> {
+  const { eventId, registrationId } = request.input;
+  await runAuditedChange(request, 'events', async tx => {
+    const { title } = await lockActiveEvent(tx, eventId);
+    const [row] = await tx
+      .update(eventRegistrations)
+      .set({ checkedInAt: null })
+      .where(matchRegistration(eventId, registrationId))
+      .returning();
+    const { headcount } = requireFound(row, `registrationId ${registrationId}`);
+    return {
+      action: 'undoCheckIn',
+      recordId: eventId,
+      recordLabel: title,
+      changes: getChanges({}, { headcount }),
+    };
+  });
+}
+
+async function removeRegistration(request: AdminRequest<Endpoints['remove']>): Promise<void> {
+  const { eventId, registrationId } = request.input;
+  await runAuditedChange(request, 'events', async (tx, now) => {
+    const event = await lockActiveEvent(tx, eventId);
+    const [row] = await tx
+      .delete(eventRegistrations)
+      .where(matchRegistration(eventId, registrationId))
+      .returning();
+    const { userId, headcount } = requireFound(row, `registrationId ${registrationId}`);
+    const change = await updateRecord(tx, events, event, {
+      registeredCount: event.registeredCount - headcount,
+    });
+    await notifyUsers(tx, [userId], {
+      topic: 'events',
+      title: `Your registration for ${event.title} was removed`,
+      body: 'Your ticket is no longer valid. The mall desk can tell you more.',
+      link: `events/${eventId}`,
+      createdAt: now,
+    });
+    return { ...change, action: 'removeGuest', recordLabel: event.title };
+  });
+}
+
 export const registrationRoutes: Route[] = [
   defineRoute(adminRegistrationEndpoints.list, listRegistrations),
   defineRoute(adminRegistrationEndpoints.checkIn, checkInTicket),
+  defineRoute(adminRegistrationEndpoints.undoCheckIn, undoCheckIn),
+  defineRoute(adminRegistrationEndpoints.remove, removeRegistration),
 ];

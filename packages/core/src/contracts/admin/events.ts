@@ -66,6 +66,8 @@ export const adminEventEndpoints = {
   }),
 };
 
+const registrationKeySchema = z.object({ eventId: idSchema, registrationId: idSchema });
+
 export const adminRegistrationEndpoints = {
   list: defineEndpoint({
     method: 'get',
@@ -90,5 +92,21 @@ export const adminRegistrationEndpoints = {
       ticketCode: createTextSchema(40).overwrite(normalizeCode).min(1, 'Enter the ticket code'),
     }),
     response: adminRegistrationSchema,
+  }),
+  undoCheckIn: defineEndpoint({
+    method: 'delete',
+    path: '/admin/events/:eventId/check-ins/:registrationId',
+    access: 'admin',
+    summary: 'Undo a check-in, so that the ticket is valid again',
+    request: registrationKeySchema,
+    response: z.void(),
+  }),
+  remove: defineEndpoint({
+    method: 'delete',
+    path: '/admin/events/:eventId/registrations/:registrationId',
+    access: 'admin',
+    summary: 'Remove a registration, release its spots and notify its shopper',
+    request: registrationKeySchema,
+    response: z.void(),
   }),
 };
