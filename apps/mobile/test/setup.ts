@@ -23,6 +23,10 @@ globalThis.WebSocket = class extends WebSocket {
   }
 };
 
+// RTK Query's eviction timers outlive the app by a minute, and would keep the worker from exiting.
+const startTimer = globalThis.setTimeout;
+globalThis.setTimeout = (...args) => startTimer(...args).unref();
+
 let consoleMessages = [];
 
 beforeEach(() => {
