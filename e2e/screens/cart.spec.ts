@@ -33,6 +33,7 @@ test('cart that cannot be delivered', async ({ phone, server, mall, mealLines })
   await phone.openApp({ user, link: 'cart' });
   await phone.waitForText('Add a delivery address');
   await phone.captureScreen('cart-no-address');
+  await phone.captureAtSize('cart-full', { height: 1_200 });
 
   await server.createAddress({ userId: user.id, mall, distanceKm: 34 });
   await phone.openApp({ user, link: 'cart' });

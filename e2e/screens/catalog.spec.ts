@@ -45,6 +45,7 @@ test('store page', async ({ phone, page, server, mall }) => {
   await phone.openApp({ user, link: `stores/${pausedProduct.storeId}` });
   await phone.waitForText('Orders paused');
   await phone.captureScreen('store-paused');
+  await phone.captureAtSize('store-paused-narrow', NARROW_SIZE);
   await server.setClock('2027-01-08T23:00:00+08:00');
   await phone.openApp({ user, link: `stores/${pausedProduct.storeId}` });
   await phone.waitForText('Closed until');

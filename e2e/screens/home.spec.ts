@@ -21,6 +21,9 @@ test('home at a deals-only mall', async ({ phone, server }) => {
   await phone.waitForText('Skip the line at parking');
   await phone.captureScreen('home-deals-only');
   await phone.captureAtSize('home-deals-only-full', { height: 3_000 });
+  await phone.pressButton('See all: Popular in this mall');
+  await phone.waitForText('Same-day');
+  await phone.captureAtSize('popular-deals-only', NARROW_SIZE);
 });
 
 test('a mall without promos', async ({ phone, server }) => {
@@ -66,4 +69,22 @@ test('promos', async ({ phone, page, shopper }) => {
   const link = new URL(page.url()).pathname.slice(1);
   await phone.captureStates('promo', { user: shopper, link, text: 'Terms and conditions' });
   await phone.captureAtSize('promo-full', { height: 1_400 });
+});
+
+test.describe('a malformed response', () => {
+  test.use({ expectedLog: /error boundary you provided, CrashBoundary/ });
+
+  test('crash screen', async ({ phone, page, shopper }) => {
+    const isHomeRequest = url => url.origin === phone.apiUrl && url.pathname === '/home';
+    await page.route(isHomeRequest, route =>
+      route.fulfill({ json: {}, headers: { 'Access-Control-Allow-Origin': '*' } }),
+    );
+    await phone.openApp({ user: shopper });
+    await phone.waitForText('Your cart and your orders are safe.');
+    await phone.captureScreen('crash-default');
+    await phone.captureAtSize('crash-narrow', NARROW_SIZE);
+    await page.unroute(isHomeRequest);
+    await phone.pressButton('Start again');
+    await phone.waitForText('Popular in this mall');
+  });
 });

@@ -34,14 +34,18 @@ export const test = baseTest.extend({
     await use(serverProcess.helpers);
   },
 
-  context: async ({ context }, use) => {
+  /** Matches a further console message that a test causes on purpose. Set it with `test.use`. */
+  expectedLog: [undefined, { option: true }],
+
+  context: async ({ context, expectedLog }, use) => {
+    const patterns = expectedLog ? [...EXPECTED_LOGS, expectedLog] : EXPECTED_LOGS;
     const messages = [];
     context.on('weberror', error => messages.push(error.error().stack));
     context.on('console', message => {
       if (['warning', 'error'].includes(message.type())) messages.push(message.text());
     });
     await use(context);
-    expect(messages.filter(text => !EXPECTED_LOGS.some(pattern => pattern.test(text)))).toEqual([]);
+    expect(messages.filter(text => !patterns.some(pattern => pattern.test(text)))).toEqual([]);
   },
 
   phone: async ({ page, server, serverProcess }, use) => {

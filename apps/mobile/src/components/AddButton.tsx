@@ -11,7 +11,7 @@ interface AddButtonProps {
   /** What screen readers announce. */
   label: string;
   disabled?: boolean;
-  onPress: () => void;
+  onPress?: () => void;
 }
 
 export function AddButton({ label, disabled = false, onPress }: AddButtonProps): ReactNode {

@@ -49,7 +49,7 @@ function waitUntilSaved(appStore) {
   return waitFor(() => expect(selectIsCartSaving(appStore.getState())).toBe(false));
 }
 
-it('renders only the changed row of 200 again', async () => {
+it('re-renders only the changed row of 200', async () => {
   const product = await createProduct(await server.createStore(), 'Sisig');
   const otherProducts = Array.from({ length: 199 }, (_, index) => ({
     name: `Product ${index}`,

@@ -20,7 +20,7 @@ import { selectIsCartSaving } from '../store/cartSlice';
 import { useAppSelector, useMall } from '../store/hooks';
 import { BottomFade } from './BottomFade';
 
-/** Keeps the bar within the room that `hasFloatingBar` leaves. */
+/** Keeps the bar within the bottom padding that `hasFloatingBar` adds. */
 const MAX_FONT_SCALE = 1.3;
 
 function describeStores({ groups, mode }: Cart): string | undefined {

@@ -1,15 +1,14 @@
 import { formatInManila } from '@pasyal/core/rules/manilaTime';
-import type { LucideIcon } from 'lucide-react-native';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import TicketCheck from 'lucide-react-native/icons/ticket-check';
 import type { ReactNode } from 'react';
 import { Divider } from '../design-system/components/Divider';
-import { Icon } from '../design-system/components/Icon';
-import { Column, Row } from '../design-system/components/Stack';
+import { Column } from '../design-system/components/Stack';
 import { Text } from '../design-system/components/Text';
 import { createThemedStyles } from '../design-system/theme';
 import { radius, spacing } from '../design-system/tokens/layout';
+import { DetailRow } from './DetailRow';
 
 interface CouponTermsProps {
   promotion: {
@@ -22,25 +21,14 @@ interface CouponTermsProps {
   usage: string;
 }
 
-function Condition({ icon, text }: { icon: LucideIcon; text: string }): ReactNode {
-  return (
-    <Row>
-      <Icon icon={icon} color="accent" size={16} />
-      <Column fill>
-        <Text variant="small">{text}</Text>
-      </Column>
-    </Row>
-  );
-}
-
 /** The conditions, terms and promo permit number of a coupon or a voucher. */
 export function CouponTerms({ promotion, usage }: CouponTermsProps): ReactNode {
   const { validTo, mallName, terms, permitNumber } = promotion;
   return (
     <Column gap="sm" style={useStyles().panel}>
-      <Condition icon={Clock} text={`Valid until ${formatInManila(validTo, 'MMMM d, yyyy')}`} />
-      <Condition icon={MapPin} text={mallName ? `At ${mallName} only` : 'At every Pasyal mall'} />
-      <Condition icon={TicketCheck} text={usage} />
+      <DetailRow icon={Clock} text={`Valid until ${formatInManila(validTo, 'MMMM d, yyyy')}`} />
+      <DetailRow icon={MapPin} text={mallName ? `At ${mallName} only` : 'At every Pasyal mall'} />
+      <DetailRow icon={TicketCheck} text={usage} />
       {terms || permitNumber ? <Divider /> : null}
       {terms ? (
         <Text variant="caption" color="secondary">

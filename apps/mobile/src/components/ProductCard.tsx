@@ -14,6 +14,7 @@ import { Text } from '../design-system/components/Text';
 import { useColors } from '../design-system/theme';
 import { radius, sizes, spacing } from '../design-system/tokens/layout';
 import { useMall } from '../store/hooks';
+import { AddButton } from './AddButton';
 import { AddToCartControl } from './AddToCartControl';
 import { CATEGORIES } from './categories';
 import { FavoriteButton } from './FavoriteButton';
@@ -101,6 +102,9 @@ function GridContent({ product, blocker }: ContentProps): ReactNode {
             >{`${formatMonthlyPrice(installment.monthlyCentavos)} × ${installment.months}`}</Text>
           )}
           <ProductPrice product={product} />
+          {blocker && (
+            <Badge tone="neutral" label={BLOCKER_LABELS[blocker]} style={styles.gridBlocker} />
+          )}
         </View>
       </Column>
       <View>
@@ -111,9 +115,6 @@ function GridContent({ product, blocker }: ContentProps): ReactNode {
             label={formatSaleDiscount(product.priceCentavos, product.salePriceCentavos)}
             style={styles.saleBadge}
           />
-        )}
-        {blocker && (
-          <Badge tone="overlay" label={BLOCKER_LABELS[blocker]} style={styles.gridControl} />
         )}
       </View>
     </>
@@ -138,7 +139,9 @@ function RowContent({ product, blocker }: ContentProps): ReactNode {
         <Row wrap gap="xs">
           <ProductPrice product={product} />
           <Row justify="flex-end" style={styles.controlSlot}>
-            {blocker && <Badge tone="neutral" label={BLOCKER_LABELS[blocker]} />}
+            {blocker && (
+              <Badge tone="neutral" label={BLOCKER_LABELS[blocker]} style={styles.rowBlocker} />
+            )}
           </Row>
         </Row>
       </Column>
@@ -156,7 +159,11 @@ export const ProductCard = memo(function ProductCard({
 }): ReactNode {
   const navigation = useNavigation();
   const blocker = getPurchaseBlocker(product, useMall().id);
-  const cartControl = !blocker && <AddToCartControl product={product} />;
+  const cartControl = blocker ? (
+    <AddButton disabled label={`Add ${product.name} to cart`} />
+  ) : (
+    <AddToCartControl product={product} />
+  );
   const openProduct = (): void => navigation.navigate('Product', { productId: product.id });
 
   if (layout === 'row') {
@@ -185,11 +192,12 @@ export const ProductCard = memo(function ProductCard({
 const styles = StyleSheet.create({
   faded: { opacity: 0.5 },
   gridCell: { flexGrow: 1 },
-  // Reversed so that screen readers announce the name before the badges on the image.
+  // Reversed so that screen readers announce the name before the badge on the image.
   gridCard: { flexGrow: 1, flexDirection: 'column-reverse', gap: 0, padding: 0 },
   gridImage: { width: '100%', aspectRatio: GRID_IMAGE_ASPECT_RATIO },
   gridText: { flexGrow: 1, paddingHorizontal: 11, paddingTop: 10, paddingBottom: spacing.md },
   gridControl: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
+  gridBlocker: { alignSelf: 'flex-start', marginTop: spacing.xs },
   imageOverlay: {
     position: 'absolute',
     width: '100%',
@@ -202,7 +210,8 @@ const styles = StyleSheet.create({
   perkText: { flex: 1 },
   rowCard: { flexDirection: 'row', padding: ROW_PADDING },
   rowImage: { width: 88, height: 88, borderRadius: radius.field },
-  // Reserves the room of the stepper, so that adding the product never changes the row's height.
+  // Reserves the size of the stepper, so that adding the product never changes the row's height.
   controlSlot: { flexGrow: 1, minWidth: STEPPER_WIDTH, minHeight: sizes.tapTarget },
+  rowBlocker: { marginRight: sizes.tapTarget + spacing.xs },
   rowControl: { position: 'absolute', right: ROW_PADDING, bottom: ROW_PADDING },
 });

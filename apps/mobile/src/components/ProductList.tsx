@@ -56,7 +56,7 @@ const PROPS_BY_LAYOUT = {
   },
 };
 
-/** A paged list of products that leaves room for the cart bar. */
+/** A paged list of products with bottom padding for the cart bar. */
 export function ProductList({ layout = 'grid', ...listProps }: ProductListProps): ReactNode {
   useLoadFavoriteIds();
   return <PagedList hasFloatingBar {...PROPS_BY_LAYOUT[layout]} {...listProps} />;

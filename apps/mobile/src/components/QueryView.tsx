@@ -32,8 +32,8 @@ interface QueryViewProps<Data> extends QueryFallbackProps {
 
 /** The body of a screen that shows one query. Cached data stays on screen if a refetch fails. */
 export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Data>): ReactNode {
-  const isGone = getRequestError(query.error)?.code === 'NOT_FOUND';
-  if (query.currentData !== undefined && !isGone) return children(query.currentData);
+  const isNotFound = getRequestError(query.error)?.code === 'NOT_FOUND';
+  if (query.currentData !== undefined && !isNotFound) return children(query.currentData);
   return (
     <ScreenScrollView>
       <QueryFallback query={query} skeleton={skeleton} />

@@ -29,7 +29,7 @@ export function RemoteImage({
   const styles = useStyles();
   const { apiUrl } = useServices();
   const isOffline = useIsOffline();
-  // A failure is forgotten when the URL or the connection changes, so the image loads again.
+  // The failure state resets when the URL or the connection changes, so the image loads again.
   const attemptKey = `${url}:${isOffline}`;
   const [failedAttemptKey, setFailedAttemptKey] = useState<string>();
 

@@ -4,7 +4,7 @@ import { Platform, ScrollView, StyleSheet, TextInput, type ScrollViewProps } fro
 import { spacing } from '../design-system/tokens/layout';
 import { useScrollProps, type ScrollOptions } from '../hooks/useScrollProps';
 
-/** Leaves room for the error message below a field. */
+/** Keeps the error message below a field visible. */
 const FIELD_MARGIN = spacing.xxl;
 
 /** When the keyboard shrinks a scroll view, Android keeps the focused field in view; iOS does not. */
@@ -20,7 +20,7 @@ function revealFocusedInput(scrollView: ScrollView, offset: number, height: numb
   );
 }
 
-/** The scrolling body of a screen: gutters, a gap between children, and room for floating bars. */
+/** The scrolling body of a screen: gutters, a gap between children, and padding for floating bars. */
 export function ScreenScrollView({
   onRefresh,
   hasFloatingBar,

@@ -8,7 +8,7 @@ import { useBottomOffset } from '../design-system/useBottomOffset';
 export interface ScrollOptions {
   /** Enables pull to refresh. The spinner shows until the returned promise settles. */
   onRefresh?: () => unknown;
-  /** Leaves room for a bar that floats over the content. The tab bar is detected without it. */
+  /** Adds bottom padding for a bar that floats over the content. The tab bar is detected without it. */
   hasFloatingBar?: boolean;
 }
 

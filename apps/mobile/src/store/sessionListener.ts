@@ -3,7 +3,7 @@ import { api } from '../api/api';
 import type { TokenStorage } from '../services/Services';
 import { signedIn, signedOut } from './sessionSlice';
 
-/** Keeps the keychain and the response cache in step with the session. */
+/** Keeps the keychain and the response cache in sync with the session. */
 export function createSessionListener(tokenStorage: TokenStorage): Middleware {
   const listener = createListenerMiddleware();
   listener.startListening({

@@ -22,14 +22,14 @@ export function Touchable({ style, ...props }: TouchableProps): ReactNode {
     opacity: interpolate(pressProgress.get(), [0, 1], [1, 0.85]),
     transform: [{ scale: interpolate(pressProgress.get(), [0, 1], [1, motion.pressScale]) }],
   }));
-  const animateTo = (progress: number): void =>
+  const animatePress = (progress: number): void =>
     pressProgress.set(withTiming(progress, { duration: motion.pressDurationMs }));
 
   return (
     <AnimatedPressable
       role="button"
-      onPressIn={() => animateTo(1)}
-      onPressOut={() => animateTo(0)}
+      onPressIn={() => animatePress(1)}
+      onPressOut={() => animatePress(0)}
       style={[style, pressStyle]}
       {...props}
     />

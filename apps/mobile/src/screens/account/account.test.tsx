@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import { fillField, pressButton, pressControl } from '../../../test/actions';
 import { server, useAppServer } from '../../../test/appServer';
 import { renderSignedInApp, restartApp } from '../../../test/renderApp';
-import { addCartItem, createShopper, orderCart } from '../../../test/shopping';
+import { addCartItem, createShopper, orderCart, waitUntilCached } from '../../../test/shopping';
 
 useAppServer();
 
@@ -65,7 +65,7 @@ describe('profile', () => {
 
   it("removes the user's data from the phone on sign-out", async () => {
     const services = await openProfile();
-    await waitFor(() => expect(services.storedItems.get('persist:api')).toContain('Test Shopper'));
+    await waitUntilCached(services, 'Test Shopper');
 
     await pressButton('Sign out');
     await pressButton('Yes, sign out');

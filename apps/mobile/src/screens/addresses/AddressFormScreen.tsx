@@ -35,7 +35,7 @@ export function AddressFormScreen({ navigation, route }: ScreenProps<'AddressFor
       : createAddress(fields));
     if (!address) return;
     if (isForCart) await updateCart({ addressId: address.id }).unwrap().catch(showError);
-    if (navigation.isFocused()) navigation.goBack();
+    navigation.goBack();
   }
 
   return (

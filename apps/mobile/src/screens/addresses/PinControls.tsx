@@ -4,12 +4,10 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { Linking } from 'react-native';
 import { Button } from '../../design-system/components/Button';
-import { LinkButton } from '../../design-system/components/LinkButton';
 import { Notice } from '../../design-system/components/Notice';
 import { TextField } from '../../design-system/components/TextField';
-import { spacing } from '../../design-system/tokens/layout';
 import { useServices, type LocationResult } from '../../services/Services';
 
 const pinSchema = addressFieldsSchema.pick({ lat: true, lng: true });
@@ -64,15 +62,10 @@ export function PinControls({ pin, onChange }: PinControlsProps): ReactNode {
           icon={LocateOff}
           title={isDenied ? 'Location is off' : 'We couldn’t find your location'}
           message={`You can still ${MapView ? 'move the map to your door' : 'paste your coordinates below'}.`}
-        >
-          {isDenied && (
-            <LinkButton
-              label="Open Settings"
-              onPress={() => Linking.openSettings()}
-              style={styles.link}
-            />
-          )}
-        </Notice>
+          action={
+            isDenied ? { label: 'Open Settings', onPress: () => Linking.openSettings() } : undefined
+          }
+        />
       )}
       {!MapView && (
         <TextField
@@ -89,5 +82,3 @@ export function PinControls({ pin, onChange }: PinControlsProps): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({ link: { marginBottom: -spacing.md } });

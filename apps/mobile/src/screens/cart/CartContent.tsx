@@ -9,6 +9,7 @@ import { BillRows } from '../../components/BillRows';
 import { DeliveryBanner } from '../../components/DeliveryBanner';
 import { formatInstallmentTerms, formatMonthlyPrice } from '../../components/installmentText';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { VoucherCodeForm } from '../../components/VoucherCodeForm';
 import { Card } from '../../design-system/components/Card';
 import { Notice } from '../../design-system/components/Notice';
 import { SegmentedControl } from '../../design-system/components/SegmentedControl';
@@ -62,6 +63,11 @@ export function CartContent({ cart, onRefresh }: CartContentProps): ReactNode {
             icon={CalendarClock}
             title={`${formatMonthlyPrice(longestPlan.subtotalMonthlyCentavos)} for ${formatInstallmentTerms(longestPlan)}`}
             message="Choose an installment plan at checkout."
+          />
+        )}
+        {!cart.voucher && (
+          <VoucherCodeForm
+            onAdded={({ id }) => updateCart({ voucherId: id }).unwrap().catch(showError)}
           />
         )}
         <DiscountCard cart={cart} />

@@ -33,7 +33,7 @@ function NoteForm({ line }: { line: CartLine }): ReactNode {
   const noteLength = useWatch({ control, name: 'note' })?.length ?? 0;
   const saveNote = handleSubmit(async ({ note }) => {
     const { data } = await setCartLine({ variantId: line.variantId, qty: line.qty, note });
-    if (data && navigation.isFocused()) navigation.goBack();
+    if (data) navigation.goBack();
   });
 
   return (

@@ -50,7 +50,7 @@ export function DiscountCard({ cart }: { cart: Cart }): ReactNode {
             <Column>
               <Text variant="bodyBold">Add a voucher or coupon</Text>
               <Text variant="caption" color="tertiary">
-                Enter a code, or pick one you’ve claimed.
+                Pick one you’ve claimed.
               </Text>
             </Column>
           )}

@@ -144,6 +144,18 @@ it('lowers a quantity above the stock to the stock in one tap', async () => {
   expect(await screen.findByLabelText('Subtotal: ₱200.00')).toBeOnTheScreen();
 });
 
+it('applies a code from the voucher field', async () => {
+  const shopper = await createShopper();
+  await addCartItem(shopper, { qty: 4 });
+  await server.createVoucher({ code: 'HELLO50', discountCentavos: 5_000 });
+  await openCart(shopper);
+
+  await fillField('Voucher code', 'hello50');
+  await pressButton('Add');
+
+  expect(await screen.findByLabelText('Voucher: −₱50.00')).toBeOnTheScreen();
+});
+
 it('says why a voucher no longer applies', async () => {
   const shopper = await createShopper();
   await addCartItem(shopper, { name: 'Sisig', qty: 2 });

@@ -53,7 +53,7 @@ function SectionChips({ options, value, onChange }: SectionChipsProps): ReactNod
   );
 }
 
-export function StoreScreen({ navigation, route }: ScreenProps<'Store'>): ReactNode {
+function StoreContent({ navigation, route }: ScreenProps<'Store'>): ReactNode {
   const { storeId } = route.params;
   const [selectedSection, setSelectedSection] = useState<string>();
   const storeQuery = useGetStoreQuery({ storeId });
@@ -114,4 +114,9 @@ export function StoreScreen({ navigation, route }: ScreenProps<'Store'>): ReactN
       )}
     </CoverScreen>
   );
+}
+
+export function StoreScreen(props: ScreenProps<'Store'>): ReactNode {
+  // The key resets the section filter when a deep link changes `storeId`.
+  return <StoreContent key={props.route.params.storeId} {...props} />;
 }

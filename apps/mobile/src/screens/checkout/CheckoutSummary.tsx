@@ -16,7 +16,7 @@ function GroupRow({ group: { store, lines } }: { group: CartGroup }): ReactNode 
     <ListRow
       leading={<LineImage url={firstLine.imageUrl} size={42} />}
       title={qtyPrefix + formatLineName(firstLine) + otherLinesSuffix}
-      subtitle={`${store.brand.name} · ${store.location}`}
+      subtitle={[store.brand.name, store.location].filter(Boolean).join(' · ')}
     />
   );
 }

@@ -59,6 +59,16 @@ it('disables cash on delivery for a pickup', async () => {
   expect(screen.getByRole('radio', { name: /Not available for pickup/ })).toBeDisabled();
 });
 
+it('shows only the brand of a store without a location', async () => {
+  const shopper = await createShopper();
+  const { storeId } = await addCartItem(shopper, { brandName: 'Kusina Luntian' });
+  await server.updateStore(storeId, { location: '' });
+
+  await openCheckout(shopper);
+
+  expect(screen.getByText('Kusina Luntian')).toBeOnTheScreen();
+});
+
 it('goes back from a placed order to the tabs', async () => {
   await openCheckoutWithItem();
   await pressButton(/^Place order/);

@@ -12,6 +12,7 @@ import { Header } from '../../components/Header';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { VoucherCodeForm } from '../../components/VoucherCodeForm';
 import { AmountRow } from '../../design-system/components/AmountRow';
 import { BottomBar } from '../../design-system/components/BottomBar';
 import { Button } from '../../design-system/components/Button';
@@ -21,7 +22,6 @@ import { useErrorToast } from '../../hooks/useErrorToast';
 import type { ScreenProps } from '../../navigation/params';
 import { useIsOffline } from '../../store/hooks';
 import { DiscountOptionCard } from './DiscountOptionCard';
-import { VoucherCodeForm } from './VoucherCodeForm';
 
 export function CartDiscountsScreen({ navigation }: ScreenProps<'CartDiscounts'>): ReactNode {
   const showError = useErrorToast();

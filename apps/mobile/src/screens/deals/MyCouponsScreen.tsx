@@ -9,6 +9,7 @@ import { Header } from '../../components/Header';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { VoucherCodeForm } from '../../components/VoucherCodeForm';
 import { EmptyState, type EmptyStateProps } from '../../design-system/components/EmptyState';
 import { SegmentedControl } from '../../design-system/components/SegmentedControl';
 import { useToast } from '../../design-system/components/Toast';
@@ -18,7 +19,6 @@ import { useScrollProps } from '../../hooks/useScrollProps';
 import type { ScreenProps } from '../../navigation/params';
 import { MyCouponCard, MyVoucherCard } from './MyCouponCards';
 import { useDealSheet } from './useDealSheet';
-import { VoucherCodeForm } from './VoucherCodeForm';
 
 type ListItem = UserCoupon | UserVoucher;
 

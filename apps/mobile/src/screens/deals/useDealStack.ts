@@ -18,7 +18,7 @@ const PAGE_SIZE = 50;
 /** The next page loads when fewer claimable cards than this remain. */
 const MIN_LOADED_COUNT = 5;
 
-/** The card that came back after an undo, or after its claim failed with `error`. */
+/** The card that was restored after an undo, or after its claim failed with `error`. */
 interface RestoredCard {
   dealId: string;
   /** A new React key, which remounts the card even if its removal was never rendered. */

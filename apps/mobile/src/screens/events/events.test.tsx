@@ -1,7 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { fillField, pressButton, pressControl } from '../../../test/actions';
 import { server, useAppServer } from '../../../test/appServer';
 import { renderSignedInApp, restartApp } from '../../../test/renderApp';
+import { waitUntilCached } from '../../../test/shopping';
 
 let mallId;
 let user;
@@ -98,7 +99,7 @@ it('removes the QR code from an open ticket when the event is cancelled', async 
 it('shows a ticket that was never opened after an offline restart', async () => {
   const event = await createRegisteredEvent();
   const services = await renderSignedInApp({ user, link: 'mall' });
-  await waitFor(() => expect(services.storedItems.get('persist:api')).toContain('H7RM42QXK9TB'));
+  await waitUntilCached(services, 'H7RM42QXK9TB');
   services.network.setConnected(false);
 
   restartApp({ services, link: `events/${event.id}/ticket` });
@@ -109,9 +110,10 @@ it('shows a ticket that was never opened after an offline restart', async () => 
 it('keeps a stored ticket for offline use when a notification arrives on another screen', async () => {
   const event = await createRegisteredEvent();
   const services = await renderSignedInApp({ user, link: 'registrations' });
-  await waitFor(() => expect(services.storedItems.get('persist:api')).toContain('H7RM42QXK9TB'));
-  restartApp({ services, link: 'profile' });
-  await screen.findByRole('button', { name: 'Sign out' });
+  await waitUntilCached(services, 'H7RM42QXK9TB');
+  // Orders has no subscription to the registrations, which the notification invalidates.
+  restartApp({ services, link: 'orders' });
+  await screen.findByText('No orders yet');
   services.pushChannel.emitEvent({
     type: 'notificationCreated',
     title: 'Order accepted',

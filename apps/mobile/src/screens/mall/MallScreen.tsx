@@ -32,7 +32,7 @@ export function MallScreen(): ReactNode {
   const eventsQuery = useListEventsInfiniteQuery({ mallId: mall.id });
   const communitiesQuery = useListJoinedCommunitiesQuery({});
 
-  function refreshAll(): Promise<unknown> {
+  function refetchQueries(): Promise<unknown> {
     dispatch(api.util.invalidateTags(['Events', 'Loyalty', 'Parking']));
     return Promise.all([eventsQuery.refetch(), communitiesQuery.refetch()]);
   }
@@ -47,7 +47,7 @@ export function MallScreen(): ReactNode {
           </Text>
         </Column>
       </HeaderFrame>
-      <ScreenScrollView onRefresh={refreshAll}>
+      <ScreenScrollView onRefresh={refetchQueries}>
         <ParkingReminder />
         <LoyaltyCard />
         <ServiceTiles hasCommunities={Boolean(communitiesQuery.currentData?.length)} />

@@ -1,7 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { fillField, pressButton, pressControl } from '../../../test/actions';
 import { server, useAppServer } from '../../../test/appServer';
 import { createTestServices, renderSignedInApp, restartApp } from '../../../test/renderApp';
+import { waitUntilCached } from '../../../test/shopping';
 
 useAppServer();
 
@@ -75,7 +76,7 @@ it('offers no map in a build without a Maps key', async () => {
 
 it('shows the cached malls after an offline restart', async () => {
   const services = await openMallPicker();
-  await waitFor(() => expect(services.storedItems.get('persist:api')).toContain('Pasyal Clark'));
+  await waitUntilCached(services, 'Pasyal Clark');
   services.network.setConnected(false);
 
   restartApp({ services });

@@ -23,7 +23,7 @@ const PLACED_STEP: Step = { status: 'pending', label: 'Placed' };
 const ACCEPTED_STEP: Step = { status: 'accepted', label: 'Accepted' };
 const READY_STEP: Step = { status: 'ready', label: 'Ready' };
 
-/** A delivery has five statuses and room for four, so Accepted replaces Placed. */
+/** A delivery has five statuses and the width fits four, so Accepted replaces Placed. */
 function listSteps(mode: OrderMode, status: OrderStatus): Step[] {
   if (mode === 'pickup')
     return [PLACED_STEP, ACCEPTED_STEP, READY_STEP, { status: 'completed', label: 'Picked up' }];

@@ -26,7 +26,8 @@ function getSubtitle({ store, reason, pickupCode, status }: SubOrder): string {
   if (reason) return STATUS_REASON_LABELS[reason];
   if (!pickupCode) return status === 'pending' ? 'Waiting for the store' : store.location;
   const isAlwaysOpen = store.openTime === store.closeTime;
-  return `${store.location} · ${isAlwaysOpen ? '24 hours' : `until ${formatLocalTime(store.closeTime)}`}`;
+  const hours = isAlwaysOpen ? '24 hours' : `until ${formatLocalTime(store.closeTime)}`;
+  return store.location === '' ? `Open ${hours}` : `${store.location} · ${hours}`;
 }
 
 function OrderLineRow({ line, isVoided }: { line: OrderLine; isVoided: boolean }): ReactNode {
@@ -101,7 +102,7 @@ export function SubOrderCard({ order, subOrder }: { order: Order; subOrder: SubO
 
 const styles = StyleSheet.create({
   lineContent: { gap: 0, columnGap: spacing.md },
-  // With less room than flexBasis, the amount wraps below the text.
+  // With less width than flexBasis, the amount wraps below the text.
   lineText: { flexGrow: 1, flexBasis: '55%' },
   voidedAmount: { textDecorationLine: 'line-through' },
 });

@@ -48,6 +48,16 @@ it('shows the pickup code of a never-opened order offline', async () => {
   ).toBeOnTheScreen();
 });
 
+it('shows only the hours of a pickup store without a location', async () => {
+  const shopper = await createShopper();
+  const { storeId } = await addCartItem(shopper);
+  await server.updateStore(storeId, { location: '', openTime: '10:00', closeTime: '21:00' });
+
+  await openOrder(shopper, await orderCart(shopper, { mode: 'pickup' }));
+
+  expect(screen.getByText('Open until 9:00 PM')).toBeOnTheScreen();
+});
+
 it('refunds the whole amount of a cancelled order', async () => {
   const { shopper, order } = await createTwoStoreOrder();
   await openOrder(shopper, order);

@@ -1,10 +1,12 @@
 import { MAX_NOTE_LENGTH } from '@pasyal/core/contracts/carts';
 import type { ProductDetail, ProductVariant } from '@pasyal/core/contracts/catalog';
 import { getPurchaseBlocker } from '@pasyal/core/rules/purchaseBlocker';
+import { useIsFocused } from '@react-navigation/native';
 import Gift from 'lucide-react-native/icons/gift';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useState, type ReactNode } from 'react';
 import type { ScrollHandler } from '../../components/CoverScreen';
+import { DiscardChangesGuard } from '../../components/DiscardChangesGuard';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { StoreBlockerNotice } from '../../components/StoreBlockerNotice';
 import { Icon } from '../../design-system/components/Icon';
@@ -43,6 +45,7 @@ function getCurrentVariant(
 
 export function ProductContent({ product, onScroll, onRefresh }: ProductContentProps): ReactNode {
   const styles = useStyles();
+  const isFocused = useIsFocused();
   const cartVariantId = useAppSelector(
     state => product.variants.find(({ id }) => selectCartLine(state, id))?.id,
   );
@@ -51,7 +54,9 @@ export function ProductContent({ product, onScroll, onRefresh }: ProductContentP
   const variant = getCurrentVariant(product, selectedVariantId);
   const blocker = getPurchaseBlocker({ ...product, stock: variant.stock }, useMall().id);
   const cartLine = useCartLine(variant.id);
-  const note = editedNote ?? cartLine.line?.note ?? '';
+  const savedNote = cartLine.line?.note ?? '';
+  const note = editedNote ?? savedNote;
+  const hasUnsavedNote = !blocker && note.trim() !== savedNote;
   const { store, mallName, fullService } = product;
 
   return (
@@ -97,8 +102,16 @@ export function ProductContent({ product, onScroll, onRefresh }: ProductContentP
           <ProductDetails product={product} variant={variant} />
         </Column>
       </ScreenScrollView>
-      <PurchaseBar variant={variant} blocker={blocker} note={note} cartLine={cartLine} />
+      <PurchaseBar
+        variant={variant}
+        blocker={blocker}
+        note={note}
+        cartLine={cartLine}
+        onSaved={() => setEditedNote(undefined)}
+      />
       {cartLine.replacementSheet}
+      {/* Below Checkout, an active guard would block the stack reset that opens a placed order. */}
+      <DiscardChangesGuard hasChanges={isFocused && hasUnsavedNote} isSaving={cartLine.isSaving} />
     </Column>
   );
 }

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { Share } from 'react-native';
+import { Dimensions, Share } from 'react-native';
 import { fillField, pressButton, pressControl } from '../../../test/actions';
 import { server, useAppServer } from '../../../test/appServer';
 import { deferResponses } from '../../../test/interceptRequests';
+import { openLink } from '../../../test/nativeEvents';
 import { renderSignedInApp, restartApp } from '../../../test/renderApp';
 
 useAppServer();
@@ -84,6 +85,64 @@ describe('adding to the cart', () => {
     await pressButton('Shop at Pasyal Makati');
 
     expect(await screen.findByRole('button', { name: 'Add to cart · ₱100' })).toBeEnabled();
+  });
+});
+
+describe('a typed note', () => {
+  beforeEach(async () => {
+    await openProduct(await createTote());
+    await pressButton('Add to cart · ₱100');
+    await screen.findByRole('button', { name: 'View cart', disabled: false });
+    await fillField('Note for the store', 'Gift wrap, please');
+  });
+
+  it('is not discarded by Back without confirmation', async () => {
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('does not block Back after it is saved', async () => {
+    await pressButton('Update cart · ₱100');
+    await screen.findByRole('button', { name: 'View cart', disabled: false });
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+  });
+
+  it('does not block an order that is placed from a screen above', async () => {
+    openLink('cart');
+    await pressControl('radio', 'Pickup');
+    await pressButton('Checkout');
+
+    await pressButton(/^Place order/);
+
+    expect(await screen.findByRole('heading', { name: 'Order placed' })).toBeOnTheScreen();
+  });
+
+  it('is replaced by a later edit in the cart', async () => {
+    await pressButton('Update cart · ₱100');
+    await pressButton('View cart');
+    await pressButton(/Gift wrap, please/);
+    await fillField('Your note', 'No ribbon');
+    await pressButton('Save note');
+
+    await pressButton('Back');
+
+    expect(await screen.findByLabelText('Note for the store')).toHaveDisplayValue('No ribbon');
+  });
+});
+
+describe('in a 320 pt window', () => {
+  const defaultWindow = Dimensions.get('window');
+  beforeAll(() => Dimensions.set({ window: { ...defaultWindow, width: 320, fontScale: 1 } }));
+  afterAll(() => Dimensions.set({ window: defaultWindow }));
+
+  it('omits the total from Add to cart', async () => {
+    await openProduct(await createTote());
+
+    expect(screen.getByRole('button', { name: 'Add to cart' })).toBeEnabled();
   });
 });
 

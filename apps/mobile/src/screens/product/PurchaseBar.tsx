@@ -6,7 +6,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { SubmitButton } from '../../components/SubmitButton';
 import { BottomBar } from '../../design-system/components/BottomBar';
 import { Button } from '../../design-system/components/Button';
@@ -17,6 +17,9 @@ import { Text } from '../../design-system/components/Text';
 import { useAnnouncement } from '../../design-system/useAnnouncement';
 import { useIsOffline } from '../../store/hooks';
 import type { CartLineEditor } from './useCartLine';
+
+/** The window width, divided by the font scale, that fits the button's label and total on one line. */
+const MIN_WIDTH_WITH_TOTAL = 360;
 
 const BLOCKER_MESSAGES: Record<PurchaseBlocker, string> = {
   soldOut: 'This item is sold out.',
@@ -31,6 +34,7 @@ interface PurchaseBarProps {
   variant: ProductVariant;
   note: string;
   cartLine: CartLineEditor;
+  onSaved: () => void;
 }
 
 export function PurchaseBar({
@@ -38,21 +42,27 @@ export function PurchaseBar({
   blocker,
   note,
   cartLine: { line, saveLine },
+  onSaved,
 }: PurchaseBarProps): ReactNode {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
+  const { width, fontScale } = useWindowDimensions();
   // Undefined until the shopper changes it: the quantity in the cart applies until then.
   const [editedQty, setEditedQty] = useState<number>();
   const maxQty = Math.min(variant.stock, MAX_LINE_QTY);
   const qty = Math.min(editedQty ?? line?.qty ?? 1, maxQty);
   const total = formatPrice((variant.salePriceCentavos ?? variant.priceCentavos) * qty);
+  const totalSuffix = width / fontScale >= MIN_WIDTH_WITH_TOTAL ? ` · ${total}` : '';
   const isSaved = line?.qty === qty && line.note === note.trim();
   const cartStatus = line && `${line.qty} in your cart`;
   useAnnouncement(cartStatus);
 
   function saveToCart(): Promise<unknown> {
     Keyboard.dismiss();
-    return saveLine({ qty, note }, () => setEditedQty(undefined));
+    return saveLine({ qty, note }, () => {
+      setEditedQty(undefined);
+      onSaved();
+    });
   }
 
   if (blocker || isOffline) {
@@ -87,7 +97,7 @@ export function PurchaseBar({
           />
         ) : (
           <Button
-            label={`${line ? 'Update cart' : 'Add to cart'} · ${total}`}
+            label={`${line ? 'Update cart' : 'Add to cart'}${totalSuffix}`}
             onPress={saveToCart}
             style={styles.button}
           />

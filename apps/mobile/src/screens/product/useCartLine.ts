@@ -8,8 +8,9 @@ import { useAppSelector } from '../../store/hooks';
 export interface CartLineEditor {
   /** The saved line, if the variant is in the cart. */
   line: CartLine | undefined;
-  /** Calls `onSaved` on success and shows a failure itself. A `qty` of 0 removes the line. */
+  /** Calls `onSaved` on success and shows a failure itself. */
   saveLine: (values: { qty: number; note: string }, onSaved: () => void) => Promise<void>;
+  isSaving: boolean;
   /** The caller renders it. It asks before replacing another mall's cart. */
   replacementSheet: ReactNode;
 }
@@ -18,7 +19,7 @@ export interface CartLineEditor {
 export function useCartLine(variantId: string): CartLineEditor {
   useGetCartQuery({});
   const line = useAppSelector(state => selectCartLine(state, variantId));
-  const [setCartLine] = useSetCartLineMutation();
+  const [setCartLine, { isLoading: isSaving }] = useSetCartLineMutation();
   const { runCartWrite, replacementSheet } = useCartReplacement();
 
   const saveLine: CartLineEditor['saveLine'] = (values, onSaved) =>
@@ -26,5 +27,5 @@ export function useCartLine(variantId: string): CartLineEditor {
       await setCartLine({ ...values, variantId, replaceCart }).unwrap();
       onSaved();
     });
-  return { line, saveLine, replacementSheet };
+  return { line, saveLine, isSaving, replacementSheet };
 }

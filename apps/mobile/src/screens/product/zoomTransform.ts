@@ -1,3 +1,5 @@
+import { clamp } from 'react-native-reanimated';
+
 const MAX_SCALE = 4;
 
 export interface Size {
@@ -17,11 +19,6 @@ export interface ZoomTransform extends Point {
 
 export const IDENTITY_TRANSFORM: ZoomTransform = { scale: 1, x: 0, y: 0 };
 
-function clampValue(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(Math.max(value, min), max);
-}
-
 /** Multiplies the scale by `factor`, and keeps the image point under `focalPoint` stationary. */
 export function scaleTransform(
   transform: ZoomTransform,
@@ -30,7 +27,7 @@ export function scaleTransform(
   viewport: Size,
 ): ZoomTransform {
   'worklet';
-  const scale = clampValue(transform.scale * factor, 1, MAX_SCALE);
+  const scale = clamp(transform.scale * factor, 1, MAX_SCALE);
   const ratio = scale / transform.scale;
   const focalX = focalPoint.x - viewport.width / 2;
   const focalY = focalPoint.y - viewport.height / 2;
@@ -51,5 +48,5 @@ export function clampTransform(
   const imageWidth = Math.min(viewport.width, viewport.height * aspectRatio) * scale;
   const maxX = Math.max(0, (imageWidth - viewport.width) / 2);
   const maxY = Math.max(0, (imageWidth / aspectRatio - viewport.height) / 2);
-  return { scale, x: clampValue(x, -maxX, maxX), y: clampValue(y, -maxY, maxY) };
+  return { scale, x: clamp(x, -maxX, maxX), y: clamp(y, -maxY, maxY) };
 }

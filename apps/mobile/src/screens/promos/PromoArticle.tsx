@@ -1,31 +1,17 @@
 import type { PromoDetail } from '@pasyal/core/contracts/promos';
 import { formatPeriod, hasPeriodEnded, PROMO_KIND_LABELS } from '@pasyal/core/rules/catalogLabels';
 import { formatDay } from '@pasyal/core/rules/manilaTime';
-import type { LucideIcon } from 'lucide-react-native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { CoverHeader } from '../../components/CoverHeader';
+import { DetailRow } from '../../components/DetailRow';
 import { Badge } from '../../design-system/components/Badge';
 import { Card } from '../../design-system/components/Card';
-import { Icon } from '../../design-system/components/Icon';
 import { Notice } from '../../design-system/components/Notice';
 import { Column, Row } from '../../design-system/components/Stack';
 import { Text } from '../../design-system/components/Text';
 import { useNow } from '../../hooks/useNow';
-
-function DetailRow({ icon, text }: { icon: LucideIcon; text: string }): ReactNode {
-  return (
-    <Row>
-      <Icon icon={icon} color="accent" size={17} />
-      <Column fill>
-        <Text variant="small" color="secondary">
-          {text}
-        </Text>
-      </Column>
-    </Row>
-  );
-}
 
 function PromoTerms({ promo: { terms, permitNumber } }: { promo: PromoDetail }): ReactNode {
   if (terms === '' && permitNumber === null) return null;

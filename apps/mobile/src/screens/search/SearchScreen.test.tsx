@@ -9,12 +9,12 @@ useAppServer();
 
 const FIELD_LABEL = 'Search products and stores';
 
-async function openSearch() {
+async function openSearch(link = 'search') {
   const store = await server.createStore({ brandName: 'Kusina Luntian' });
   await server.createProduct(store, { name: 'Chicken inasal' });
   await server.createProduct(store, { name: 'Ube cake', variant: { salePriceCentavos: 8_000 } });
   const user = await server.createUser({ preferredMallId: store.mallId });
-  const services = await renderSignedInApp({ user, link: 'search' });
+  const services = await renderSignedInApp({ user, link });
   await screen.findByText('Browse by category');
   return services;
 }
@@ -105,6 +105,14 @@ it('applies a category from the filter sheet', async () => {
   await pressButton('Show results');
 
   expect(await screen.findByText('Your filters may be hiding it.')).toBeOnTheScreen();
+});
+
+it('ignores an unknown category in a deep link', async () => {
+  await openSearch('search?category=toys');
+
+  await fillField(FIELD_LABEL, 'ube');
+
+  expect(await screen.findByText('Ube cake')).toBeOnTheScreen();
 });
 
 it('searches the mall chosen in the mall filter', async () => {

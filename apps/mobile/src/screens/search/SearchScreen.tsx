@@ -1,3 +1,4 @@
+import { STORE_CATEGORIES } from '@pasyal/core/contracts/enums';
 import { MAX_QUERY_LENGTH } from '@pasyal/core/contracts/search';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactNode } from 'react';
@@ -23,7 +24,9 @@ import { SearchResults } from './SearchResults';
 import { SearchSuggestions } from './SearchSuggestions';
 
 export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
-  const { storeId, category, opensFilters = false } = route.params ?? {};
+  const { storeId, opensFilters = false } = route.params ?? {};
+  // A deep link can carry any text in `category`.
+  const category = STORE_CATEGORIES.find(value => value === route.params?.category);
   const dispatch = useAppDispatch();
   const [mall, setMall] = useState(useMall());
   const [text, setText] = useState('');

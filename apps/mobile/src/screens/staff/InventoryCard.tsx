@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useUpdateInventoryItemMutation } from '../../api/inventory';
 import { formatLineName } from '../../components/formatLineName';
+import { LineImage } from '../../components/LineImage';
 import { Badge, type BadgeProps } from '../../design-system/components/Badge';
 import { Card } from '../../design-system/components/Card';
 import { Divider } from '../../design-system/components/Divider';
@@ -15,14 +16,13 @@ import { Column, Row } from '../../design-system/components/Stack';
 import { SwitchRow } from '../../design-system/components/SwitchRow';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useIsOffline } from '../../store/hooks';
-import { ItemImage } from './ItemImage';
 
-const LOW_STOCK = 5;
+const LOW_STOCK_THRESHOLD = 5;
 
 function getStockBadge({ stock, soldOut }: InventoryItem): BadgeProps {
   if (soldOut) return { tone: 'error', label: 'Marked sold out' };
   if (stock === 0) return { tone: 'error', label: 'None left' };
-  if (stock <= LOW_STOCK) return { tone: 'warning', label: `Only ${stock} left` };
+  if (stock <= LOW_STOCK_THRESHOLD) return { tone: 'warning', label: `Only ${stock} left` };
   return { tone: 'success', label: `${formatInteger(stock)} in stock` };
 }
 
@@ -37,7 +37,7 @@ export function InventoryCard({ item }: { item: InventoryItem }): ReactNode {
     <Card style={styles.card}>
       <SwitchRow
         aria-label={`Available: ${name}`}
-        leading={<ItemImage url={item.imageUrl} />}
+        leading={<LineImage url={item.imageUrl} size={48} />}
         title={name}
         subtitle={`${formatPrice(item.priceCentavos)} · ${item.sku}`}
         isOn={!item.soldOut}

@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useMarkOutOfStockMutation } from '../../api/staffOrders';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { formatLineName } from '../../components/formatLineName';
+import { LineImage } from '../../components/LineImage';
 import { SubmitButton } from '../../components/SubmitButton';
 import { Divider } from '../../design-system/components/Divider';
 import { ChoiceRow } from '../../design-system/components/ListRow';
@@ -12,7 +13,6 @@ import { Notice } from '../../design-system/components/Notice';
 import { Sheet } from '../../design-system/components/Sheet';
 import { Text } from '../../design-system/components/Text';
 import { useToast } from '../../design-system/components/Toast';
-import { ItemImage } from './ItemImage';
 import type { OrderSheetProps } from './OrderSheetProps';
 
 export function OutOfStockSheet({ order, isOpen, onClose }: OrderSheetProps): ReactNode {
@@ -63,7 +63,7 @@ export function OutOfStockSheet({ order, isOpen, onClose }: OrderSheetProps): Re
         <ChoiceRow
           key={line.id}
           role="checkbox"
-          leading={<ItemImage url={line.imageUrl} />}
+          leading={<LineImage url={line.imageUrl} size={48} />}
           title={formatLineName(line)}
           subtitle={`${line.qty} × ${formatPesos(line.unitPriceCentavos)}`}
           isSelected={lineIds.includes(line.id)}

@@ -60,7 +60,7 @@ export function StaffOrdersScreen(): ReactNode {
   useNewOrderAlert(queueQuery.currentData);
   useEffect(() => display.keepAwake(), [display]);
 
-  function refetch(): Promise<unknown> {
+  function refetchQueries(): Promise<unknown> {
     return Promise.all([storeQuery.refetch(), queueQuery.refetch()]);
   }
 
@@ -71,7 +71,7 @@ export function StaffOrdersScreen(): ReactNode {
         {!isCouponsOnly && <SegmentedControl options={tabs} value={status} onChange={setStatus} />}
       </HeaderFrame>
       <QueryView
-        query={{ ...queueQuery, refetch }}
+        query={{ ...queueQuery, refetch: refetchQueries }}
         skeleton={<CardSkeleton height={230} hasFooter rowCount={2} count={3} />}
       >
         {queue =>
@@ -83,7 +83,7 @@ export function StaffOrdersScreen(): ReactNode {
               queue={queue}
               status={status}
               store={storeQuery.currentData}
-              onRefresh={refetch}
+              onRefresh={refetchQueries}
             />
           )
         }

@@ -12,6 +12,7 @@ import { DiscardChangesGuard } from '../../components/DiscardChangesGuard';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { formatLineName } from '../../components/formatLineName';
 import { Header } from '../../components/Header';
+import { LineImage } from '../../components/LineImage';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
@@ -27,7 +28,6 @@ import { Row } from '../../design-system/components/Stack';
 import { SwitchRow } from '../../design-system/components/SwitchRow';
 import { useToast } from '../../design-system/components/Toast';
 import type { ScreenProps } from '../../navigation/params';
-import { ItemImage } from './ItemImage';
 
 const STOCK_INCREMENTS = [1, 10, 50, 100];
 
@@ -71,7 +71,7 @@ function StockForm({ item }: { item: InventoryItem }): ReactNode {
       <ScreenScrollView>
         <Card>
           <ListRow
-            leading={<ItemImage url={item.imageUrl} />}
+            leading={<LineImage url={item.imageUrl} size={48} />}
             title={formatLineName(item)}
             subtitle={`${formatPrice(item.priceCentavos)} · ${item.sku}`}
           />

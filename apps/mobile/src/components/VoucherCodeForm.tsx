@@ -4,12 +4,12 @@ import TicketPlus from 'lucide-react-native/icons/ticket-plus';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { ActivityIndicator, Keyboard } from 'react-native';
-import { getErrorMessage } from '../../api/getErrorMessage';
-import { useAddVoucherMutation } from '../../api/promotions';
-import { FormTextField } from '../../design-system/components/FormTextField';
-import { LinkButton } from '../../design-system/components/LinkButton';
-import { createThemedStyles, useColors } from '../../design-system/theme';
-import { useIsOffline } from '../../store/hooks';
+import { getErrorMessage } from '../api/getErrorMessage';
+import { useAddVoucherMutation } from '../api/promotions';
+import { FormTextField } from '../design-system/components/FormTextField';
+import { LinkButton } from '../design-system/components/LinkButton';
+import { createThemedStyles, useColors } from '../design-system/theme';
+import { useIsOffline } from '../store/hooks';
 
 export function VoucherCodeForm({
   onAdded,
