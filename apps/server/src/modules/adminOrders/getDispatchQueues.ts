@@ -14,7 +14,7 @@ import { matchFilter } from '../../db/adminLists';
 import type { Queryable } from '../../db/database';
 import { malls } from '../../db/schema/malls';
 import { orders } from '../../db/schema/orders';
-import { orderRecordJson, type OrderRecord } from '../orders/orderRecords';
+import { orderJson, parseOrderRecord, type OrderRecord } from '../orders/orderRecords';
 import { serializeOrder } from '../orders/serializeOrder';
 import { IS_CONFIRMED_ORDER, matchOrderSearch } from './conditions';
 
@@ -54,7 +54,7 @@ async function getQueue(
 ): Promise<DeliveryQueue> {
   const condition = and(filter, inArray(orders.status, statuses));
   const rows = await db
-    .select({ order: orderRecordJson })
+    .select({ order: orderJson })
     .from(orders)
     .innerJoin(malls, eq(malls.id, orders.mallId))
     .where(condition)
@@ -62,7 +62,7 @@ async function getQueue(
     .limit(MAX_QUEUE_LENGTH);
   const isTruncated = rows.length === MAX_QUEUE_LENGTH;
   return {
-    items: rows.map(row => serializeDelivery(row.order)),
+    items: rows.map(row => serializeDelivery(parseOrderRecord(row.order))),
     totalCount: isTruncated ? await db.$count(orders, condition) : rows.length,
   };
 }

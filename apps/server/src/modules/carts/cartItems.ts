@@ -1,7 +1,6 @@
 import { MAX_LINE_QTY } from '@pasyal/core/contracts/carts';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
-import { definePreparedQuery, type Queryable } from '../../db/database';
 import { buildJsonArray, selectJson } from '../../db/json';
 import { matchAnyId } from '../../db/placeholders';
 import { cartLines } from '../../db/schema/carts';
@@ -51,16 +50,15 @@ type Item = SelectResultFields<typeof itemColumns>;
 export type CatalogItem = SelectResultFields<typeof catalogItemColumns>;
 export type CartItem = SelectResultFields<typeof cartItemColumns>;
 
-const selectCatalogItems = definePreparedQuery(db =>
-  db
-    .select(catalogItemColumns)
+/** The variants in the placeholder `variantIds`. */
+export const catalogItemsJson = buildJsonArray(
+  selectJson(catalogItemColumns)
     .from(variants)
     .innerJoin(products, eq(products.id, variants.productId))
     .innerJoin(stores, eq(stores.id, products.storeId))
     .innerJoin(brands, eq(brands.id, stores.brandId))
     .innerJoin(malls, eq(malls.id, stores.mallId))
-    .where(matchAnyId(variants.id, 'variantIds'))
-    .prepare('select_catalog_items'),
+    .where(matchAnyId(variants.id, 'variantIds')),
 );
 
 /** The items in the cart of the placeholder `userId`. */
@@ -74,10 +72,6 @@ export const cartItemsJson = buildJsonArray(
     .where(eq(cartLines.userId, sql.placeholder('userId')))
     .orderBy(cartLines.sequenceNumber),
 );
-
-export function listCatalogItems(db: Queryable, variantIds: string[]): Promise<CatalogItem[]> {
-  return selectCatalogItems(db).execute({ variantIds });
-}
 
 export function getUnitPrice(item: Item): number {
   return item.salePriceCentavos ?? item.priceCentavos;

@@ -2,14 +2,18 @@ import { MAX_CART_LINE_COUNT } from '@pasyal/core/contracts/carts';
 import { and, eq, isNull, ne, or, sql } from 'drizzle-orm';
 import {
   definePreparedQuery,
+  getOnlyRow,
   runTransaction,
   type Database,
   type Queryable,
   type Transaction,
 } from '../../db/database';
+import { buildJsonArray, buildJsonObject, selectJson } from '../../db/json';
 import { cartLines, carts } from '../../db/schema/carts';
 import { malls } from '../../db/schema/malls';
+import { users } from '../../db/schema/users';
 import { ApiError } from '../../errors';
+import { catalogItemsJson, type CatalogItem } from './cartItems';
 
 interface SavedLine {
   variantId: string;
@@ -33,16 +37,23 @@ interface LineChanges {
 
 const userIdPlaceholder = sql.placeholder('userId');
 
-const selectLines = definePreparedQuery(db =>
+const selectCartEdit = definePreparedQuery(db =>
   db
     .select({
-      version: carts.version,
-      line: { variantId: cartLines.variantId, qty: cartLines.qty, note: cartLines.note },
+      items: catalogItemsJson,
+      savedCart: buildJsonObject({
+        version: sql<number>`coalesce(${carts.version}, 0)`,
+        lines: buildJsonArray(
+          selectJson({ variantId: cartLines.variantId, qty: cartLines.qty, note: cartLines.note })
+            .from(cartLines)
+            .where(eq(cartLines.userId, userIdPlaceholder)),
+        ),
+      }),
     })
-    .from(carts)
-    .leftJoin(cartLines, eq(cartLines.userId, carts.userId))
-    .where(eq(carts.userId, userIdPlaceholder))
-    .prepare('select_cart_lines'),
+    .from(users)
+    .leftJoin(carts, eq(carts.userId, users.id))
+    .where(eq(users.id, userIdPlaceholder))
+    .prepare('select_cart_edit'),
 );
 
 // The update changes no value; it locks the row that already exists.
@@ -94,9 +105,13 @@ const upsertLines = definePreparedQuery(db => {
   return db.with(lockedCart, savedLines).select().from(lockedCart).prepare('upsert_cart_lines');
 });
 
-export async function getSavedCart(db: Queryable, userId: string): Promise<SavedCart> {
-  const rows = await selectLines(db).execute({ userId });
-  return { version: rows[0]?.version ?? 0, lines: rows.flatMap(row => row.line ?? []) };
+/** Returns what `saveCartLines` and its callers need: the cart as saved, and the variants to add. */
+export async function loadCartEdit(
+  db: Queryable,
+  userId: string,
+  variantIds: string[],
+): Promise<{ savedCart: SavedCart; items: CatalogItem[] }> {
+  return getOnlyRow(await selectCartEdit(db).execute({ userId, variantIds }));
 }
 
 /** Serializes the cart changes and checkouts of one user until `tx` ends. */
@@ -154,7 +169,7 @@ export async function saveCartLines(db: Database, changes: LineChanges): Promise
   await runTransaction(db, async tx => {
     await lockCart(tx, userId);
     await changeMall(tx, changes);
-    const lockedCart = await getSavedCart(tx, userId);
+    const { savedCart: lockedCart } = await loadCartEdit(tx, userId, []);
     if (!fitsLineLimit(lockedCart, lines))
       throw new ApiError('CART_FULL', `line count exceeds ${MAX_CART_LINE_COUNT}`);
     await upsertLines(tx).execute({ ...values, version: lockedCart.version });

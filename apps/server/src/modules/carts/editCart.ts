@@ -8,8 +8,8 @@ import { cartLines, carts } from '../../db/schema/carts';
 import { addresses } from '../../db/schema/users';
 import { ApiError, requireFound } from '../../errors';
 import { findAddedVoucher, findClaimedCoupon } from './cartDiscounts';
-import { getAvailableQty, getUnitPrice, listCatalogItems, type CatalogItem } from './cartItems';
-import { emptyCart, getSavedCart, lockCart, saveCartLines } from './cartLines';
+import { getAvailableQty, getUnitPrice, type CatalogItem } from './cartItems';
+import { emptyCart, loadCartEdit, lockCart, saveCartLines } from './cartLines';
 import { getCart } from './priceCart';
 
 type LineInput = InputOf<typeof cartEndpoints.setCartLine>;
@@ -51,10 +51,7 @@ async function writeLine(
   }
 
   const now = clock.now();
-  const [items, savedCart] = await Promise.all([
-    listCatalogItems(db, [variantId]),
-    getSavedCart(db, userId),
-  ]);
+  const { items, savedCart } = await loadCartEdit(db, userId, [variantId]);
   const item = requireFound(items[0], `variantId ${variantId}`);
   const line = savedCart.lines.find(candidate => candidate.variantId === item.variantId);
   // A shopper can always lower a quantity or edit a note, also to resolve an issue of the line.

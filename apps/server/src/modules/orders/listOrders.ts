@@ -5,12 +5,19 @@ import type { Order, orderEndpoints, OrderFilter } from '@pasyal/core/contracts/
 import { isActiveStatus, isVoidedStatus } from '@pasyal/core/rules/orderStatus';
 import { and, count, desc, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { definePreparedQuery, getOnlyRow, type Database, type Queryable } from '../../db/database';
+import {
+  definePreparedQuery,
+  getOnlyRow,
+  queryBuilder,
+  type Database,
+  type Queryable,
+} from '../../db/database';
+import { buildJsonArray } from '../../db/json';
 import { createPage, decodeCursor } from '../../db/pagination';
 import { malls } from '../../db/schema/malls';
 import { orders } from '../../db/schema/orders';
 import { activeOrdersCondition } from './activeOrders';
-import { loadOrder, orderRecordJson, requireOwner } from './orderRecords';
+import { loadOrder, orderJson, parseOrderRecord, requireOwner } from './orderRecords';
 import { serializeOrder } from './serializeOrder';
 
 const STATUSES_BY_FILTER: Record<OrderFilter, readonly OrderStatus[]> = {
@@ -24,9 +31,9 @@ const sortKeySchema = z.tuple([timestampSchema.pipe(z.coerce.date()), idSchema])
 /** Sorts after every order, so that one prepared query serves the first page too. */
 const FIRST_PAGE_SORT_KEY = ['infinity', '00000000-0000-0000-0000-000000000000'];
 
-const selectOrderPage = definePreparedQuery(db =>
-  db
-    .select({ order: orderRecordJson })
+const orderPageJson = buildJsonArray(
+  queryBuilder
+    .select({ item: orderJson })
     .from(orders)
     .innerJoin(malls, eq(malls.id, orders.mallId))
     .where(
@@ -37,16 +44,15 @@ const selectOrderPage = definePreparedQuery(db =>
       ),
     )
     .orderBy(desc(orders.createdAt), desc(orders.id))
-    .limit(sql.placeholder('rowCount'))
-    .prepare('select_order_page'),
+    .limit(sql.placeholder('rowCount')),
 );
 
-const countActiveOrders = definePreparedQuery(db =>
+const selectOrderPage = definePreparedQuery(db =>
   db
-    .select({ activeCount: count() })
+    .select({ activeCount: count(), rows: orderPageJson })
     .from(orders)
     .where(activeOrdersCondition)
-    .prepare('count_active_orders'),
+    .prepare('select_order_page'),
 );
 
 export async function listOrders(
@@ -56,13 +62,12 @@ export async function listOrders(
 ): Promise<ResponseOf<typeof orderEndpoints.listOrders>> {
   const [createdAt, id] = decodeCursor(cursor, sortKeySchema) ?? FIRST_PAGE_SORT_KEY;
   const statuses = STATUSES_BY_FILTER[filter];
-  const [rows, counts] = await Promise.all([
-    selectOrderPage(db).execute({ userId, statuses, createdAt, id, rowCount: limit + 1 }),
-    countActiveOrders(db).execute({ userId }),
-  ]);
-  const records = rows.map(row => row.order);
+  const { activeCount, rows } = getOnlyRow(
+    await selectOrderPage(db).execute({ userId, statuses, createdAt, id, rowCount: limit + 1 }),
+  );
+  const records = rows.map(parseOrderRecord);
   const { items, nextCursor } = createPage(records, limit, order => [order.createdAt, order.id]);
-  return { items: items.map(serializeOrder), nextCursor, ...getOnlyRow(counts) };
+  return { items: items.map(serializeOrder), nextCursor, activeCount };
 }
 
 export async function getOrder(db: Queryable, userId: string, orderId: string): Promise<Order> {

@@ -109,7 +109,7 @@ const orderColumns = {
   ),
 };
 
-function parseOrderRecord(order: JsonObject<typeof orderColumns>): OrderRecord {
+export function parseOrderRecord(order: JsonObject<typeof orderColumns>): OrderRecord {
   const { createdAt, dispatchedAt } = order;
   return {
     ...order,
@@ -118,12 +118,12 @@ function parseOrderRecord(order: JsonObject<typeof orderColumns>): OrderRecord {
   };
 }
 
-/** Selects an OrderRecord from `orders` joined with `malls`. */
-export const orderRecordJson = buildJsonObject(orderColumns).mapWith(parseOrderRecord);
+/** The selection for `parseOrderRecord`, from `orders` joined with `malls`. */
+export const orderJson = buildJsonObject(orderColumns);
 
 const selectOrder = definePreparedQuery(db =>
   db
-    .select({ order: orderRecordJson })
+    .select({ order: orderJson })
     .from(orders)
     .innerJoin(malls, eq(malls.id, orders.mallId))
     .where(eq(orders.id, sql.placeholder('orderId')))
@@ -141,7 +141,7 @@ const selectOrderForUpdate = definePreparedQuery(db =>
 
 export async function loadOrder(db: Queryable, orderId: string): Promise<OrderRecord> {
   const [row] = await selectOrder(db).execute({ orderId });
-  return requireFound(row, `orderId ${orderId}`).order;
+  return parseOrderRecord(requireFound(row, `orderId ${orderId}`).order);
 }
 
 /**

@@ -3,13 +3,8 @@ import type { orderEndpoints } from '@pasyal/core/contracts/orders';
 import { getStoreState } from '@pasyal/core/rules/storeHours';
 import type { AppContext } from '../../context';
 import { getOnlyRow } from '../../db/database';
-import {
-  getAvailableQty,
-  getUnitPrice,
-  listCatalogItems,
-  type CatalogItem,
-} from '../carts/cartItems';
-import { getSavedCart, saveCartLines } from '../carts/cartLines';
+import { getAvailableQty, getUnitPrice, type CatalogItem } from '../carts/cartItems';
+import { loadCartEdit, saveCartLines } from '../carts/cartLines';
 import { getCart } from '../carts/priceCart';
 import { loadOrder, requireOwner } from './orderRecords';
 
@@ -34,8 +29,9 @@ export async function reorder(
   const now = clock.now();
   const { mallId, subOrders } = requireOwner(await loadOrder(db, orderId), userId);
   const orderLines = subOrders.flatMap(subOrder => subOrder.lines);
-  const items = await listCatalogItems(
+  const { items, savedCart } = await loadCartEdit(
     db,
+    userId,
     orderLines.map(line => line.variantId),
   );
   const candidates = orderLines.map(line => {
@@ -52,7 +48,6 @@ export async function reorder(
       seenPriceCentavos: getUnitPrice(item),
     }));
   if (lines.length > 0) {
-    const savedCart = await getSavedCart(db, userId);
     await saveCartLines(db, { userId, mallId, savedCart, lines, replaceCart, now });
   }
   return {
