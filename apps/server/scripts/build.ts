@@ -19,8 +19,8 @@ async function writeManifest(): Promise<void> {
   const { name, version, type, engines } = rootPackage;
   // Without `exec`, npm forwards SIGTERM to a shell, which exits and leaves the server running.
   const scripts = {
-    start: 'exec node server/main.js',
-    'create-admin': 'node server/createAdmin.js',
+    start: rootPackage.scripts.start.replace('dist/', ''),
+    'create-admin': rootPackage.scripts['create-admin'].replace('dist/', ''),
   };
   const manifest = { name, version, private: true, type, engines, scripts, dependencies };
   await writeFile(join(OUTPUT_DIRECTORY, 'package.json'), JSON.stringify(manifest, null, 2));

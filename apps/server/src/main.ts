@@ -1,12 +1,12 @@
 import { once } from 'node:events';
 import { access, constants, mkdir } from 'node:fs/promises';
-import { createServer } from 'node:http';
 import { createApp } from './app';
 import { parseConfig } from './config';
 import type { AppContext } from './context';
 import { connectDatabase } from './db/database';
 import { migrateDatabase } from './db/migrateDatabase';
 import { exitOnStartupError, StartupError } from './errors';
+import { createHttpServer } from './http/createHttpServer';
 import { drainServer } from './http/drainServer';
 import { startLiveEventServer } from './http/liveEventServer';
 import { createMetricsServer } from './http/metricsServer';
@@ -15,9 +15,6 @@ import { startWorker } from './jobs/startWorker';
 import { createLogger } from './logger';
 import { ADMIN_DIRECTORY, MIGRATIONS_DIRECTORY } from './paths';
 import { createProviders } from './providers/createProviders';
-
-/** Longer than the 60 seconds for which load balancers commonly reuse an idle connection. */
-const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 
 /** Turns a rejection of `step` into a StartupError that names the variables to correct. */
 async function checkSetting(variableNames: string, step: Promise<unknown>): Promise<void> {
@@ -53,7 +50,7 @@ async function runServer(): Promise<void> {
     ...createProviders(config, logger),
   };
 
-  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createApp(context));
+  const httpServer = createHttpServer(createApp(context));
   if (config.METRICS_PORT !== undefined) {
     const metricsServer = createMetricsServer(httpServer, db);
     metricsServer.listen(config.METRICS_PORT, config.METRICS_HOST);
