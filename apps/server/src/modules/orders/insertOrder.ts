@@ -1,7 +1,7 @@
 import type { PaymentMethod } from '@pasyal/core/contracts/enums';
 import { PICKUP_CODE_LENGTH } from '@pasyal/core/contracts/staffOrders';
 import { isAwaitingPayment, type PaymentState } from '@pasyal/core/rules/orderDeadlines';
-import { getTableColumns, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { buildJsonInsert } from '../../db/buildJsonInsert';
 import { definePreparedQuery, type Transaction } from '../../db/database';
