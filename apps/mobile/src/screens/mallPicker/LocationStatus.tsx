@@ -1,15 +1,20 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
 import { Icon } from '../../design-system/components/Icon';
 import { Notice } from '../../design-system/components/Notice';
 import { Row } from '../../design-system/components/Stack';
 import { Text } from '../../design-system/components/Text';
 import type { LocationResult } from '../../services/Services';
 
-/** Says how the malls are sorted. `location` is undefined while the phone is still locating. */
-export function LocationStatus({ location }: { location: LocationResult | undefined }): ReactNode {
+interface LocationStatusProps {
+  /** Undefined while the phone is still locating. */
+  location: LocationResult | undefined;
+  onOpenSettings: () => void;
+}
+
+/** Says how the malls are sorted. */
+export function LocationStatus({ location, onOpenSettings }: LocationStatusProps): ReactNode {
   if (location === undefined || location.status === 'granted') {
     return (
       <Row>
@@ -27,9 +32,7 @@ export function LocationStatus({ location }: { location: LocationResult | undefi
       icon={LocateOff}
       title={isDenied ? 'Location is off' : 'We couldn’t find your location'}
       message="Malls are listed from A to Z. Everything else still works."
-      action={
-        isDenied ? { label: 'Open Settings', onPress: () => Linking.openSettings() } : undefined
-      }
+      action={isDenied ? { label: 'Open Settings', onPress: onOpenSettings } : undefined}
     />
   );
 }

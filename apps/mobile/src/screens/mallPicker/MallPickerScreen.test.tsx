@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { fillField, pressButton, pressControl } from '../../../test/actions';
 import { server, useAppServer } from '../../../test/appServer';
+import { setAppState } from '../../../test/nativeEvents';
 import { createTestServices, renderSignedInApp, restartApp } from '../../../test/renderApp';
 import { waitUntilCached } from '../../../test/shopping';
 
@@ -42,6 +43,20 @@ it('lists malls by name when location is denied', async () => {
   await screen.findByText('Location is off');
 
   expectListedMalls(['Pasyal Clark', 'Pasyal Las Piñas']);
+});
+
+it('lists malls by distance after location is allowed in Settings', async () => {
+  const services = createTestServices();
+  const grantedResult = services.location.result;
+  services.location.result = { status: 'denied' };
+  await openMallPicker(services);
+
+  await pressButton('Open Settings');
+  setAppState('background');
+  services.location.result = grantedResult;
+  setAppState('active');
+
+  expect(await screen.findByText('Nearest to you')).toBeOnTheScreen();
 });
 
 it('labels a mall without delivery "Deals & services"', async () => {

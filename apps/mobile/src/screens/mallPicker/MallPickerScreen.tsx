@@ -20,6 +20,7 @@ import { useUser } from '../../store/hooks';
 import { LocationStatus } from './LocationStatus';
 import { MallCard } from './MallCard';
 import { MallMap } from './MallMap';
+import { useDeviceLocation } from './useDeviceLocation';
 import { useNearbyMalls } from './useNearbyMalls';
 
 const VIEW_OPTIONS = [
@@ -42,7 +43,8 @@ export function MallPickerScreen({ navigation }: ScreenProps<'MallPicker'>): Rea
   const { preferredMall } = useUser();
   const hasMap = useServices().MapView !== undefined;
   const isKeyboardVisible = useIsKeyboardVisible();
-  const { query, location } = useNearbyMalls();
+  const deviceLocation = useDeviceLocation();
+  const { query, location } = useNearbyMalls(deviceLocation.result);
   const [searchText, setSearchText] = useState('');
   const [view, setView] = useState<'list' | 'map'>('list');
   const [selectedMallId, setSelectedMallId] = useState(preferredMall?.id);
@@ -80,7 +82,7 @@ export function MallPickerScreen({ navigation }: ScreenProps<'MallPicker'>): Rea
       return <MallMap malls={malls} selectedMall={selectedMall} onSelect={setSelectedMallId} />;
     return (
       <ScreenScrollView onRefresh={query.refetch}>
-        <LocationStatus location={location} />
+        <LocationStatus location={location} onOpenSettings={deviceLocation.openSettings} />
         {malls.map(mall => (
           <MallCard
             key={mall.id}

@@ -1,9 +1,8 @@
 import type { ListedMall } from '@pasyal/core/contracts/malls';
 import { skipToken } from '@reduxjs/toolkit/query/react';
-import { useEffect, useState } from 'react';
 import { useListMallsQuery } from '../../api/malls';
 import type { QueryResult } from '../../components/QueryView';
-import { useServices, type LocationResult } from '../../services/Services';
+import type { LocationResult } from '../../services/Services';
 
 interface NearbyMalls {
   query: QueryResult<ListedMall[]>;
@@ -11,13 +10,7 @@ interface NearbyMalls {
 }
 
 /** Lists the malls by name at once, and by distance when the phone's location is known. */
-export function useNearbyMalls(): NearbyMalls {
-  const services = useServices();
-  const [location, setLocation] = useState<LocationResult>();
-  useEffect(() => {
-    void services.location.getCurrentLocation().then(setLocation);
-  }, [services]);
-
+export function useNearbyMalls(location: LocationResult | undefined): NearbyMalls {
   const queryByName = useListMallsQuery({});
   const queryByDistance = useListMallsQuery(
     location?.status === 'granted' ? location.coordinates : skipToken,
