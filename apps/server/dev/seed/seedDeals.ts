@@ -90,29 +90,25 @@ async function seedVouchers({ tx, now, shopper }: SeedContext): Promise<void> {
       })
       .returning();
     if (usedCount === undefined) continue;
-    await tx
-      .insert(userVouchers)
-      .values({
-        userId: shopper.id,
-        voucherId: getOnlyRow(rows).id,
-        addedAt: subDays(now, 20),
-        usedCount,
-      });
+    await tx.insert(userVouchers).values({
+      userId: shopper.id,
+      voucherId: getOnlyRow(rows).id,
+      addedAt: subDays(now, 20),
+      usedCount,
+    });
   }
 }
 
 async function seedLoyalty(context: SeedContext): Promise<void> {
   const { tx, now, shopper } = context;
-  await tx
-    .insert(loyaltyCards)
-    .values([
-      { cardNumber: UNREGISTERED_CARD.code },
-      {
-        cardNumber: REGISTERED_CARD.code,
-        holderName: 'Test Cardholder',
-        holderPhone: '+639175550167',
-      },
-    ]);
+  await tx.insert(loyaltyCards).values([
+    { cardNumber: UNREGISTERED_CARD.code },
+    {
+      cardNumber: REGISTERED_CARD.code,
+      holderName: 'Test Cardholder',
+      holderPhone: '+639175550167',
+    },
+  ]);
   const { id: cardId } = getOnlyRow(
     await tx
       .insert(loyaltyCards)
@@ -124,16 +120,14 @@ async function seedLoyalty(context: SeedContext): Promise<void> {
       .returning(),
   );
   await tx.insert(loyaltyLinks).values({ userId: shopper.id, cardId, updatedAt: now });
-  await tx
-    .insert(loyaltyEntries)
-    .values(
-      DEMO_LEDGER.map(([description, points, ageHours]) => ({
-        cardId,
-        description,
-        points,
-        createdAt: subHours(now, ageHours),
-      })),
-    );
+  await tx.insert(loyaltyEntries).values(
+    DEMO_LEDGER.map(([description, points, ageHours]) => ({
+      cardId,
+      description,
+      points,
+      createdAt: subHours(now, ageHours),
+    })),
+  );
   for (const [brandName, title, terms, validDayCount] of DEMO_MEMBER_OFFERS) {
     const brandId = await getBrandId(context, brandName);
     await tx

@@ -149,13 +149,11 @@ it('omits a deleted installment plan', async () => {
 it('refuses a new product for a deleted store', async () => {
   await admin.delete(`/admin/stores/${store.id}`);
 
-  const response = await admin
-    .post('/admin/products')
-    .send({
-      storeId: store.id,
-      name: 'Adobo',
-      variants: [{ sku: 'ADOBO', priceCentavos: 100, stock: 1 }],
-    });
+  const response = await admin.post('/admin/products').send({
+    storeId: store.id,
+    name: 'Adobo',
+    variants: [{ sku: 'ADOBO', priceCentavos: 100, stock: 1 }],
+  });
 
   expect(response.body.details.fields).toEqual({ storeId: 'This was deleted. Choose another' });
 });
