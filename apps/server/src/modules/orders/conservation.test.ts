@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { getGatewayBalance, getStock } from '../../../test/orderFixtures';
 import { runScenario, scenarioArbitrary } from '../../../test/orderScenarios';
-import { getTestContext, resetTestServer } from '../../../test/testServer';
+import { resetTestServer } from '../../../test/testServer';
 import { useTestServer } from '../../../test/useTestServer';
 
 useTestServer();
