@@ -101,7 +101,7 @@ test('my coupons', async ({ phone, shopper }) => {
 
 test('cart discounts', async ({ phone, server }) => {
   const store = await server.createStore({
-    brandName: 'Lutong Bahay',
+    brandName: 'Hapag Pinoy',
     mallId: (await server.getMallByName('Pasyal Marikina')).id,
   });
   const { variant } = await server.createProduct(store, { variant: { priceCentavos: 68_000 } });
