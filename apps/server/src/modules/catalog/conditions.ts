@@ -22,15 +22,6 @@ export const isStoreOpen = sql<boolean>`(not ${stores.paused} and ${isWithinHour
 export const storeState = sql<StoreState>`case
   when not ${isWithinHours} then 'closed' when ${stores.paused} then 'paused' else 'open' end`;
 
-/**
- * An optional filter of a prepared query: it matches every row when the placeholder `name` is
- * undefined. PostgreSQL plans such a query for each set of values and drops the unused filters.
- */
-export function matchIfSet(name: string, buildCondition: (value: Placeholder) => SQL): SQL {
-  const value = sql.placeholder(name);
-  return sql`(${value}::text is null or ${buildCondition(value)})`;
-}
-
 export function matchPromoBrands(promoId: Placeholder | string): SQL {
   return sql`${stores.brandId} in (
     select unnest(${promos.brandIds}) from ${promos} where ${promos.id} = ${promoId})`;

@@ -6,7 +6,7 @@ import type { AppContext } from '../../context';
 import { definePreparedQuery } from '../../db/database';
 import { brands, stores } from '../../db/schema/catalog';
 import { malls } from '../../db/schema/malls';
-import { isStoreOpen, isStoreVisible, matchIfSet } from '../catalog/conditions';
+import { isStoreOpen, isStoreVisible } from '../catalog/conditions';
 import { serializeStore, storeColumns } from '../catalog/storeSummaries';
 import { buildPrefixQuery } from './searchQuery';
 
@@ -29,7 +29,7 @@ const selectMatchingStores = definePreparedQuery(db =>
         sql`build_brand_vector(${brands.name}, ${brands.tagline}) @@ ${sql.placeholder('query')}::tsquery`,
         eq(stores.mallId, sql.placeholder('mallId')),
         isStoreVisible,
-        matchIfSet('category', category => eq(stores.category, category)),
+        sql`(${sql.placeholder('category')}::text is null or ${stores.category} = ${sql.placeholder('category')})`,
         sql`(not ${sql.placeholder('openNow')} or ${isStoreOpen})`,
       ),
     )
