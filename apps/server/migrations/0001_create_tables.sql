@@ -113,6 +113,7 @@ CREATE TABLE "stores" (
 	"close_time" text NOT NULL,
 	"active" boolean DEFAULT true NOT NULL,
 	"paused" boolean DEFAULT false NOT NULL,
+	"popularity" integer DEFAULT 0 NOT NULL,
 	"archived_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
@@ -232,7 +233,9 @@ CREATE TABLE "product_listings" (
 	"category" "store_category" NOT NULL,
 	"popularity" integer NOT NULL,
 	"lowest_price_centavos" bigint NOT NULL,
-	"on_sale" boolean NOT NULL,
+	"regular_price_centavos" bigint NOT NULL,
+	"only_variant_id" uuid,
+	"brand_name" text NOT NULL,
 	"same_day_eligible" boolean NOT NULL,
 	"section" text NOT NULL,
 	"search_vector" "tsvector" NOT NULL
@@ -626,7 +629,7 @@ CREATE INDEX "products_store_idx" ON "products" USING btree ("store_id");--> sta
 CREATE INDEX "products_name_idx" ON "products" USING btree ("name","id") WHERE archived_at is null;--> statement-breakpoint
 CREATE INDEX "products_name_search_idx" ON "products" USING gin (array_to_tsvector(split_search_words("name")));--> statement-breakpoint
 CREATE UNIQUE INDEX "stores_mall_brand_key" ON "stores" USING btree ("mall_id","brand_id") WHERE archived_at is null;--> statement-breakpoint
-CREATE INDEX "stores_category_idx" ON "stores" USING btree ("mall_id","category");--> statement-breakpoint
+CREATE INDEX "stores_category_idx" ON "stores" USING btree ("mall_id","category","popularity","id");--> statement-breakpoint
 CREATE INDEX "stores_brand_idx" ON "stores" USING btree ("brand_id");--> statement-breakpoint
 CREATE INDEX "variants_product_idx" ON "variants" USING btree ("product_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "variants_store_sku_key" ON "variants" USING btree ("store_id","sku") WHERE archived_at is null;--> statement-breakpoint
@@ -657,6 +660,7 @@ CREATE INDEX "member_offers_expiry_idx" ON "member_offers" USING btree ("valid_t
 CREATE INDEX "member_offers_brand_idx" ON "member_offers" USING btree ("brand_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "malls_name_key" ON "malls" USING btree (lower("name")) WHERE archived_at is null;--> statement-breakpoint
 CREATE INDEX "notifications_user_idx" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread_idx" ON "notifications" USING btree ("user_id") WHERE read_at is null;--> statement-breakpoint
 CREATE INDEX "order_lines_sub_order_idx" ON "order_lines" USING btree ("sub_order_id");--> statement-breakpoint
 CREATE INDEX "order_lines_product_idx" ON "order_lines" USING btree ("product_id");--> statement-breakpoint
 CREATE INDEX "order_lines_variant_idx" ON "order_lines" USING btree ("variant_id");--> statement-breakpoint
@@ -682,12 +686,14 @@ CREATE INDEX "parking_tickets_mall_idx" ON "parking_tickets" USING btree ("mall_
 CREATE INDEX "parking_tickets_open_idx" ON "parking_tickets" USING btree ("entry_at","id") WHERE exit_at is null;--> statement-breakpoint
 CREATE INDEX "payments_user_idx" ON "payments" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "payments_order_idx" ON "payments" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "payments_refunded_order_idx" ON "payments" USING btree ("order_id") WHERE refunded_centavos > 0;--> statement-breakpoint
 CREATE INDEX "payments_parking_session_idx" ON "payments" USING btree ("parking_session_id") WHERE parking_session_id is not null;--> statement-breakpoint
 CREATE INDEX "payments_next_check_idx" ON "payments" USING btree ("next_check_at") WHERE next_check_at is not null;--> statement-breakpoint
 CREATE INDEX "refunds_payment_idx" ON "refunds" USING btree ("payment_id");--> statement-breakpoint
 CREATE INDEX "refunds_created_idx" ON "refunds" USING btree ("created_at","sequence_number");--> statement-breakpoint
 CREATE INDEX "refunds_due_idx" ON "refunds" USING btree ("next_attempt_at") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "promos_end_idx" ON "promos" USING btree ("ends_at");--> statement-breakpoint
+CREATE INDEX "promos_mall_idx" ON "promos" USING btree ("mall_id","ends_at");--> statement-breakpoint
 CREATE INDEX "coupons_brand_idx" ON "coupons" USING btree ("brand_id");--> statement-breakpoint
 CREATE INDEX "coupons_expiry_idx" ON "coupons" USING btree ("valid_to","id");--> statement-breakpoint
 CREATE INDEX "coupons_discount_idx" ON "coupons" USING btree ("discount_pct","id");--> statement-breakpoint

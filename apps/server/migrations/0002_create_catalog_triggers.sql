@@ -49,11 +49,12 @@ BEGIN
   WITH listings AS (
     INSERT INTO product_listings (
       product_id, mall_id, store_id, category, section, popularity, same_day_eligible,
-      lowest_price_centavos, on_sale, search_vector
+      lowest_price_centavos, regular_price_centavos, only_variant_id, brand_name, search_vector
     )
     SELECT
       products.id, stores.mall_id, stores.id, stores.category, products.section,
-      products.popularity, products.same_day_eligible, cheapest.unit_price, cheapest.on_sale,
+      products.popularity, products.same_day_eligible, cheapest.unit_price,
+      cheapest.price_centavos, cheapest.only_variant_id, brands.name,
       setweight(build_listing_vector(stores.mall_id, products.name), 'A')
         || build_listing_vector(stores.mall_id, products.section || ' ' || brands.name)
     FROM products
@@ -63,7 +64,8 @@ BEGIN
     CROSS JOIN LATERAL (
       SELECT
         coalesce(sale_price_centavos, price_centavos) AS unit_price,
-        sale_price_centavos IS NOT NULL AS on_sale
+        price_centavos,
+        CASE WHEN count(*) OVER () = 1 THEN id END AS only_variant_id
       FROM variants
       WHERE variants.product_id = products.id AND variants.archived_at IS NULL
       ORDER BY unit_price, price_centavos DESC

@@ -53,6 +53,7 @@ function buildDemoStores(mallId: string): DemoStore[] {
         openTime,
         closeTime,
         paused: brand.isPaused ?? false,
+        popularity: demoBrands.length - brandIndex,
       };
       return { brand, brandIndex, store };
     }),

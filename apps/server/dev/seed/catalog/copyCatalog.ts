@@ -8,8 +8,8 @@ import type { SeedContext } from '../SeedContext';
 export async function copyCatalogToOtherMalls({ tx, mainMall }: SeedContext): Promise<void> {
   await tx.execute(sql`
     with store_copies as (
-      insert into stores (mall_id, brand_id, category, location, open_time, close_time)
-      select malls.id, brand_id, category, location, stores.open_time, stores.close_time
+      insert into stores (mall_id, brand_id, category, location, open_time, close_time, popularity)
+      select malls.id, brand_id, category, location, stores.open_time, stores.close_time, popularity
       from stores
       join brands on brands.id = stores.brand_id
       join malls on malls.id <> ${mainMall.id}

@@ -71,13 +71,15 @@ export const stores = pgTable(
     active: boolean().notNull().default(true),
     /** Set by the store's staff. A paused store is visible and takes no orders. */
     paused: boolean().notNull().default(false),
+    /** The sum of its products' `popularity`, updated daily. */
+    popularity: integer().notNull().default(0),
     archivedAt: createTimestampColumn(),
   },
   table => [
     uniqueIndex('stores_mall_brand_key')
       .on(table.mallId, table.brandId)
       .where(sql`archived_at is null`),
-    index('stores_category_idx').on(table.mallId, table.category),
+    index('stores_category_idx').on(table.mallId, table.category, table.popularity, table.id),
     index('stores_brand_idx').on(table.brandId),
   ],
 );

@@ -8,7 +8,7 @@ const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 
 /**
  * One row for each product that shoppers can see, with the values that lists filter and sort by.
- * It holds no stock, so a checkout never writes it.
+ * Its prices are those of the cheapest variant. It holds no stock, so a checkout never writes it.
  */
 export const productListings = pgTable(
   'product_listings',
@@ -20,8 +20,12 @@ export const productListings = pgTable(
     storeId: uuid().notNull(),
     category: storeCategoryEnum().notNull(),
     popularity: integer().notNull(),
+    /** The sale price if there is one, and otherwise `regularPriceCentavos`. */
     lowestPriceCentavos: createCentavosColumn().notNull(),
-    onSale: boolean().notNull(),
+    regularPriceCentavos: createCentavosColumn().notNull(),
+    /** Null if the product has several variants. */
+    onlyVariantId: uuid(),
+    brandName: text().notNull(),
     sameDayEligible: boolean().notNull(),
     section: text().notNull(),
     /** The words of the name (weight A), section and brand name. See `build_listing_vector`. */

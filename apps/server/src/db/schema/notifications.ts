@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { createIdColumn, createTimestampColumn } from './columns';
 import { notificationTopicEnum, users } from './users';
@@ -17,6 +18,11 @@ export const notifications = pgTable(
     readAt: createTimestampColumn(),
     createdAt: createTimestampColumn().notNull(),
   },
-  table => [index('notifications_user_idx').on(table.userId, table.createdAt, table.id)],
+  table => [
+    index('notifications_user_idx').on(table.userId, table.createdAt, table.id),
+    index('notifications_unread_idx')
+      .on(table.userId)
+      .where(sql`read_at is null`),
+  ],
 );
 export type NotificationRow = typeof notifications.$inferSelect;

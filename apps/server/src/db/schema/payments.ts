@@ -36,6 +36,9 @@ export const payments = pgTable(
   table => [
     index('payments_user_idx').on(table.userId, table.createdAt),
     index('payments_order_idx').on(table.orderId),
+    index('payments_refunded_order_idx')
+      .on(table.orderId)
+      .where(sql`refunded_centavos > 0`),
     index('payments_parking_session_idx')
       .on(table.parkingSessionId)
       .where(sql`parking_session_id is not null`),

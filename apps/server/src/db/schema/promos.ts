@@ -24,6 +24,9 @@ export const promos = pgTable(
     startsAt: createTimestampColumn().notNull(),
     endsAt: createTimestampColumn().notNull(),
   },
-  table => [index('promos_end_idx').on(table.endsAt)],
+  table => [
+    index('promos_end_idx').on(table.endsAt),
+    index('promos_mall_idx').on(table.mallId, table.endsAt),
+  ],
 );
 export type PromoRow = typeof promos.$inferSelect;

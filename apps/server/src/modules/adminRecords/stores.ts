@@ -35,7 +35,7 @@ const SORT_KEYS = {
 };
 
 function selectStores(db: Queryable, condition?: SQL): RowQuery<ListedAdminStore> {
-  const { archivedAt, ...columns } = getTableColumns(stores);
+  const { archivedAt, popularity, ...columns } = getTableColumns(stores);
   return db
     .select({ ...columns, brand: brandColumns, mallName: malls.name })
     .from(stores)

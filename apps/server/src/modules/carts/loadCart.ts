@@ -1,7 +1,8 @@
 import type { Cart } from '@pasyal/core/contracts/carts';
 import type { OrderMode } from '@pasyal/core/contracts/enums';
-import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import { definePreparedQuery, getOnlyRow, type Queryable } from '../../db/database';
+import { matchAnyId } from '../../db/placeholders';
 import { carts } from '../../db/schema/carts';
 import { installmentPlans, type InstallmentPlanRow } from '../../db/schema/catalog';
 import { loyaltyLinks } from '../../db/schema/loyalty';
@@ -77,15 +78,19 @@ const selectCart = definePreparedQuery(db =>
     .prepare('select_cart'),
 );
 
+const selectPlans = definePreparedQuery(db =>
+  db
+    .select()
+    .from(installmentPlans)
+    .where(and(matchAnyId(installmentPlans.id, 'planIds'), isNull(installmentPlans.archivedAt)))
+    .orderBy(installmentPlans.months, installmentPlans.interestPct)
+    .prepare('select_installment_plans'),
+);
+
 /** Returns the plans of the first item: a plan applies only if every item lists it. */
 async function listCandidatePlans(db: Queryable, items: CartItem[]): Promise<InstallmentPlanRow[]> {
   const planIds = items[0]?.installmentPlanIds ?? [];
-  if (planIds.length === 0) return [];
-  return db
-    .select()
-    .from(installmentPlans)
-    .where(and(inArray(installmentPlans.id, planIds), isNull(installmentPlans.archivedAt)))
-    .orderBy(installmentPlans.months, installmentPlans.interestPct);
+  return planIds.length === 0 ? [] : selectPlans(db).execute({ planIds });
 }
 
 export async function loadCart(db: Queryable, userId: string): Promise<CartContents> {

@@ -128,6 +128,17 @@ describe('summary', () => {
     return (await getPage({ storeId })).items[0];
   }
 
+  it.each([
+    ['storeId', 120],
+    ['mallId', 0],
+  ])('in a list by %s has %i characters of the description', async (field, expectedLength) => {
+    const product = await createProduct(await createStore(), { description: 'x'.repeat(200) });
+
+    const { items } = await getPage({ [field]: product[field] });
+
+    expect(items[0].description).toHaveLength(expectedLength);
+  });
+
   it('has the ID of the only variant', async () => {
     const product = await createProduct(await createStore());
 

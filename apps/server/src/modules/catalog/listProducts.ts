@@ -6,7 +6,8 @@ import { z } from 'zod';
 import type { AppContext } from '../../context';
 import { getOnlyRow } from '../../db/database';
 import { createPage, decodeCursor } from '../../db/pagination';
-import { getListingQuery, type FilterName, type Listing } from './listingQueries';
+import type { FilterName } from './listingFilters';
+import { getListingQuery, type Listing } from './listingQueries';
 import { serializeSummary } from './productSummaries';
 
 /** Two `tsquery` strings: one that selects listings, and one for the subset that sorts first. */
@@ -24,6 +25,7 @@ export interface ListingRequest extends PageRequest {
   openNow?: boolean;
   sameDay?: boolean;
   onSale?: boolean;
+  inStock?: boolean;
   search?: ListingSearch;
   sort: ProductSort;
 }
@@ -45,6 +47,7 @@ function listFilterNames(request: ListingRequest): FilterName[] {
   if (request.promoId) names.push('promo');
   if (request.sameDay) names.push('sameDay');
   if (request.onSale) names.push('onSale');
+  if (request.inStock) names.push('inStock');
   if (request.openNow) names.push('open');
   return names;
 }

@@ -1,11 +1,11 @@
-import { and, asc, desc, eq, gt, lt, not, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, lt, sql, type SQL } from 'drizzle-orm';
 import { definePreparedQuery, queryBuilder, type Queryable } from '../../db/database';
 import { buildJsonArray, selectJson } from '../../db/json';
 import { createOpaquePlaceholder } from '../../db/placeholders';
 import { stores } from '../../db/schema/catalog';
 import { productListings as listings } from '../../db/schema/listings';
-import { isStoreOpen, matchPromoBrands } from './conditions';
-import { summaryJson, type SummaryRow } from './productSummaries';
+import { matchFilters, type FilterName } from './listingFilters';
+import { describedSummaryJson, summaryJson, type SummaryRow } from './productSummaries';
 
 /** Exceeds any `popularity`, which is a 32-bit integer. */
 const NAME_MATCH_SCORE = 2 ** 32;
@@ -18,29 +18,16 @@ function matchSearchQuery(placeholderName: string): SQL {
 
 const relevance = sql`(${listings.popularity} + ${NAME_MATCH_SCORE} * ${matchSearchQuery('nameQuery')}::integer)`;
 
+// Without `offset 0`, the planner can choose to read the search index once for each store.
+const searchMatches = sql`(
+  select * from ${listings} where ${matchSearchQuery('anyFieldQuery')} offset 0) as ${listings}`;
+
 const SORTS = {
   popular: { sortValue: listings.popularity, sortBy: desc, isAfter: lt },
   relevant: { sortValue: relevance, sortBy: desc, isAfter: lt },
   priceAsc: { sortValue: listings.lowestPriceCentavos, sortBy: asc, isAfter: gt },
   priceDesc: { sortValue: listings.lowestPriceCentavos, sortBy: desc, isAfter: lt },
 };
-
-const FILTERS = {
-  mall: eq(listings.mallId, sql.placeholder('mallId')),
-  store: eq(listings.storeId, sql.placeholder('storeId')),
-  category: eq(listings.category, sql.placeholder('category')),
-  section: eq(listings.section, sql.placeholder('section')),
-  promo: matchPromoBrands(sql.placeholder('promoId')),
-  // The query's lexeme prefix already selects the mall. A condition on the listings' own mall_id
-  // would make the planner read that mall's whole range of a second index.
-  search: and(matchSearchQuery('anyFieldQuery'), eq(stores.mallId, sql.placeholder('mallId'))),
-  sameDay: listings.sameDayEligible,
-  onSale: listings.onSale,
-  open: isStoreOpen,
-  notOpen: not(isStoreOpen),
-};
-
-export type FilterName = keyof typeof FILTERS;
 
 /** Everything that determines the SQL text of a query. */
 interface QueryShape {
@@ -68,12 +55,12 @@ function buildListingsJson({ sort, filterNames, hasCursor, rowCount }: QueryShap
   );
   const rows = queryBuilder
     .select({
-      summary: summaryJson.as('summary'),
+      summary: (filterNames.includes('store') ? describedSummaryJson : summaryJson).as('summary'),
       sortValue: sql<number>`${sortValue}`.as('sort_value'),
     })
-    .from(listings)
+    .from(filterNames.includes('search') ? searchMatches : listings)
     .innerJoin(stores, eq(stores.id, listings.storeId))
-    .where(and(...filterNames.map(name => FILTERS[name]), hasCursor ? isAfterCursor : undefined))
+    .where(and(matchFilters(filterNames), hasCursor ? isAfterCursor : undefined))
     .orderBy(row => [sortBy(row.sortValue), sortBy(listings.productId)])
     .limit(rowCount)
     .as('listings');

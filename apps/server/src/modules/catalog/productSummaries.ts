@@ -1,9 +1,9 @@
 import type { ProductSummary } from '@pasyal/core/contracts/catalog';
-import { and, desc, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { queryBuilder } from '../../db/database';
 import { selectJson, type JsonObject } from '../../db/json';
-import { brands, products, stores, variants } from '../../db/schema/catalog';
-import { productListings } from '../../db/schema/listings';
+import { products, variants } from '../../db/schema/catalog';
+import { productListings as listings } from '../../db/schema/listings';
 import { malls } from '../../db/schema/malls';
 import { storeState } from './conditions';
 import { calculateMonthlyPrices, productPlans } from './installmentPlans';
@@ -12,41 +12,36 @@ const SUMMARY_DESCRIPTION_LENGTH = 120;
 
 export const availableStock = sql<number>`case when ${variants.soldOut} then 0 else ${variants.stock} end`;
 
-const cheapest = queryBuilder
-  .select({
-    priceCentavos: variants.priceCentavos,
-    salePriceCentavos: variants.salePriceCentavos,
-    totalStock: sql<number>`sum(${availableStock}) over ()`.as('total_stock'),
-    onlyVariantId: sql<string | null>`case when count(*) over () = 1 then ${variants.id} end`.as(
-      'only_variant_id',
-    ),
-  })
+/** The available stock of all variants, for a query on `productListings`. */
+export const listingStock = sql<number>`${queryBuilder
+  .select({ stock: sql`sum(${availableStock})` })
   .from(variants)
-  .where(and(eq(variants.productId, products.id), isNull(variants.archivedAt)))
-  .orderBy(
-    sql`coalesce(${variants.salePriceCentavos}, ${variants.priceCentavos})`,
-    desc(variants.priceCentavos),
-  )
-  .limit(1)
-  .as('cheapest');
+  .where(and(eq(variants.productId, listings.productId), isNull(variants.archivedAt)))}`;
+
+const fullServiceMallIds = queryBuilder
+  .select({ id: malls.id })
+  .from(malls)
+  .where(sql`${malls.fullService}`);
 
 const summaryColumns = {
   product: {
-    id: products.id,
-    mallId: stores.mallId,
-    storeId: stores.id,
-    brandName: brands.name,
-    category: stores.category,
+    id: listings.productId,
+    mallId: listings.mallId,
+    storeId: listings.storeId,
+    brandName: listings.brandName,
+    category: listings.category,
     name: products.name,
-    description: sql<string>`left(${products.description}, ${SUMMARY_DESCRIPTION_LENGTH})`,
+    description: sql<string>`''`,
     imageUrl: sql<string | null>`${products.imageUrls}[1]`,
-    priceCentavos: cheapest.priceCentavos,
-    salePriceCentavos: cheapest.salePriceCentavos,
-    stock: cheapest.totalStock,
-    variantId: cheapest.onlyVariantId,
+    priceCentavos: listings.regularPriceCentavos,
+    salePriceCentavos: sql<
+      number | null
+    >`nullif(${listings.lowestPriceCentavos}, ${listings.regularPriceCentavos})`,
+    stock: listingStock,
+    variantId: listings.onlyVariantId,
     storeState,
-    fullService: malls.fullService,
-    sameDayEligible: products.sameDayEligible,
+    fullService: sql<boolean>`${listings.mallId} in ${fullServiceMallIds}`,
+    sameDayEligible: listings.sameDayEligible,
     perk: products.perk,
   },
   plans: productPlans,
@@ -54,13 +49,21 @@ const summaryColumns = {
 
 export type SummaryRow = JsonObject<typeof summaryColumns>;
 
+function buildSummaryJson(columns: typeof summaryColumns): SQL<SummaryRow> {
+  return sql`${selectJson(columns).from(products).where(eq(products.id, listings.productId))}`;
+}
+
 /** For a query on `productListings` that joins `stores`. Placeholder: `localTime`. */
-export const summaryJson = sql<SummaryRow>`${selectJson(summaryColumns)
-  .from(products)
-  .innerJoin(brands, eq(brands.id, stores.brandId))
-  .innerJoin(malls, eq(malls.id, stores.mallId))
-  .crossJoinLateral(cheapest)
-  .where(eq(products.id, productListings.productId))}`;
+export const summaryJson = buildSummaryJson(summaryColumns);
+
+/** `summaryJson` with the start of the description, which only a store's own list shows. */
+export const describedSummaryJson = buildSummaryJson({
+  ...summaryColumns,
+  product: {
+    ...summaryColumns.product,
+    description: sql`left(${products.description}, ${SUMMARY_DESCRIPTION_LENGTH})`,
+  },
+});
 
 export function serializeSummary({ product, plans }: SummaryRow): ProductSummary {
   return Object.assign(product, { installment: calculateMonthlyPrices(product, plans)[0] ?? null });

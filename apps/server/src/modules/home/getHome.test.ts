@@ -63,9 +63,18 @@ it('omits sold-out products from the popular ones', async () => {
   expect((await getHome()).popularProducts).toMatchObject([{ name: 'Adobo' }]);
 });
 
-it('sorts the open restaurants by their most popular product', async () => {
-  await createProduct(await createStore({ mallId, brandName: 'Araw' }), { popularity: 1 });
-  await createProduct(await createStore({ mallId, brandName: 'Tala' }), { popularity: 9 });
+it('has popular products after the 20 most popular have sold out', async () => {
+  const store = await createStore({ mallId });
+  await createProduct(store, { name: 'Adobo', popularity: 1 });
+  for (let index = 0; index < 20; index++)
+    await createProduct(store, { popularity: 9, variant: { stock: 0 } });
+
+  expect((await getHome()).popularProducts).toMatchObject([{ name: 'Adobo' }]);
+});
+
+it('sorts the open restaurants by popularity', async () => {
+  await createProduct(await createStore({ mallId, brandName: 'Araw', popularity: 1 }));
+  await createProduct(await createStore({ mallId, brandName: 'Tala', popularity: 9 }));
 
   expect((await getHome()).openRestaurants).toMatchObject([
     { brandName: 'Tala' },

@@ -1,4 +1,3 @@
-import type { ProductSummary } from '@pasyal/core/contracts/catalog';
 import type { Home } from '@pasyal/core/contracts/home';
 import { getLocalTime } from '@pasyal/core/rules/manilaTime';
 import { and, eq, isNull, sql } from 'drizzle-orm';
@@ -21,8 +20,6 @@ import { openRestaurantsJson } from './openRestaurants';
 const BANNER_COUNT = 6;
 const SALE_EVENT_COUNT = 4;
 const POPULAR_PRODUCT_COUNT = 8;
-/** More than POPULAR_PRODUCT_COUNT, because sold-out products are dropped after the query. */
-const POPULAR_CANDIDATE_COUNT = 12;
 
 const selectHome = definePreparedQuery(db =>
   db
@@ -54,20 +51,11 @@ const selectHome = definePreparedQuery(db =>
     .prepare('select_home'),
 );
 
-async function listPopularProducts(context: AppContext, mallId: string): Promise<ProductSummary[]> {
-  const { items } = await listProducts(context, {
-    mallId,
-    sort: 'popular',
-    limit: POPULAR_CANDIDATE_COUNT,
-  });
-  return items.filter(product => product.stock > 0).slice(0, POPULAR_PRODUCT_COUNT);
-}
-
 export async function getHome(context: AppContext, userId: string, mallId: string): Promise<Home> {
   const now = context.clock.now();
   const [[row], popularProducts] = await Promise.all([
     selectHome(context.db).execute({ mallId, userId, now, localTime: getLocalTime(now) }),
-    listPopularProducts(context, mallId),
+    listProducts(context, { mallId, inStock: true, sort: 'popular', limit: POPULAR_PRODUCT_COUNT }),
   ]);
   const { mall, openRestaurants, activeOrders, ...sections } = requireFound(
     row,
@@ -76,7 +64,7 @@ export async function getHome(context: AppContext, userId: string, mallId: strin
 
   return {
     mall: serializeMall(mall),
-    popularProducts,
+    popularProducts: popularProducts.items,
     openRestaurants: openRestaurants.map(store => serializeStore(store, now)),
     activeOrder: activeOrders[0] ? serializeActiveOrder(activeOrders[0]) : null,
     ...sections,

@@ -1,7 +1,7 @@
 import type { Order, OrderLine, StatusReason, SubOrder } from '@pasyal/core/contracts/orders';
 import type { OrderStatus } from '@pasyal/core/contracts/enums';
 import type { Refund } from '@pasyal/core/contracts/payments';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, sql } from 'drizzle-orm';
 import { definePreparedQuery, type Queryable, type Transaction } from '../../db/database';
 import { buildJsonArray, buildJsonObject, selectJson, type JsonObject } from '../../db/json';
 import { brandColumns, brands, stores } from '../../db/schema/catalog';
@@ -104,7 +104,7 @@ const orderColumns = {
     selectJson(refundColumns)
       .from(payments)
       .innerJoin(refunds, eq(refunds.paymentId, payments.id))
-      .where(eq(payments.orderId, orders.id))
+      .where(and(eq(payments.orderId, orders.id), gt(payments.refundedCentavos, 0)))
       .orderBy(refunds.sequenceNumber),
   ),
 };

@@ -5,6 +5,7 @@ import { createOrder } from '../../../test/helpers/orders';
 import { getTestContext } from '../../../test/testServer';
 import { useTestServer } from '../../../test/useTestServer';
 import { getOnlyRow } from '../../db/database';
+import { stores } from '../../db/schema/catalog';
 import { productListings } from '../../db/schema/listings';
 
 useTestServer();
@@ -27,6 +28,18 @@ it.each([
     expect(await getListedPopularity()).toBe(expectedPopularity);
   },
 );
+
+it("sets a store's popularity to the units sold of all its products", async () => {
+  const store = await createStore();
+  for (const qty of [2, 3]) {
+    const { variant } = await createProduct(store);
+    await createOrder({ status: 'completed', lines: [{ variantId: variant.id, qty }] });
+  }
+
+  await runJobs();
+
+  expect(await getTestContext().db.select().from(stores)).toMatchObject([{ popularity: 5 }]);
+});
 
 it('does not count a sale that is older than 30 days', async () => {
   const { variant } = await createProduct(await createStore(), { popularity: 9 });

@@ -1,7 +1,7 @@
 import { subDays } from 'date-fns/subDays';
 import { sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
-import { runTransaction } from '../../db/database';
+import { runTransaction, type Database } from '../../db/database';
 import { malls } from '../../db/schema/malls';
 import type { Job } from '../../jobs/Job';
 import { MALL_PREFIX_LENGTH } from './searchQuery';
@@ -11,7 +11,7 @@ const DAILY_AT_3_AM_IN_MANILA = '0 19 * * *';
 const DAILY_AT_4_AM_IN_MANILA = '0 20 * * *';
 
 /** Sets each product's popularity to the units that stores accepted within the window. */
-async function updatePopularity({ db }: AppContext, now: Date): Promise<void> {
+async function updateProductPopularity(db: Database, now: Date): Promise<void> {
   // One transaction per mall bounds the time for which products are locked against edits.
   for (const { mallId } of await db.select({ mallId: malls.id }).from(malls)) {
     await runTransaction(db, async tx => {
@@ -38,6 +38,18 @@ async function updatePopularity({ db }: AppContext, now: Date): Promise<void> {
         where products.id = changes.id`);
     });
   }
+}
+
+async function updateStorePopularity(db: Database): Promise<void> {
+  await db.execute(sql`
+    update stores set popularity = sums.popularity
+    from (select store_id, sum(popularity) as popularity from product_listings group by 1) as sums
+    where stores.id = sums.store_id and stores.popularity <> sums.popularity`);
+}
+
+async function updatePopularity({ db }: AppContext, now: Date): Promise<void> {
+  await updateProductPopularity(db, now);
+  await updateStorePopularity(db);
 }
 
 /** Updates the word frequencies, and deletes the words that no listing or brand has any more. */
