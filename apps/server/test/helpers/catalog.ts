@@ -93,6 +93,30 @@ export function createFavorite(userId: string, productId: string) {
   return insertRow(favorites, { userId, productId, createdAt: getTestContext().clock.now() });
 }
 
+/** Creates `favoriteCount` products in `store`, each a favorite of `userId`. */
+export async function createFavorites(userId: string, store: StoreRow, favoriteCount: number) {
+  const { db, clock } = getTestContext();
+  const storeId = store.id;
+  const rows = await db
+    .insert(products)
+    .values(
+      Array.from({ length: favoriteCount }, () => ({
+        mallId: store.mallId,
+        storeId,
+        name: 'Adobo',
+      })),
+    )
+    .returning();
+  await db
+    .insert(variants)
+    .values(
+      rows.map(({ id }) => ({ productId: id, storeId, sku: id, priceCentavos: 1, stock: 1 })),
+    );
+  await db
+    .insert(favorites)
+    .values(rows.map(({ id }) => ({ productId: id, userId, createdAt: clock.now() })));
+}
+
 export async function updateMall(mallId: string, changes: Partial<MallRow>) {
   await getTestContext().db.update(malls).set(changes).where(eq(malls.id, mallId));
 }

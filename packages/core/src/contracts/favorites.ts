@@ -3,7 +3,8 @@ import { productSummarySchema } from './catalog';
 import { defineEndpoint } from './endpoint';
 import { createPageSchema, emptySchema, idSchema, pageRequestFields } from './fields';
 
-export const MAX_FAVORITE_COUNT = 500;
+/** Home returns the ID of each favorite, and has to compress to 15 kB. */
+export const MAX_FAVORITE_COUNT = 300;
 
 export const favoriteEndpoints = {
   listFavorites: defineEndpoint({

@@ -2,15 +2,15 @@ import { beforeEach, expect, it } from 'vitest';
 import { createShopperClient, type TestClient } from '../../../test/clients';
 import {
   createFavorite,
+  createFavorites,
   createProduct,
   createStore,
   updateStore,
 } from '../../../test/helpers/catalog';
 import { advanceClock } from '../../../test/helpers/controls';
 import { sendSimultaneously } from '../../../test/sendSimultaneously';
-import { getTestContext } from '../../../test/testServer';
 import { useTestServer } from '../../../test/useTestServer';
-import { products, variants, type StoreRow } from '../../db/schema/catalog';
+import type { StoreRow } from '../../db/schema/catalog';
 import { favorites } from '../../db/schema/favorites';
 
 useTestServer();
@@ -22,31 +22,6 @@ beforeEach(async () => {
   client = await createShopperClient();
   store = await createStore();
 });
-
-async function createFavorites(favoriteCount: number) {
-  const { db, clock } = getTestContext();
-  const storeId = store.id;
-  const rows = await db
-    .insert(products)
-    .values(
-      Array.from({ length: favoriteCount }, () => ({
-        mallId: store.mallId,
-        storeId,
-        name: 'Adobo',
-      })),
-    )
-    .returning();
-  await db
-    .insert(variants)
-    .values(
-      rows.map(({ id }) => ({ productId: id, storeId, sku: id, priceCentavos: 1, stock: 1 })),
-    );
-  await db
-    .insert(favorites)
-    .values(
-      rows.map(({ id }) => ({ productId: id, userId: client.user.id, createdAt: clock.now() })),
-    );
-}
 
 it('stores a product once when it is added twice', async () => {
   const product = await createProduct(store);
@@ -95,15 +70,15 @@ it('returns 404 for adding an archived product', async () => {
   expect((await client.put(`/favorites/${product.id}`)).status).toBe(404);
 });
 
-it('returns FAVORITES_FULL at 500 favorites', async () => {
-  await createFavorites(500);
+it('returns FAVORITES_FULL at 300 favorites', async () => {
+  await createFavorites(client.user.id, store, 300);
   const product = await createProduct(store);
 
   expect((await client.put(`/favorites/${product.id}`)).body.code).toBe('FAVORITES_FULL');
 });
 
-it('stops at 500 favorites under simultaneous additions', async () => {
-  await createFavorites(499);
+it('stops at 300 favorites under simultaneous additions', async () => {
+  await createFavorites(client.user.id, store, 299);
   const newProducts = await Promise.all(Array.from({ length: 5 }, () => createProduct(store)));
 
   await sendSimultaneously(
@@ -111,5 +86,5 @@ it('stops at 500 favorites under simultaneous additions', async () => {
     newProducts.map(product => client.put(`/favorites/${product.id}`)),
   );
 
-  expect((await client.get('/favorites/ids')).body).toHaveLength(500);
+  expect((await client.get('/favorites/ids')).body).toHaveLength(300);
 });
