@@ -5,9 +5,13 @@ import type {
   PaymentRequest,
   PaymentResult,
   RefundRequest,
-  SignedMessage,
 } from '../src/providers/PaymentGateway';
-import { SIGNATURE_HEADER, signMessage, verifySignature } from '../src/providers/paymentSignature';
+import {
+  SIGNATURE_HEADER,
+  signMessage,
+  verifySignature,
+  type SignedMessage,
+} from '../src/signatures';
 
 export const FAKE_GATEWAY_SECRET = 'fake-payment-gateway-secret-0123456789';
 export const FAKE_PAYMENT_PAGE_PATH = '/dev/payments';

@@ -1,4 +1,5 @@
 import type { PaymentAttemptStatus, PaymentMethod } from '@pasyal/core/contracts/enums';
+import type { SignedMessage } from '../signatures';
 
 export interface PaymentRequest {
   /** Our ID of this attempt. The gateway treats it as an idempotency key. */
@@ -25,11 +26,6 @@ export interface RefundRequest {
   refundId: string;
   paymentId: string;
   amountCentavos: number;
-}
-
-export interface SignedMessage {
-  body: string;
-  signature: string | undefined;
 }
 
 /** Asynchronous methods throw GATEWAY_UNAVAILABLE when the gateway fails or times out. */

@@ -3,7 +3,7 @@ import { centavosSchema } from '@pasyal/core/contracts/fields';
 import { z } from 'zod';
 import { ApiError } from '../errors';
 import type { PaymentGateway } from './PaymentGateway';
-import { SIGNATURE_HEADER, signMessage, verifySignature } from './paymentSignature';
+import { SIGNATURE_HEADER, signMessage, verifySignature } from '../signatures';
 import { postJson } from './postJson';
 
 const createdPaymentSchema = z.object({ redirectUrl: z.url({ protocol: /^https?$/ }) });

@@ -1,7 +1,7 @@
 import { buildRequest, hasRequestBody, type Endpoint } from '@pasyal/core/contracts/endpoint';
 import { GATE_KEY_HEADER } from '@pasyal/core/contracts/parkingGate';
 import sharp from 'sharp';
-import { SIGNATURE_HEADER, signMessage } from '../../src/providers/paymentSignature';
+import { SIGNATURE_HEADER, signMessage } from '../../src/signatures';
 import { FAKE_GATEWAY_SECRET } from '../FakePaymentGateway';
 import { getTestContext } from '../testServer';
 

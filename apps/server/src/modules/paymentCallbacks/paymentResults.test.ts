@@ -14,7 +14,7 @@ import {
 import { createOrderingFixture, getGatewayRefundAmounts } from '../../../test/orderFixtures';
 import { getTestContext } from '../../../test/testServer';
 import { useTestServer } from '../../../test/useTestServer';
-import { SIGNATURE_HEADER, signMessage } from '../../providers/paymentSignature';
+import { SIGNATURE_HEADER, signMessage } from '../../signatures';
 import { publishLiveEvent } from '../live/publishLiveEvent';
 
 useTestServer();

@@ -1,5 +1,6 @@
 import type { AppContext } from '../../context';
-import type { PaymentResult, SignedMessage } from '../../providers/PaymentGateway';
+import type { PaymentResult } from '../../providers/PaymentGateway';
+import type { SignedMessage } from '../../signatures';
 import { getPaymentGateway } from '../payments/paymentAttempts';
 import { applyPaymentResult } from './applyPaymentResult';
 

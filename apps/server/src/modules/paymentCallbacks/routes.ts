@@ -1,7 +1,7 @@
 import { paymentEndpoints } from '@pasyal/core/contracts/payments';
 import { defineRoute, type Route } from '../../http/defineRoute';
 import { getRawBody } from '../../http/requestBody';
-import { SIGNATURE_HEADER } from '../../providers/paymentSignature';
+import { SIGNATURE_HEADER } from '../../signatures';
 import { receiveCallback } from './receiveCallback';
 
 export const paymentCallbackRoutes: Route[] = [

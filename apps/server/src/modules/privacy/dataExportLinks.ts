@@ -1,7 +1,7 @@
 import { buildRequest } from '@pasyal/core/contracts/endpoint';
 import { privacyEndpoints } from '@pasyal/core/contracts/privacy';
 import type { AppContext } from '../../context';
-import { signMessage, verifySignature } from '../../providers/paymentSignature';
+import { signMessage, verifySignature } from '../../signatures';
 import { collectPersonalData } from './collectPersonalData';
 
 // The phone's browser downloads the file, and it has no bearer token, so the link is signed.

@@ -1,10 +1,14 @@
 import { getUnixTime } from 'date-fns/getUnixTime';
 import { createHmac, timingSafeEqual } from 'node:crypto';
-import { ApiError } from '../errors';
-import type { SignedMessage } from './PaymentGateway';
+import { ApiError } from './errors';
 
 export const SIGNATURE_HEADER = 'Pasyal-Signature';
 const MAX_CLOCK_DIFFERENCE_SECONDS = 300;
+
+export interface SignedMessage {
+  body: string;
+  signature: string | undefined;
+}
 
 function calculateDigest(secret: string, timestamp: number, body: string): Buffer {
   return createHmac('sha256', secret).update(`${timestamp}.${body}`).digest();
@@ -27,7 +31,7 @@ export function verifySignature(
     !digest ||
     !timingSafeEqual(Buffer.from(digest, 'hex'), calculateDigest(secret, timestamp, body))
   ) {
-    throw new ApiError('SIGNATURE_INVALID', `${SIGNATURE_HEADER} header does not match the body`);
+    throw new ApiError('SIGNATURE_INVALID', 'signature is missing or does not match the message');
   }
   if (Math.abs(getUnixTime(now) - timestamp) > MAX_CLOCK_DIFFERENCE_SECONDS) {
     throw new ApiError(
