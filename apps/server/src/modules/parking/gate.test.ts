@@ -72,13 +72,16 @@ describe('reporting an entry', () => {
     expect(response.body.amountDueCentavos).toBe(5_000);
   });
 
-  it('keeps the ticket’s payment when repeated', async () => {
-    await payTicket();
+  it.each(['08:18:00', '08:18:23', '08:33:00'])(
+    'keeps the ticket’s payment when it is reported again with the time %s',
+    async time => {
+      await payTicket();
 
-    await reportEntry({ entryAt: '2027-01-08T08:18:00+08:00' });
+      await reportEntry({ entryAt: `2027-01-08T${time}+08:00` });
 
-    expect(await requestExit()).toMatchObject({ status: 'paid', paidCentavos: 7_000 });
-  });
+      expect(await requestExit()).toMatchObject({ status: 'paid', paidCentavos: 7_000 });
+    },
+  );
 
   it('starts an unpaid ticket when the gate reuses a number', async () => {
     await payTicket();

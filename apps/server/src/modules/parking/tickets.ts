@@ -1,9 +1,14 @@
 import type { ParkingTariff } from '@pasyal/core/contracts/parking';
 import { calculateParkingBalance, type ParkingBalance } from '@pasyal/core/rules/parkingFee';
-import { and, desc, eq, isNull, lt } from 'drizzle-orm';
+import { addMinutes } from 'date-fns/addMinutes';
+import { subMinutes } from 'date-fns/subMinutes';
+import { and, between, desc, eq, isNull, lt } from 'drizzle-orm';
 import { getOnlyRow, type Queryable, type Transaction } from '../../db/database';
 import type { MallRow } from '../../db/schema/malls';
 import { parkingSessions, parkingTickets, type ParkingTicketRow } from '../../db/schema/parking';
+
+/** An admin's entry time for a ticket differs from the gate's by no more than this. */
+const ENTRY_TOLERANCE_MINUTES = 15;
 
 export type TicketKey = Pick<ParkingTicketRow, 'mallId' | 'ticketNo'>;
 
@@ -15,32 +20,31 @@ export function getTariff(mall: MallRow): ParkingTariff {
   };
 }
 
-/** Idempotent. A later `entryAt` for a known `ticketNo` is a new ticket, and closes the older one. */
+/**
+ * Idempotent, within ENTRY_TOLERANCE_MINUTES of `entryAt`. A later `entryAt` for a known `ticketNo`
+ * is a new ticket, and closes the older one.
+ */
 export async function recordTicket(
   tx: Transaction,
   { mallId, ticketNo, entryAt }: TicketKey & { entryAt: Date },
-): Promise<ParkingTicketRow> {
+): Promise<void> {
+  const isOpenTicket = and(
+    eq(parkingTickets.ticketNo, ticketNo),
+    eq(parkingTickets.mallId, mallId),
+    isNull(parkingTickets.exitAt),
+  );
+  const isSameEntry = between(
+    parkingTickets.entryAt,
+    subMinutes(entryAt, ENTRY_TOLERANCE_MINUTES),
+    addMinutes(entryAt, ENTRY_TOLERANCE_MINUTES),
+  );
+  if ((await tx.$count(parkingTickets, and(isOpenTicket, isSameEntry))) > 0) return;
+
   await tx
     .update(parkingTickets)
     .set({ exitAt: entryAt })
-    .where(
-      and(
-        eq(parkingTickets.ticketNo, ticketNo),
-        eq(parkingTickets.mallId, mallId),
-        lt(parkingTickets.entryAt, entryAt),
-        isNull(parkingTickets.exitAt),
-      ),
-    );
-  const rows = await tx
-    .insert(parkingTickets)
-    .values({ mallId, ticketNo, entryAt })
-    // Unlike `do nothing`, this returns the existing row.
-    .onConflictDoUpdate({
-      target: [parkingTickets.ticketNo, parkingTickets.mallId, parkingTickets.entryAt],
-      set: { entryAt },
-    })
-    .returning();
-  return getOnlyRow(rows);
+    .where(and(isOpenTicket, lt(parkingTickets.entryAt, entryAt)));
+  await tx.insert(parkingTickets).values({ mallId, ticketNo, entryAt }).onConflictDoNothing();
 }
 
 export async function findLatestTicket(
