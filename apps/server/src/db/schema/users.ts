@@ -15,6 +15,9 @@ import { stores } from './catalog';
 import { createIdColumn, createTimestampColumn } from './columns';
 import { malls } from './malls';
 
+/** Replaces the name of an anonymized user. */
+export const DELETED_USER_LABEL = 'Deleted account';
+
 export const roleEnum = pgEnum('user_role', ROLES);
 export const notificationTopicEnum = pgEnum('notification_topic', NOTIFICATION_TOPICS);
 

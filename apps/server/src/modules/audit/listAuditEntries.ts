@@ -7,7 +7,7 @@ import { matchFilter, matchIndexedWords, matchWords, selectList } from '../../db
 import type { Queryable } from '../../db/database';
 import { formatTimestampColumn } from '../../db/dateColumns';
 import { auditEntries } from '../../db/schema/audit';
-import { users } from '../../db/schema/users';
+import { DELETED_USER_LABEL, users } from '../../db/schema/users';
 
 // Names are joined, not stored, so that deleting an account removes its name from the log too.
 const changedUsers = alias(users, 'changed_users');
@@ -35,7 +35,7 @@ export async function listAuditEntries(
     .select({
       id: auditEntries.id,
       actorName: sql<string>`case when ${users.anonymizedAt} is null
-        then coalesce(${users.name}, ${users.authId}) else 'Deleted account' end`,
+        then coalesce(${users.name}, ${users.authId}) else ${DELETED_USER_LABEL} end`,
       action: auditEntries.action,
       resource: auditEntries.resource,
       recordId: auditEntries.recordId,

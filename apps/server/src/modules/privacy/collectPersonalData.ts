@@ -1,5 +1,5 @@
 import { eq, getTableColumns } from 'drizzle-orm';
-import type { Queryable } from '../../db/database';
+import { getOnlyRow, type Queryable } from '../../db/database';
 import { cartLines } from '../../db/schema/carts';
 import { brands, products } from '../../db/schema/catalog';
 import { communities, memberships } from '../../db/schema/communities';
@@ -12,11 +12,12 @@ import { parkingSessions } from '../../db/schema/parking';
 import { payments } from '../../db/schema/payments';
 import { coupons, userCoupons, userVouchers, vouchers } from '../../db/schema/promotions';
 import { addresses, users } from '../../db/schema/users';
+import { matchHeldCards } from './matchHeldCards';
 
 /** Returns everything stored about the user, without other people's data. */
 export async function collectPersonalData(db: Queryable, userId: string): Promise<object> {
   const { riderName, riderPhone, idempotencyKey, ...orderColumns } = getTableColumns(orders);
-  const [account] = await db.select().from(users).where(eq(users.id, userId));
+  const account = getOnlyRow(await db.select().from(users).where(eq(users.id, userId)));
 
   return {
     about: 'Amounts are in centavos. Times are in UTC.',
@@ -47,7 +48,8 @@ export async function collectPersonalData(db: Queryable, userId: string): Promis
       .from(userVouchers)
       .innerJoin(vouchers, eq(vouchers.id, userVouchers.voucherId))
       .where(eq(userVouchers.userId, userId)),
-    loyaltyCards: await db
+    loyaltyCards: await db.select().from(loyaltyCards).where(matchHeldCards(account)),
+    loyaltyLinks: await db
       .select({ cardNumber: loyaltyCards.cardNumber, linkedAt: loyaltyLinks.updatedAt })
       .from(loyaltyLinks)
       .innerJoin(loyaltyCards, eq(loyaltyCards.id, loyaltyLinks.cardId))

@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, isNull, or, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, sql } from 'drizzle-orm';
 import type { Transaction } from '../../db/database';
 import { auditEntries } from '../../db/schema/audit';
 import { oneTimeCodes } from '../../db/schema/auth';
@@ -9,11 +9,10 @@ import { loyaltyCards, loyaltyEntries, loyaltyLinks } from '../../db/schema/loya
 import { notifications } from '../../db/schema/notifications';
 import { orderLines, orders, statusEvents, subOrders } from '../../db/schema/orders';
 import { userCoupons, userVouchers } from '../../db/schema/promotions';
-import { addresses, users, type UserRow } from '../../db/schema/users';
+import { addresses, DELETED_USER_LABEL, users, type UserRow } from '../../db/schema/users';
 import { revokeAllTokens } from '../auth/authTokens';
 import { deleteMemberships, listJoinedCommunityIds } from '../communities/memberships';
-
-const DELETED_USER_LABEL = 'Deleted account';
+import { matchHeldCards } from './matchHeldCards';
 
 async function anonymizeOrders(tx: Transaction, userId: string): Promise<void> {
   const subOrderIds = tx
@@ -30,6 +29,10 @@ async function anonymizeOrders(tx: Transaction, userId: string): Promise<void> {
     .update(statusEvents)
     .set({ note: null })
     .where(inArray(statusEvents.subOrderId, subOrderIds));
+  await tx
+    .update(loyaltyEntries)
+    .set({ description: 'Purchase' })
+    .where(inArray(loyaltyEntries.subOrderId, subOrderIds));
 }
 
 /** Releases the spots of upcoming events. Past registrations keep their headcount. */
@@ -49,22 +52,11 @@ async function anonymizeRegistrations(tx: Transaction, userId: string, now: Date
 }
 
 /** The card and its points stay with whoever holds the physical card. */
-async function anonymizeLoyaltyCards(tx: Transaction, { id, authId }: UserRow): Promise<void> {
-  const linkedCardId = tx
-    .select({ id: loyaltyLinks.cardId })
-    .from(loyaltyLinks)
-    .where(eq(loyaltyLinks.userId, id));
+async function anonymizeLoyaltyCards(tx: Transaction, user: UserRow): Promise<void> {
   const cards = await tx
     .update(loyaltyCards)
     .set({ holderName: null, holderPhone: null, holderEmail: null })
-    .where(
-      or(
-        // Under `or`, a subquery uses the index with `=`, but not with `in`.
-        eq(loyaltyCards.id, linkedCardId),
-        eq(loyaltyCards.holderPhone, authId),
-        eq(loyaltyCards.holderEmail, authId),
-      ),
-    )
+    .where(matchHeldCards(user))
     .returning({ id: loyaltyCards.id });
 
   // An admin types the description of an adjustment, so it can name the holder.
