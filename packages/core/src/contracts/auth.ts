@@ -4,6 +4,7 @@ import { emailSchema, emptySchema, mobileNumberSchema } from './fields';
 import { userSchema } from './users';
 
 export const CODE_LENGTH = 6;
+export const CODE_LIFETIME_MINUTES = 10;
 export const CODE_RESEND_DELAY_SECONDS = 30;
 
 /** An email address or a Philippine mobile number, normalized to the form stored as `authId`. */

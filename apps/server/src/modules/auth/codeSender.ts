@@ -1,9 +1,7 @@
-import type { SignInMethod } from '@pasyal/core/contracts/auth';
+import { CODE_LIFETIME_MINUTES, type SignInMethod } from '@pasyal/core/contracts/auth';
 import type { AppContext } from '../../context';
 import type { OneTimeCodeRow } from '../../db/schema/auth';
 import { ApiError } from '../../errors';
-
-export const CODE_LIFETIME_MINUTES = 10;
 
 export type CodeTarget = Pick<OneTimeCodeRow, 'recipient' | 'purpose'>;
 

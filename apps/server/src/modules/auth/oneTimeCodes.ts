@@ -1,4 +1,8 @@
-import { CODE_LENGTH, CODE_RESEND_DELAY_SECONDS } from '@pasyal/core/contracts/auth';
+import {
+  CODE_LENGTH,
+  CODE_LIFETIME_MINUTES,
+  CODE_RESEND_DELAY_SECONDS,
+} from '@pasyal/core/contracts/auth';
 import { addMinutes } from 'date-fns/addMinutes';
 import { addSeconds } from 'date-fns/addSeconds';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
@@ -9,8 +13,8 @@ import { getOnlyRow, runTransaction, type Transaction } from '../../db/database'
 import { oneTimeCodes, type OneTimeCodeRow } from '../../db/schema/auth';
 import { ApiError } from '../../errors';
 import { generateDigits } from '../../randomCodes';
-import { consumeRateLimit, type RateLimit } from '../rateLimits/consumeRateLimit';
-import { CODE_LIFETIME_MINUTES, getCodeSender, type CodeTarget } from './codeSender';
+import { runRateLimited, type RateLimit } from '../rateLimits/consumeRateLimit';
+import { getCodeSender, type CodeTarget } from './codeSender';
 
 const MAX_FAILED_ATTEMPTS = 5;
 const LOCKOUT_MINUTES = 15;
@@ -73,14 +77,12 @@ async function recordFailedAttempt(
   return createDelayError('CODE_LOCKED', lockedUntil, now);
 }
 
-/** Sends a new code. It voids the previous one and keeps the count of failed attempts. */
-export async function sendOneTimeCode(context: AppContext, target: CodeTarget): Promise<void> {
+async function replaceCode(context: AppContext, target: CodeTarget): Promise<void> {
   const { db, authSecret } = context;
   const now = context.clock.now();
   const sendCode = getCodeSender(context, target);
   const code = generateDigits(CODE_LENGTH);
 
-  await consumeRateLimit(db, SENDS_PER_RECIPIENT, `${target.purpose}:${target.recipient}`);
   await runTransaction(db, async tx => {
     const row = await lockCodeRow(tx, target, now);
     if (row.resendAllowedAt > now)
@@ -106,6 +108,12 @@ export async function sendOneTimeCode(context: AppContext, target: CodeTarget): 
       { cause: error },
     );
   }
+}
+
+/** Sends a new code. It voids the previous one and keeps the count of failed attempts. */
+export function sendOneTimeCode(context: AppContext, target: CodeTarget): Promise<void> {
+  const key = `${target.purpose}:${target.recipient}`;
+  return runRateLimited(context.db, SENDS_PER_RECIPIENT, key, () => replaceCode(context, target));
 }
 
 /** Accepts `code` once. Throws CODE_INVALID, or CODE_LOCKED from the fifth wrong attempt. */

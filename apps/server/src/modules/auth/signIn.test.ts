@@ -131,6 +131,14 @@ describe('codes', () => {
     expect((await requestCode()).status).toBe(204);
   });
 
+  it('does not count failed sends toward the hourly limit', async () => {
+    getTestContext().messageSender.isAvailable = false;
+    for (let sendCount = 0; sendCount < 10; sendCount++) await requestCode().expect(502);
+    getTestContext().messageSender.isAvailable = true;
+
+    expect((await requestCode()).status).toBe(204);
+  });
+
   it('refuses a method whose sender is not configured', async () => {
     getTestContext().smsSender = undefined;
 

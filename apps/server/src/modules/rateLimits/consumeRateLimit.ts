@@ -9,9 +9,8 @@ export interface RateLimit {
   windowSeconds: number;
 }
 
-/** Counts one attempt by `key`, across all server processes. Throws RATE_LIMITED above `maxCount`. */
-export async function consumeRateLimit(db: Database, limit: RateLimit, key: string): Promise<void> {
-  const limiter = new RateLimiterPostgres({
+function createLimiter(db: Database, limit: RateLimit): RateLimiterPostgres {
+  return new RateLimiterPostgres({
     storeClient: db.$client,
     storeType: 'pool',
     tableName: 'rate_limits',
@@ -21,9 +20,13 @@ export async function consumeRateLimit(db: Database, limit: RateLimit, key: stri
     points: limit.maxCount,
     duration: limit.windowSeconds,
   });
+}
+
+/** Counts one attempt by `key`, across all server processes. Throws RATE_LIMITED above `maxCount`. */
+export async function consumeRateLimit(db: Database, limit: RateLimit, key: string): Promise<void> {
   try {
     // Hashed because `key` can be personal data, or longer than the column.
-    await limiter.consume(hashToken(key));
+    await createLimiter(db, limit).consume(hashToken(key));
   } catch (rejection) {
     if (!(rejection instanceof RateLimiterRes)) throw rejection;
     throw new ApiError(
@@ -33,5 +36,21 @@ export async function consumeRateLimit(db: Database, limit: RateLimit, key: stri
         retryAfterSeconds: Math.ceil(rejection.msBeforeNext / 1000),
       },
     );
+  }
+}
+
+/** Runs `action` as one attempt by `key`. The attempt does not count if `action` throws. */
+export async function runRateLimited(
+  db: Database,
+  limit: RateLimit,
+  key: string,
+  action: () => Promise<void>,
+): Promise<void> {
+  await consumeRateLimit(db, limit, key);
+  try {
+    await action();
+  } catch (error) {
+    await createLimiter(db, limit).reward(hashToken(key));
+    throw error;
   }
 }
