@@ -12,6 +12,8 @@ import {
 } from '../../../test/orderFixtures';
 import { getTestContext } from '../../../test/testServer';
 import { useTestServer } from '../../../test/useTestServer';
+import { runTransaction } from '../../db/database';
+import { variants } from '../../db/schema/catalog';
 
 useTestServer();
 
@@ -53,6 +55,20 @@ it('gives 50 simultaneous buyers of 10 units exactly 10 orders', async () => {
 
   expect(countOutcomes(responses)).toEqual({ OK: 10, CART_CHANGED: 40 });
   expect(await getStock(line)).toBe(0);
+});
+
+it('refuses a checkout whose variant is archived while it waits for the lock', async () => {
+  const { lineA } = await createOrderingFixture();
+  const sendOrder = await prepareCheckout([lineA]);
+
+  const { responsePromise } = await runTransaction(getTestContext().db, async tx => {
+    await tx.update(variants).set({ archivedAt: new Date() });
+    const responsePromise = Promise.resolve(sendOrder());
+    await expect.poll(countLockWaiters).toBe(1);
+    return { responsePromise };
+  });
+
+  expect((await responsePromise).body.code).toBe('CART_CHANGED');
 });
 
 it('does not deadlock on multi-store carts in opposite line order', async () => {

@@ -12,7 +12,11 @@ interface StockLine {
 
 const selectVariantsForUpdate = definePreparedQuery(db =>
   db
-    .select({ id: variants.id, stock: variants.stock, soldOut: variants.soldOut })
+    .select({
+      id: variants.id,
+      stock: variants.stock,
+      isForSale: sql<boolean>`not ${variants.soldOut} and ${variants.archivedAt} is null`,
+    })
     .from(variants)
     .where(matchAnyId(variants.id, 'variantIds'))
     .orderBy(variants.id)
@@ -36,7 +40,7 @@ export async function decrementStock(tx: Transaction, lines: StockLine[]): Promi
   const variantIds = lines.map(line => line.variantId);
   const lockedVariants = await selectVariantsForUpdate(tx).execute({ variantIds });
   const stockById = new Map(
-    lockedVariants.map(({ id, stock, soldOut }) => [id, soldOut ? 0 : stock]),
+    lockedVariants.map(({ id, stock, isForSale }) => [id, isForSale ? stock : 0]),
   );
   for (const { variantId, qty } of lines) {
     const stock = stockById.get(variantId) ?? 0;
