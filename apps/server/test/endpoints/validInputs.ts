@@ -95,7 +95,7 @@ export const VALID_INPUTS = {
   'POST /staff/coupon-previews': createCounterCouponInput,
   'POST /staff/coupon-redemptions': createCounterCouponInput,
   'PATCH /staff/store': () => ({ paused: true }),
-  'PATCH /staff/variants/:variantId': () => ({ stock: 5 }),
+  'PATCH /staff/variants/:variantId': () => ({ stock: 5, expectedStock: 100 }),
   'POST /me/vouchers': async () => ({ code: (await createVoucher()).code }),
   'POST /addresses': () => ADDRESS,
   'PUT /addresses/:addressId': () => ADDRESS,

@@ -96,11 +96,20 @@ export const inventoryEndpoints = {
       .object({
         variantId: idSchema,
         stock: stockSchema.optional(),
+        /** The stock that `stock` replaces. If an order has changed it, the error is STOCK_CHANGED. */
+        expectedStock: z.int32().optional(),
         soldOut: z.boolean().optional(),
       })
       .refine(
         ({ stock, soldOut }) => stock !== undefined || soldOut !== undefined,
         'Change the stock or the availability',
+      )
+      .refine(
+        ({ stock, expectedStock }) => (stock === undefined) === (expectedStock === undefined),
+        {
+          path: ['expectedStock'],
+          error: 'must be set together with stock',
+        },
       ),
     response: inventoryItemSchema,
   }),

@@ -78,6 +78,28 @@ describe('the stock form', () => {
     expect(await server.getVariant(adoboId)).toMatchObject({ stock: 18, soldOut: true });
   });
 
+  it('saves an edited stock on the second press if units were sold meanwhile', async () => {
+    await server.updateVariant(adoboId, { stock: 18 });
+    await pressButton('+10');
+    await pressButton('Save');
+    await screen.findByText(/^The stock changed to 18/);
+
+    await fillField('Units left to sell', '28');
+    await pressButton('Save');
+
+    expect(await screen.findByText('28 in stock')).toBeOnTheScreen();
+  });
+
+  it('keeps a soldOut flag that was set meanwhile', async () => {
+    await server.updateVariant(adoboId, { soldOut: true });
+
+    await pressButton('+10');
+    await pressButton('Save');
+    await screen.findByText('Stock saved');
+
+    expect((await server.getVariant(adoboId)).soldOut).toBe(true);
+  });
+
   it('refuses a fraction', async () => {
     await fillField('Units left to sell', '2.5');
     await pressButton('Save');

@@ -25,8 +25,11 @@ export function StaffInventoryScreen(): ReactNode {
   const isOffline = useIsOffline();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<'all' | 'soldOut'>('all');
-  const q = useDebouncedValue(searchText.trim());
-  const query = useListInventoryItemsInfiniteQuery({ q, soldOutOnly: filter === 'soldOut' });
+  const searchTerm = useDebouncedValue(searchText.trim());
+  const query = useListInventoryItemsInfiniteQuery({
+    q: searchTerm,
+    soldOutOnly: filter === 'soldOut',
+  });
 
   function showAllItems(): void {
     setSearchText('');
@@ -35,7 +38,7 @@ export function StaffInventoryScreen(): ReactNode {
 
   function getEmptyState(): EmptyStateProps {
     const action = { label: 'Show all items', onPress: showAllItems };
-    if (q !== '') {
+    if (searchTerm !== '') {
       return {
         illustration: 'magnifier',
         title: 'No matching items',
@@ -75,7 +78,7 @@ export function StaffInventoryScreen(): ReactNode {
       <PagedList
         query={query}
         renderItem={renderItem}
-        resetKey={`${filter}:${q}`}
+        resetKey={`${filter}:${searchTerm}`}
         skeleton={<CardSkeleton hasFooter height={121} imageSize={48} count={5} />}
         emptyState={<EmptyState {...getEmptyState()} />}
       />

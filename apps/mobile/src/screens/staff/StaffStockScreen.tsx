@@ -4,10 +4,11 @@ import { formatPrice } from '@pasyal/core/rules/money';
 import { useNavigation } from '@react-navigation/native';
 import Package from 'lucide-react-native/icons/package';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useGetInventoryItemQuery, useUpdateInventoryItemMutation } from '../../api/inventory';
+import { getRequestError } from '../../api/RequestError';
 import { DiscardChangesGuard } from '../../components/DiscardChangesGuard';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { formatLineName } from '../../components/formatLineName';
@@ -52,11 +53,19 @@ function StockForm({ item }: { item: InventoryItem }): ReactNode {
   });
   const { dirtyFields, isDirty, isSubmitting } = form.formState;
   const isSoldOut = form.watch('soldOut');
+  const [expectedStock, setExpectedStock] = useState(item.stock);
 
   const saveItem = form.handleSubmit(async ({ stock, soldOut }) => {
-    // Sending an unedited stock would restore the units that were sold while this form was open.
-    const changes = dirtyFields.stock ? { stock, soldOut } : { soldOut };
-    if ((await updateItem({ variantId: item.id, ...changes })).error) return;
+    if (!isDirty) return navigation.goBack();
+    // Sending an unedited field would undo what an order or a colleague has changed meanwhile.
+    const result = await updateItem({
+      variantId: item.id,
+      ...(dirtyFields.stock && { stock, expectedStock }),
+      ...(dirtyFields.soldOut && { soldOut }),
+    });
+    const currentStock = getRequestError(result.error)?.details?.stock;
+    if (typeof currentStock === 'number') setExpectedStock(currentStock);
+    if (result.error) return;
     showToast('Stock saved');
     navigation.goBack();
   });

@@ -121,9 +121,19 @@ describe('/staff/variants/:variantId', () => {
   it('sets stock without clearing soldOut', async () => {
     const { variant } = await createProduct(store, { variant: { soldOut: true } });
 
-    await staff.patch(`/staff/variants/${variant.id}`).send({ stock: 12 });
+    await staff.patch(`/staff/variants/${variant.id}`).send({ stock: 12, expectedStock: 100 });
 
     expect(await getVariant(variant.id)).toMatchObject({ stock: 12, soldOut: true });
+  });
+
+  it('returns STOCK_CHANGED if units were sold since expectedStock was read', async () => {
+    const { variant } = await createProduct(store, { variant: { stock: 7 } });
+
+    const response = await staff
+      .patch(`/staff/variants/${variant.id}`)
+      .send({ stock: 20, expectedStock: 10 });
+
+    expect(response.body).toMatchObject({ code: 'STOCK_CHANGED', details: { stock: 7 } });
   });
 
   it('sets soldOut without changing stock', async () => {
@@ -134,21 +144,25 @@ describe('/staff/variants/:variantId', () => {
     expect(response.body).toMatchObject({ stock: 7, soldOut: true });
   });
 
-  it.each([{}, { stock: -1 }, { stock: 1.5 }, { stock: 1_000_001 }, { priceCentavos: 1 }])(
-    'returns VALIDATION_FAILED for %j',
-    async body => {
-      const { variant } = await createProduct(store);
+  it.each([
+    {},
+    { stock: 5 },
+    { stock: -1, expectedStock: 100 },
+    { stock: 1.5, expectedStock: 100 },
+    { stock: 1_000_001, expectedStock: 100 },
+    { priceCentavos: 1 },
+  ])('returns VALIDATION_FAILED for %j', async body => {
+    const { variant } = await createProduct(store);
 
-      const response = await staff.patch(`/staff/variants/${variant.id}`).send(body);
+    const response = await staff.patch(`/staff/variants/${variant.id}`).send(body);
 
-      expect(response.body.code).toBe('VALIDATION_FAILED');
-    },
-  );
+    expect(response.body.code).toBe('VALIDATION_FAILED');
+  });
 
   it.each(['get', 'patch'])("returns NOT_FOUND to %s another store's variant", async method => {
     const { variant } = await createProduct(await createStore());
 
-    const response = await staff[method](`/staff/variants/${variant.id}`).send({ stock: 0 });
+    const response = await staff[method](`/staff/variants/${variant.id}`).send({ soldOut: true });
 
     expect(response.body.code).toBe('NOT_FOUND');
   });

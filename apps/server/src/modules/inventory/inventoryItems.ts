@@ -7,7 +7,7 @@ import { matchWords } from '../../db/adminLists';
 import type { Queryable } from '../../db/database';
 import { createPage, decodeCursor } from '../../db/pagination';
 import { products, variants } from '../../db/schema/catalog';
-import { requireFound } from '../../errors';
+import { ApiError, requireFound } from '../../errors';
 
 const itemColumns = {
   id: variants.id,
@@ -75,13 +75,22 @@ export async function getInventoryItem(
 export async function updateInventoryItem(
   db: Queryable,
   storeId: string,
-  { variantId, ...changes }: InputOf<typeof inventoryEndpoints.updateInventoryItem>,
+  { variantId, expectedStock, ...changes }: InputOf<typeof inventoryEndpoints.updateInventoryItem>,
 ): Promise<InventoryItem> {
+  const hasExpectedStock =
+    expectedStock === undefined ? undefined : eq(variants.stock, expectedStock);
   const [item] = await db
     .update(variants)
     .set(changes)
     .from(products)
-    .where(and(matchStoreItems(storeId), eq(variants.id, variantId)))
+    .where(and(matchStoreItems(storeId), eq(variants.id, variantId), hasExpectedStock))
     .returning(itemColumns);
-  return requireFound(item, `variantId ${variantId}`);
+  if (item) return item;
+
+  const { stock } = await getInventoryItem(db, storeId, variantId);
+  throw new ApiError(
+    'STOCK_CHANGED',
+    `stock ${stock} differs from expectedStock ${expectedStock}`,
+    { stock },
+  );
 }
