@@ -6,6 +6,7 @@ export const DEAL_ERROR_MESSAGES: ErrorMessages<keyof typeof DEAL_ERROR_STATUSES
   COUPON_CODE_UNKNOWN: 'No coupon has that code. Check it and try again.',
   COUPON_FULLY_CLAIMED: 'Fully claimed',
   COUPON_ALREADY_CLAIMED: 'This one is already in My coupons.',
+  COUPON_NOT_STARTED: 'This coupon isn’t valid yet.',
   COUPON_EXPIRED: 'This coupon has expired.',
   COUPON_ALREADY_USED: ({ usedAt }) =>
     typeof usedAt === 'string'

@@ -51,6 +51,14 @@ it('leaves a previewed coupon unused', async () => {
   expect(await listCouponClaims(couponId)).toMatchObject([{ status: 'claimed' }]);
 });
 
+it('returns COUPON_NOT_STARTED for a claim of a postponed coupon', async () => {
+  const { code } = await createClaim({ validFrom: new Date('2027-01-09T00:00:00+08:00') });
+
+  const response = await staffClient.post(REDEMPTION_PATH).send({ code });
+
+  expect(response.body.code).toBe('COUPON_NOT_STARTED');
+});
+
 it('records the store at which a coupon is redeemed', async () => {
   const { code, couponId } = await createClaim({ mallId: store.mallId });
 

@@ -1,9 +1,9 @@
 import type { UserCoupon } from '@pasyal/core/contracts/promotions';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import type { AppContext } from '../../context';
-import { getOnlyRow } from '../../db/database';
+import { getOnlyRow, type Queryable } from '../../db/database';
 import { stores, type StoreRow } from '../../db/schema/catalog';
-import { userCoupons } from '../../db/schema/promotions';
+import { coupons, userCoupons } from '../../db/schema/promotions';
 import { ApiError } from '../../errors';
 import type { AuthenticatedStaff } from '../auth/authTokens';
 import { publishLiveEvent } from '../live/publishLiveEvent';
@@ -36,6 +36,13 @@ function assertRedeemable({ id, status, usedAt, deal }: UserCoupon, store: Store
   }
 }
 
+/** An admin can postpone a coupon that has claims. */
+async function assertStarted(db: Queryable, couponId: string, now: Date): Promise<void> {
+  const isPostponed = and(eq(coupons.id, couponId), gt(coupons.validFrom, now));
+  if ((await db.$count(coupons, isPostponed)) > 0)
+    throw new ApiError('COUPON_NOT_STARTED', `couponId ${couponId} has a validFrom in the future`);
+}
+
 /** Returns the coupon with `code` if the store of `staff` accepts it, or throws the reason. */
 export async function previewCounterCoupon(
   { db, clock }: AppContext,
@@ -47,6 +54,7 @@ export async function previewCounterCoupon(
   if (!coupon) throw new ApiError('COUPON_CODE_UNKNOWN', `no claimed coupon has code ${code}`);
   const store = getOnlyRow(await db.select().from(stores).where(eq(stores.id, staff.storeId)));
   assertRedeemable(coupon, store);
+  await assertStarted(db, coupon.deal.id, clock.now());
   return coupon;
 }
 

@@ -2,6 +2,7 @@ export const DEAL_ERROR_STATUSES = {
   COUPON_CODE_UNKNOWN: 404,
   COUPON_FULLY_CLAIMED: 409,
   COUPON_ALREADY_CLAIMED: 409,
+  COUPON_NOT_STARTED: 409,
   COUPON_EXPIRED: 409,
   /** `details.usedAt` is the time of the first use. */
   COUPON_ALREADY_USED: 409,
