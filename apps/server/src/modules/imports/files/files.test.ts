@@ -74,6 +74,21 @@ it.each([
   expect(errors).toEqual([{ ...FORMULA_ERROR, value }]);
 });
 
+it.each(['<c r="F2"><f>A2</f></c>', '<c r="F2"><f>A2</f><v /></c>'])(
+  'refuses the formula without a result in %s',
+  async cellXml => {
+    const { errors } = await client.previewFile(await createWorkbookWithLocation(cellXml));
+
+    expect(errors[0].message).toContain('A formula has no saved result');
+  },
+);
+
+it('accepts a formula whose result is empty text', async () => {
+  const workbook = await createWorkbookWithLocation('<c r="F2" t="str"><f>""</f><v></v></c>');
+
+  expect((await client.previewFile(workbook)).errors).toEqual([]);
+});
+
 it('reports an error value in a CSV file', async () => {
   const { errors } = await client.previewFile([`${HEADER},Location`, `${ROW},#N/A`]);
 

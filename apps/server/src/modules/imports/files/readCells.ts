@@ -46,6 +46,7 @@ async function readSheets(content: Buffer): Promise<{ name: string; rows: Cell[]
       rows: data.map(cells => cells.map(cell => cell ?? '')),
     }));
   } catch (error) {
+    if (error instanceof FileError) throw error;
     throw new FileError(
       'This is not a readable Excel workbook. Open it and save it again as .xlsx',
       null,
