@@ -9,7 +9,7 @@ import { once } from 'node:events';
 import type { AppContext } from '../../context';
 import type { Database, Queryable } from '../../db/database';
 import { imports } from '../../db/schema/imports';
-import { EVERY_HOUR, EVERY_MINUTE, type Job } from '../../jobs/Job';
+import { enqueueJob, EVERY_HOUR, EVERY_MINUTE, type Job } from '../../jobs/Job';
 import { IMPORT_PROCESS_PATH } from '../../paths';
 
 export const PROCESS_IMPORTS_JOB = 'processImports';
@@ -69,17 +69,17 @@ async function runImportProcess({ db, clock }: AppContext, importId: string): Pr
   throw new Error(`process of importId ${importId} ended with ${signalCode ?? exitCode}`);
 }
 
-/** Processes one import at a time across all server processes, until none is left. */
+/** Processes one import per run, so that a shutdown waits for one at most. */
 async function processImports(context: AppContext): Promise<void> {
   const { db } = context;
   const processNextImport = async (): Promise<void> => {
     const importId = await findRunningImportId(db);
     if (importId) await runImportProcess(context, importId);
   };
-  // Querying again after each unlock finds an import whose own job could not get the lock.
-  while (await findRunningImportId(db)) {
-    if (!(await tryWithImportLock(db, processNextImport))) return;
-  }
+  if (!(await findRunningImportId(db))) return;
+  if (!(await tryWithImportLock(db, processNextImport))) return;
+  // Querying again after the unlock finds an import whose own job could not get the lock.
+  if (await findRunningImportId(db)) await enqueueJob(db, PROCESS_IMPORTS_JOB);
 }
 
 /** Files and previews can hold cardholders' details. The audit log keeps the lasting record. */

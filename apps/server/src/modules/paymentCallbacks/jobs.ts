@@ -6,11 +6,12 @@ import { and, eq, inArray, lte, ne } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import type { Database } from '../../db/database';
 import { payments, type PaymentRow } from '../../db/schema/payments';
-import { EVERY_MINUTE, type Job } from '../../jobs/Job';
+import { enqueueJob, EVERY_MINUTE, type Job } from '../../jobs/Job';
 import { processItems } from '../../jobs/processItems';
 import { getPaymentGateway, STATUS_CHECK_DELAY_SECONDS } from '../payments/paymentAttempts';
 import { applyPaymentResult } from './applyPaymentResult';
 
+const JOB_NAME = 'reconcilePayments';
 // Together these end a run within its minute even if every gateway call times out.
 const BATCH_SIZE = 300;
 const CONCURRENCY = 50;
@@ -55,8 +56,9 @@ async function reconcilePayments(context: AppContext, now: Date): Promise<void> 
     concurrency: CONCURRENCY,
     failureMessage: 'payment status check failed',
   });
+  if (duePayments.length === BATCH_SIZE) await enqueueJob(context.db, JOB_NAME);
 }
 
 export const paymentCallbackJobs: Job[] = [
-  { name: 'reconcilePayments', schedule: EVERY_MINUTE, run: reconcilePayments },
+  { name: JOB_NAME, schedule: EVERY_MINUTE, run: reconcilePayments },
 ];
