@@ -1,4 +1,5 @@
 import { refunds } from '../../src/db/schema/payments';
+import { createAdminClient } from '../clients';
 import { createBrand, createInstallmentPlan, createProduct, createStore } from '../helpers/catalog';
 import { createCommunity } from '../helpers/communities';
 import { createEvent, createRegistration } from '../helpers/events';
@@ -112,7 +113,8 @@ export const VALID_ADMIN_INPUTS = {
   'PUT /admin/products/:id': async ({ storeA }) => {
     const { id, name, variant } = await createProduct(storeA);
     const loaded = { id: variant.id, stock: variant.stock, soldOut: false };
-    return { id, name, variants: [{ ...VARIANT, loaded }] };
+    const { version } = (await (await createAdminClient()).get(`/admin/products/${id}`)).body;
+    return { id, version, name, variants: [{ ...VARIANT, loaded }] };
   },
   'PUT /admin/stores/:id/paused': () => ({ paused: true }),
   'DELETE /admin/loyalty-cards/:id': async () => ({ id: (await createLoyaltyCard()).id }),

@@ -17,14 +17,18 @@ export function formatAvailability(event: EventCounts): string {
   return `${formatCount(getRemainingCount(event), 'spot')} left`;
 }
 
+export function hasEventEnded(startsAt: Date, now: Date): boolean {
+  return now.getTime() - startsAt.getTime() >= EVENT_DURATION_MS;
+}
+
 export function getEventState(
   event: EventCounts & Pick<EventSummary, 'startsAt' | 'isCancelled'>,
   now: Date,
 ): EventState {
   if (event.isCancelled) return 'cancelled';
-  const elapsedMs = now.getTime() - Date.parse(event.startsAt);
-  if (elapsedMs >= EVENT_DURATION_MS) return 'ended';
-  if (elapsedMs >= 0) return 'started';
+  const startsAt = new Date(event.startsAt);
+  if (hasEventEnded(startsAt, now)) return 'ended';
+  if (startsAt <= now) return 'started';
   return getRemainingCount(event) > 0 ? 'open' : 'full';
 }
 

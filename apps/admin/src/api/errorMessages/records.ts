@@ -21,9 +21,11 @@ export const RECORD_ERROR_MESSAGES: ErrorMessages = {
   RECORD_CHANGED: ({ currentValues }) =>
     currentValues
       ? 'The stock changed while you were editing. Check your number, then save again.'
-      : 'Someone removed a variant while you were editing. Reload the page.',
+      : 'Someone else changed this product while you were editing. Note your changes, then reload the page.',
+  RECORD_LOCKED: 'An import or a nightly update is using this record. Try again in a minute.',
   LAST_ADMIN: 'This is the only admin. Add another admin first.',
   EVENT_CANCELLED: 'This event was cancelled.',
+  EVENT_ENDED: 'This event has already taken place.',
   EVENT_TICKET_UNKNOWN: 'No ticket has this code. Check it, or search the guest list by name.',
   EVENT_TICKET_OTHER_EVENT: ({ eventTitle }) =>
     `This ticket is for another event: ${eventTitle as string}.`,

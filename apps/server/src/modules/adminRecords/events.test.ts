@@ -36,6 +36,14 @@ async function listNotificationTitles() {
   return (await shopper.get('/notifications')).body.items.map(item => item.title);
 }
 
+it('refuses to cancel an event that has ended', async () => {
+  const event = await createEvent({ startsAt: new Date('2027-01-07T15:00:00+08:00') });
+
+  expect((await admin.post(`/admin/events/${event.id}/cancellation`)).body.code).toBe(
+    'EVENT_ENDED',
+  );
+});
+
 it('refuses a capacity under registeredCount', async () => {
   const response = await saveChanges({ capacity: 2 });
 

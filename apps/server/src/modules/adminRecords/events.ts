@@ -1,6 +1,7 @@
 import { adminEventEndpoints, type AdminEvent } from '@pasyal/core/contracts/admin/events';
 import type { List } from '@pasyal/core/contracts/admin/lists';
 import type { RecordId } from '@pasyal/core/contracts/admin/records';
+import { hasEventEnded } from '@pasyal/core/rules/eventState';
 import { formatInManila } from '@pasyal/core/rules/manilaTime';
 import { formatInteger } from '@pasyal/core/rules/text';
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
@@ -13,7 +14,7 @@ import { malls } from '../../db/schema/malls';
 import { ApiError, requireFound } from '../../errors';
 import { defineRoute, type Route } from '../../http/defineRoute';
 import { cancelEvent } from '../events/cancelEvent';
-import { notifyUsers } from '../notifications/notifyUsers';
+import { notifyRegistrants } from '../events/notifyRegistrants';
 import {
   deleteRecord,
   insertRecord,
@@ -80,16 +81,9 @@ export async function lockActiveEvent(tx: Transaction, eventId: string): Promise
 }
 
 async function notifyOfNewSchedule(tx: Transaction, event: EventRow, now: Date): Promise<void> {
-  const registrations = await tx
-    .select({ userId: eventRegistrations.userId })
-    .from(eventRegistrations)
-    .where(eq(eventRegistrations.eventId, event.id));
-  const userIds = registrations.map(({ userId }) => userId);
-  await notifyUsers(tx, userIds, {
-    topic: 'events',
+  await notifyRegistrants(tx, event.id, {
     title: `${event.title} has a new time or place`,
     body: `It’s now on ${formatInManila(event.startsAt, 'MMM d, h:mm a')} at ${event.venue}. Your ticket is still valid.`,
-    link: `events/${event.id}`,
     createdAt: now,
   });
 }
@@ -128,6 +122,8 @@ function updateEvent(request: AdminRequest<Endpoints['update']>): Promise<Record
 function cancelActiveEvent(request: AdminRequest<Endpoints['cancel']>): Promise<RecordId> {
   return runAuditedChange(request, 'events', async (tx, now) => {
     const event = await lockActiveEvent(tx, request.input.id);
+    if (hasEventEnded(event.startsAt, now))
+      throw new ApiError('EVENT_ENDED', `eventId ${event.id} has ended`);
     await cancelEvent(tx, event.id, now);
     return { action: 'cancel', recordId: event.id, recordLabel: event.title, changes: {} };
   });

@@ -8,7 +8,10 @@ import {
   getVariant,
   updateVariant,
 } from '../../../test/helpers/catalog';
+import { getTestContext } from '../../../test/testServer';
 import { useTestServer } from '../../../test/useTestServer';
+import { runTransaction } from '../../db/database';
+import { products } from '../../db/schema/catalog';
 
 useTestServer();
 
@@ -76,6 +79,31 @@ it('returns RECORD_CHANGED for edited stock that also changed meanwhile', async 
     code: 'RECORD_CHANGED',
     details: { currentValues: { 'variants.0.loaded.stock': 7 } },
   });
+});
+
+it('returns RECORD_CHANGED if a variant was added while the form was open', async () => {
+  const form = await loadForm();
+  await createVariant(product, { name: 'Large' });
+
+  expect((await saveForm(form)).body.code).toBe('RECORD_CHANGED');
+});
+
+it('returns RECORD_CHANGED if a price changed while the form was open', async () => {
+  const form = await loadForm();
+  await updateVariant(product.variant.id, { priceCentavos: 12_000 });
+
+  expect((await saveForm(form)).body.code).toBe('RECORD_CHANGED');
+});
+
+it('returns RECORD_LOCKED while another transaction locks the product', async () => {
+  const form = await loadForm();
+
+  const response = await runTransaction(getTestContext().db, async tx => {
+    await tx.select().from(products).for('no key update');
+    return saveForm(form);
+  });
+
+  expect(response.body.code).toBe('RECORD_LOCKED');
 });
 
 it('refuses the variant of another product', async () => {

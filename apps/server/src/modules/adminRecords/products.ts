@@ -5,11 +5,12 @@ import {
 } from '@pasyal/core/contracts/admin/products';
 import type { RecordId } from '@pasyal/core/contracts/admin/records';
 import { and, eq, getTableColumns, inArray, isNull } from 'drizzle-orm';
-import type { Queryable } from '../../db/database';
+import type { Queryable, Transaction } from '../../db/database';
 import { brands, installmentPlans, products, stores, variants } from '../../db/schema/catalog';
 import { malls } from '../../db/schema/malls';
-import { requireFound } from '../../errors';
+import { ApiError, requireFound } from '../../errors';
 import { defineRoute, type Route } from '../../http/defineRoute';
+import { productVersion } from '../catalog/productVersion';
 import { archiveRecord, insertRecord, lockReference, lockRow, updateRecord } from './rows';
 import { runAuditedChange, type AdminRequest } from './runAuditedChange';
 import { lockVariants, saveVariants } from './variants';
@@ -49,7 +50,7 @@ async function getProduct({
 }: AdminRequest<Endpoints['get']>): Promise<AdminProduct> {
   const { archivedAt, popularity, mallId, ...columns } = getTableColumns(products);
   const [row] = await db
-    .select({ ...columns, brandName: brands.name, mallName: malls.name })
+    .select({ ...columns, version: productVersion, brandName: brands.name, mallName: malls.name })
     .from(products)
     .innerJoin(malls, eq(malls.id, mallId))
     .innerJoin(stores, eq(stores.id, products.storeId))
@@ -79,11 +80,18 @@ function createProduct(request: AdminRequest<Endpoints['create']>): Promise<Reco
   });
 }
 
+async function assertVersion(tx: Transaction, id: string, version: string): Promise<void> {
+  const rowCount = await tx.$count(products, and(eq(products.id, id), eq(productVersion, version)));
+  if (rowCount === 0)
+    throw new ApiError('RECORD_CHANGED', `productId ${id} no longer has version ${version}`);
+}
+
 function updateProduct(request: AdminRequest<Endpoints['update']>): Promise<RecordId> {
-  const { id, variants: formVariants, ...values } = request.input;
+  const { id, version, variants: formVariants, ...values } = request.input;
   return runAuditedChange(request, 'products', async (tx, now) => {
     const currentRows = await lockVariants(tx, eq(variants.productId, id));
     const product = await lockRow(tx, products, id);
+    await assertVersion(tx, id, version);
     const installmentPlanIds = await filterExistingPlanIds(tx, values.installmentPlanIds);
     const change = await updateRecord(tx, products, product, { ...values, installmentPlanIds });
     const variantChanges = await saveVariants(tx, { product, currentRows, formVariants, now });

@@ -201,8 +201,9 @@ describe.each(RESOURCES)('$endpoints.list.path', ({ endpoints, buildValues, edit
   let id: string;
 
   beforeEach(async () => {
-    values = await buildValues();
-    ({ id } = (await admin.post(path).send(values).expect(200)).body);
+    const fields = await buildValues();
+    ({ id } = (await admin.post(path).send(fields).expect(200)).body);
+    values = { ...fields, version: (await admin.get(`${path}/${id}`)).body.version };
   });
 
   it('returns a new record in the shape of the contract', async () => {

@@ -1,5 +1,6 @@
 import type { RecordId } from '@pasyal/core/contracts/admin/records';
 import type { Endpoint, InputOf } from '@pasyal/core/contracts/endpoint';
+import { sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { getDatabaseError, runTransaction, type Transaction } from '../../db/database';
 import { ApiError } from '../../errors';
@@ -19,6 +20,9 @@ export interface RecordChange {
   recordId: string;
   changes: Changes;
 }
+
+const LOCK_TIMEOUT = '3s';
+const LOCK_NOT_AVAILABLE = '55P03';
 
 /** The request field and its message for each unique index that a form can violate. */
 const UNIQUE_INDEX_ERRORS: Record<string, [field: string, message: string]> = {
@@ -47,6 +51,8 @@ export async function runAuditedChange(
   const now = context.clock.now();
   try {
     return await runTransaction(context.db, async tx => {
+      // A change that waits for an import must not keep variants locked against checkouts.
+      await tx.execute(sql`select set_config('lock_timeout', ${LOCK_TIMEOUT}, true)`);
       const entry = await applyChange(tx, now);
       const isUnchanged = entry.action === 'update' && Object.keys(entry.changes).length === 0;
       if (!isUnchanged)
@@ -54,7 +60,10 @@ export async function runAuditedChange(
       return { id: entry.recordId };
     });
   } catch (error) {
-    const fieldError = UNIQUE_INDEX_ERRORS[getDatabaseError(error)?.constraint ?? ''];
+    const { code, constraint = '' } = getDatabaseError(error) ?? {};
+    if (code === LOCK_NOT_AVAILABLE)
+      throw new ApiError('RECORD_LOCKED', `a row stayed locked for more than ${LOCK_TIMEOUT}`);
+    const fieldError = UNIQUE_INDEX_ERRORS[constraint];
     throw fieldError ? createFieldError(...fieldError) : error;
   }
 }

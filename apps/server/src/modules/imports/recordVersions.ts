@@ -1,14 +1,9 @@
-import { getTableName, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { getTableName, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Transaction } from '../../db/database';
 
 /** A record has changed since the preview, so the import would not do what the admin confirmed. */
 export class OutdatedPlanError extends Error {}
-
-/** Returns a digest that changes whenever one of `values` does. */
-export function buildVersion(...values: SQLWrapper[]): SQL<string> {
-  return sql`md5(row(${sql.join(values, sql`, `)})::text)`;
-}
 
 /** Locks each of `records` that has a version, and throws unless all still have that version. */
 export async function lockVersions(

@@ -7,13 +7,12 @@ import {
   imageUrlSchema,
   queryBooleanSchema,
 } from '../fields';
+import { stockSchema } from '../inventory';
 import { listRequestFields } from './lists';
 import { defineRecordEndpoints } from './records';
 
 export const MAX_PRODUCT_IMAGE_COUNT = 8;
 export const MAX_VARIANT_COUNT = 100;
-
-const stockSchema = z.int().min(0).max(1_000_000);
 
 const variantSchema = z
   .object({
@@ -71,8 +70,11 @@ export const editableProductSchema = z.object({
 });
 const newProductSchema = editableProductSchema.extend({ storeId: idSchema });
 
+/** An update returns RECORD_CHANGED unless it has the `version` of the current product. */
+const identityFields = { id: idSchema, version: z.hash('md5') };
+
 const adminProductSchema = newProductSchema.extend({
-  id: idSchema,
+  ...identityFields,
   brandName: z.string(),
   mallName: z.string(),
 });
@@ -101,5 +103,5 @@ export const adminProductEndpoints = defineRecordEndpoints('/admin/products', 'p
   listItem: listedProductSchema,
   record: adminProductSchema,
   createRequest: newProductSchema,
-  updateRequest: editableProductSchema.extend({ id: idSchema }),
+  updateRequest: editableProductSchema.extend(identityFields),
 });

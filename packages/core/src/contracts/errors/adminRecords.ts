@@ -4,8 +4,10 @@ export const ADMIN_RECORD_ERROR_STATUSES = {
   EVENT_TICKET_OTHER_EVENT: 409,
   /** `details.dependent` is the kind of record that prevents the deletion. */
   RECORD_IN_USE: 409,
-  /** `details.currentValues` holds the request fields to replace before repeating the request. */
+  /** `details.currentValues`, if set, holds the fields to replace before repeating the request. */
   RECORD_CHANGED: 409,
+  RECORD_LOCKED: 409,
+  EVENT_ENDED: 409,
   LAST_ADMIN: 409,
 } as const;
 

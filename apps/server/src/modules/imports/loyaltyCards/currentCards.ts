@@ -1,9 +1,9 @@
 import { eq, gt, sql, type SQL } from 'drizzle-orm';
+import { buildVersion } from '../../../db/buildVersion';
 import type { Queryable } from '../../../db/database';
 import { loyaltyCards, loyaltyEntries, type LoyaltyCardRow } from '../../../db/schema/loyalty';
 import { ledgerSum } from '../../adminRecords/loyaltyCards';
 import { BATCH_SIZE } from '../collections';
-import { buildVersion } from '../recordVersions';
 
 export type CardValues = Omit<LoyaltyCardRow, 'id'> & { points: number; exportedPoints: number };
 export type CurrentCard = LoyaltyCardRow & { points: number; version: string };

@@ -1,8 +1,8 @@
 import { and, isNull, sql } from 'drizzle-orm';
 import type { Queryable } from '../../../db/database';
 import { products, variants } from '../../../db/schema/catalog';
+import { editableProductColumns, productVersion } from '../../catalog/productVersion';
 import { groupItems } from '../collections';
-import { buildVersion } from '../recordVersions';
 import { getInstallmentLabels, type InstallmentLabels } from './installmentLabels';
 import type { SharedValues, VariantValues } from './productValues';
 
@@ -16,27 +16,6 @@ export interface CurrentProduct {
   variants: CurrentVariant[];
 }
 
-const { name, section, description, sameDayEligible, installmentPlanIds, perk, imageUrls } =
-  products;
-const editableColumns = {
-  name,
-  section,
-  description,
-  sameDayEligible,
-  installmentPlanIds,
-  perk,
-  imageUrls,
-};
-
-/** Covers the variants too, except for what orders and staff change: stock and the sold-out flag. */
-export const productVersion = buildVersion(
-  ...Object.values(editableColumns),
-  products.archivedAt,
-  sql`array(
-    select row(variants.id, sku, variants.name, price_centavos, sale_price_centavos) from variants
-    where product_id = products.id and variants.archived_at is null order by variants.id)`,
-);
-
 /** Returns the products in the order of their names. */
 export async function loadProducts(
   db: Queryable,
@@ -46,14 +25,14 @@ export async function loadProducts(
   // The version is read first, so a concurrent edit can only make it older than the variants.
   const productRows = await db
     .select({
-      ...editableColumns,
+      ...editableProductColumns,
       id: products.id,
       storeId: products.storeId,
       version: productVersion,
     })
     .from(products)
     .where(and(sql`${products.id} = any(${sql.param(productIds)})`, isNull(products.archivedAt)))
-    .orderBy(name, products.id);
+    .orderBy(products.name, products.id);
   const { productId, sku, priceCentavos, salePriceCentavos, stock, sortIndex } = variants;
   const variantRows = await db
     .select({

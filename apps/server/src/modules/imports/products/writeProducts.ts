@@ -1,10 +1,10 @@
 import { sql } from 'drizzle-orm';
 import type { Transaction } from '../../../db/database';
 import { products, stores, variants } from '../../../db/schema/catalog';
+import { productVersion } from '../../catalog/productVersion';
 import { lockVariants } from '../../adminRecords/variants';
 import { changesAnyField, serializeTargets, type PlannedChange } from '../ImportPlan';
 import { lockReferences, lockVersions } from '../recordVersions';
-import { productVersion } from './currentProducts';
 import { PRODUCT_FIELDS, type ProductTarget } from './productValues';
 
 type ProductChange = PlannedChange<ProductTarget>;

@@ -1,11 +1,11 @@
 import type { StoreCategory } from '@pasyal/core/contracts/enums';
 import { and, eq, isNull } from 'drizzle-orm';
 import { matchFilter } from '../../../db/adminLists';
+import { buildVersion } from '../../../db/buildVersion';
 import type { Queryable } from '../../../db/database';
 import { brands, stores } from '../../../db/schema/catalog';
 import { malls } from '../../../db/schema/malls';
 import type { ExportFilter } from '../Importer';
-import { buildVersion } from '../recordVersions';
 
 export type StoreValues = {
   mall: string;
