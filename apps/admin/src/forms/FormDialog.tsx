@@ -35,13 +35,25 @@ export function FormDialog<Schema extends z.ZodType>({
   children,
   ...formProps
 }: Props<Schema> & { onClose: () => void }): ReactElement {
+  const [isSubmitting, setIsSubmitting] = useState(false);
+
   async function submitValues(values: z.output<Schema>): Promise<void> {
-    await onSubmit(values);
-    onClose();
+    setIsSubmitting(true);
+    try {
+      await onSubmit(values);
+      onClose();
+    } finally {
+      setIsSubmitting(false);
+    }
+  }
+
+  // Closing would lose the typed text after a stray click, or the error of a pending submission.
+  function handleClose(_event: unknown, reason: string): void {
+    if (reason === 'escapeKeyDown' && !isSubmitting) onClose();
   }
 
   return (
-    <Dialog open fullWidth maxWidth="xs" onClose={onClose}>
+    <Dialog open fullWidth maxWidth="xs" onClose={handleClose}>
       <SchemaForm {...formProps} onSubmit={submitValues}>
         <DialogTitle>{title}</DialogTitle>
         <DialogContent>
@@ -52,7 +64,7 @@ export function FormDialog<Schema extends z.ZodType>({
           </Stack>
         </DialogContent>
         <DialogActions>
-          <Button variant="outlined" onClick={onClose}>
+          <Button variant="outlined" disabled={isSubmitting} onClick={onClose}>
             {cancelLabel}
           </Button>
           <SubmitButton color={isDestructive ? 'error' : 'primary'}>{submitLabel}</SubmitButton>
