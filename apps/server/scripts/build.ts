@@ -17,7 +17,7 @@ const { '@pasyal/core': _coreVersion, ...dependencies } = serverPackage.dependen
 
 async function writeManifest(): Promise<void> {
   const { name, version, type, engines } = rootPackage;
-  // Without `exec`, npm forwards SIGTERM to a shell, which exits and leaves the server running.
+  // The start script needs its `exec`: npm would otherwise send SIGTERM to a shell, not the server.
   const scripts = {
     start: rootPackage.scripts.start.replace('dist/', ''),
     'create-admin': rootPackage.scripts['create-admin'].replace('dist/', ''),

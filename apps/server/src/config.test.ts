@@ -13,6 +13,14 @@ it('removes the trailing slash of PUBLIC_URL', () => {
   expect(parseConfig(ENVIRONMENT).PUBLIC_URL).toBe('https://api.pasyal.example');
 });
 
+it('keeps the trailing slash of SMS_GATEWAY_URL', () => {
+  const smsSettings = { SMS_GATEWAY_URL: 'https://sms.example/send/', SMS_GATEWAY_TOKEN: 'token' };
+
+  expect(parseConfig({ ...ENVIRONMENT, ...smsSettings }).SMS_GATEWAY_URL).toBe(
+    'https://sms.example/send/',
+  );
+});
+
 it.each(Object.keys(ENVIRONMENT))('names %s when it is missing', name => {
   expect(() => parseConfig({ ...ENVIRONMENT, [name]: undefined })).toThrow(name);
 });

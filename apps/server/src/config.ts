@@ -6,7 +6,8 @@ const secretSchema = z
   .min(32, 'expected at least 32 characters')
   .refine(secret => new Set(secret).size >= 8, 'expected a random value');
 const portSchema = z.coerce.number().int().min(0).max(65_535);
-const httpUrlSchema = z.url({ protocol: /^https?$/ }).transform(url => url.replace(/\/$/, ''));
+const httpUrlSchema = z.url({ protocol: /^https?$/ });
+const baseUrlSchema = httpUrlSchema.transform(url => url.replace(/\/$/, ''));
 
 /** Each optional provider is configured by both variables of a pair, or by neither. */
 const PROVIDER_VARIABLE_PAIRS = [
@@ -19,7 +20,7 @@ const configSchema = z
   .object({
     DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
     DATABASE_POOL_SIZE: z.coerce.number().int().min(4).default(12),
-    PUBLIC_URL: httpUrlSchema,
+    PUBLIC_URL: baseUrlSchema,
     HOST: z.string().default('0.0.0.0'),
     PORT: portSchema.default(3000),
     METRICS_HOST: z.string().default('127.0.0.1'),
@@ -32,7 +33,7 @@ const configSchema = z
     EMAIL_FROM: z.string().min(3).optional(),
     SMS_GATEWAY_URL: httpUrlSchema.optional(),
     SMS_GATEWAY_TOKEN: z.string().min(1).optional(),
-    PAYMENT_GATEWAY_URL: httpUrlSchema.optional(),
+    PAYMENT_GATEWAY_URL: baseUrlSchema.optional(),
     PAYMENT_GATEWAY_SECRET: secretSchema.optional(),
   })
   .superRefine((config, refinement) => {
