@@ -12,6 +12,7 @@ import { createCoverArtwork, createTileArtwork, saveArtwork, type Artwork } from
 import { DEMO_COMMUNITIES, type DemoCommunity } from './demoCommunities';
 import { ACOUSTIC_NIGHT, DEMO_EVENTS, type DemoEvent } from './demoEvents';
 import type { SeedContext } from './SeedContext';
+import { seedGuestLists } from './seedGuestLists';
 
 const HOURS_SINCE_SHOPPER_JOINED = 72;
 
@@ -139,6 +140,7 @@ export async function seedMallServices(context: SeedContext): Promise<void> {
     ticketCode: generateTicketCode(),
     createdAt: context.now,
   });
+  await seedGuestLists(context);
 
   for (const demoCommunity of DEMO_COMMUNITIES)
     await seedCommunity(context, demoCommunity, eventIds);
