@@ -83,3 +83,29 @@ a {
 p:empty {
   margin: 0;
 }
+
+@media (prefers-color-scheme: dark) {
+  body {
+    color-scheme: dark;
+    color: #cbd5e1;
+    background: #0b1220;
+  }
+  main {
+    border-color: #ffffff1a;
+    background: #162033;
+  }
+  h1,
+  strong,
+  label {
+    color: #f8fafc;
+  }
+  input {
+    background: transparent;
+  }
+  button {
+    background: #2563eb;
+  }
+  a {
+    color: #93c5fd;
+  }
+}
