@@ -56,6 +56,21 @@ it('resets the delay after a message', () => {
   expect(measureReconnectDelay()).toBe(500);
 });
 
+it('reconnects after 45 seconds without a message', () => {
+  jest.advanceTimersByTime(45_500);
+
+  expect(sockets).toHaveLength(2);
+});
+
+it('keeps a connection that receives heartbeats', () => {
+  jest.advanceTimersByTime(30_000);
+  sockets[0].onmessage({ data: '{"type":"heartbeat"}' });
+
+  jest.advanceTimersByTime(30_000);
+
+  expect(sockets).toHaveLength(1);
+});
+
 it('does not reconnect after the server refuses the token', () => {
   closeLatestSocket(UNAUTHENTICATED_CLOSE_CODE);
 

@@ -1,4 +1,5 @@
 import {
+  HEARTBEAT_INTERVAL_MS,
   LIVE_EVENTS_PATH,
   UNAUTHENTICATED_CLOSE_CODE,
   type LiveEvent,
@@ -12,7 +13,6 @@ import { subscribeToLiveEvents } from '../modules/live/subscribeToLiveEvents';
 
 const MAX_MESSAGE_BYTES = 256;
 const AUTHENTICATION_TIMEOUT_MS = 10_000;
-const PING_INTERVAL_MS = 30_000;
 
 interface Subscriber {
   socket: WebSocket;
@@ -97,15 +97,15 @@ export async function startLiveEventServer(
     onMessage: forwardMessage,
     onReconnect: disconnectClients,
   });
-  // Pings keep proxies from closing idle sockets and let TCP detect peers that are gone.
-  const pingTimer = setInterval(
-    () => server.clients.forEach(socket => socket.ping()),
-    PING_INTERVAL_MS,
+  // A ping frame would also keep proxies from closing idle sockets, but clients cannot observe it.
+  const heartbeatTimer = setInterval(
+    () => server.clients.forEach(socket => sendEvent(socket, { type: 'heartbeat' })),
+    HEARTBEAT_INTERVAL_MS,
   );
 
   return {
     stop() {
-      clearInterval(pingTimer);
+      clearInterval(heartbeatTimer);
       unsubscribe();
       server.close();
       disconnectClients();
