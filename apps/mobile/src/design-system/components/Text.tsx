@@ -1,5 +1,12 @@
 import { Children, type ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  PixelRatio,
+  Platform,
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 import { useColors } from '../theme';
 import type { TextColor } from '../tokens/colors';
 import { fonts, typography, type TextVariant } from '../tokens/typography';
@@ -11,6 +18,7 @@ interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: TextColor;
   align?: 'center' | 'right';
+  maxFontSizeMultiplier?: number;
 }
 
 /** DM Sans has no peso sign, so that one character is set in the amount font. */
@@ -31,19 +39,32 @@ function applyPesoFont(child: ReactNode, variant: TextVariant): ReactNode {
   );
 }
 
+/** Android limits the font size to `maxScale`, but scales the line height without that limit. */
+function limitLineHeight({ lineHeight }: TextStyle, maxScale: number): TextStyle | undefined {
+  const fontScale = PixelRatio.getFontScale();
+  if (Platform.OS !== 'android' || fontScale <= maxScale || !lineHeight) return undefined;
+  return { lineHeight: (lineHeight * maxScale) / fontScale };
+}
+
 export function Text({
   variant = 'body',
   color = 'primary',
   align,
   style,
+  maxFontSizeMultiplier = Math.min(2, MAX_SCALED_FONT_SIZE / typography[variant].fontSize),
   children,
   ...props
 }: TextProps): ReactNode {
   const colors = useColors();
+  const textStyle = StyleSheet.flatten([
+    typography[variant],
+    { color: colors.text[color], textAlign: align },
+    style,
+  ]);
   return (
     <NativeText
-      maxFontSizeMultiplier={Math.min(2, MAX_SCALED_FONT_SIZE / typography[variant].fontSize)}
-      style={[typography[variant], { color: colors.text[color], textAlign: align }, style]}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      style={[textStyle, limitLineHeight(textStyle, maxFontSizeMultiplier)]}
       {...props}
     >
       {Children.map(children, child => applyPesoFont(child, variant))}
