@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { calculateInstallment, isPlanOffered } from './installments';
+import { calculateInstallment, findDefaultPlan, isPlanOffered } from './installments';
 
 describe('calculateInstallment', () => {
   it.each([
@@ -53,4 +53,14 @@ describe('isPlanOffered', () => {
       false,
     );
   });
+});
+
+it('defaults to the longest of the plans with the lowest interest', () => {
+  const plans = [
+    { months: 3, interestPct: 0 },
+    { months: 6, interestPct: 0 },
+    { months: 12, interestPct: 5 },
+  ];
+
+  expect(findDefaultPlan(plans)).toEqual({ months: 6, interestPct: 0 });
 });

@@ -37,3 +37,10 @@ export function isPlanOffered(
     lines.every(line => line.category === 'gadgets' && line.installmentPlanIds.includes(plan.id))
   );
 }
+
+/** Returns the longest of the plans with the lowest interest. */
+export function findDefaultPlan<Plan extends InstallmentTerms>(plans: Plan[]): Plan | undefined {
+  return [...plans].sort(
+    (first, second) => first.interestPct - second.interestPct || second.months - first.months,
+  )[0];
+}

@@ -1,4 +1,5 @@
 import type { Cart } from '@pasyal/core/contracts/carts';
+import { findDefaultPlan } from '@pasyal/core/rules/installments';
 import { ORDER_MODE_LABELS } from '@pasyal/core/rules/orderLabels';
 import Bike from 'lucide-react-native/icons/bike';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -38,7 +39,7 @@ export function CartContent({ cart, onRefresh }: CartContentProps): ReactNode {
   const [updateCart, update] = useUpdateCartMutation();
   const isSaving = useAppSelector(selectIsCartSaving) || update.isLoading;
   const pendingMode = update.isLoading ? update.originalArgs?.mode : undefined;
-  const longestPlan = cart.installmentOptions.at(-1);
+  const defaultPlan = findDefaultPlan(cart.installmentOptions);
 
   return (
     <>
@@ -57,11 +58,11 @@ export function CartContent({ cart, onRefresh }: CartContentProps): ReactNode {
         {cart.groups.map(group => (
           <CartGroupCard key={group.store.id} group={group} />
         ))}
-        {longestPlan && (
+        {defaultPlan && (
           <Notice
             tone="info"
             icon={CalendarClock}
-            title={`${formatMonthlyPrice(longestPlan.subtotalMonthlyCentavos)} for ${formatInstallmentTerms(longestPlan)}`}
+            title={`${formatMonthlyPrice(defaultPlan.subtotalMonthlyCentavos)} for ${formatInstallmentTerms(defaultPlan)}`}
             message="Choose an installment plan at checkout."
           />
         )}

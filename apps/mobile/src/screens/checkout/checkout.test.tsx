@@ -49,6 +49,16 @@ it('places a cash-on-delivery order without the payment page', async () => {
   expect(services.paymentBrowser.openPaymentPage).not.toHaveBeenCalled();
 });
 
+it('does not preselect an installment plan with interest', async () => {
+  const shopper = await createShopper();
+  const plan = await server.createInstallmentPlan({ interestPct: 5 });
+  await addCartItem(shopper, { category: 'gadgets', installmentPlanIds: [plan.id] });
+
+  await openCheckout(shopper);
+
+  expect(screen.getByRole('radio', { name: /^Installment/ })).not.toBeChecked();
+});
+
 it('disables cash on delivery for a pickup', async () => {
   const shopper = await createShopper();
   await addCartItem(shopper);

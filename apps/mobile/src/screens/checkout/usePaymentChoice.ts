@@ -1,5 +1,6 @@
 import type { Cart } from '@pasyal/core/contracts/carts';
 import type { PaymentMethod } from '@pasyal/core/contracts/enums';
+import { findDefaultPlan } from '@pasyal/core/rules/installments';
 import { useState } from 'react';
 
 export type InstallmentOption = Cart['installmentOptions'][number];
@@ -12,14 +13,22 @@ export interface PaymentChoice {
   selectMethod: (method: PaymentMethod, planId?: string) => void;
 }
 
-export function usePaymentChoice({ paymentMethods, installmentOptions }: Cart): PaymentChoice {
+export function usePaymentChoice({
+  paymentMethods,
+  installmentOptions,
+  total,
+}: Cart): PaymentChoice {
   const [selection, setSelection] = useState<{ method: PaymentMethod; planId?: string }>();
-  const method = paymentMethods
-    .filter(option => option.disabledReason === null)
-    .find(option => !selection || option.method === selection.method)?.method;
   const plan =
     installmentOptions.find(option => option.planId === selection?.planId) ??
-    installmentOptions.at(-1);
+    findDefaultPlan(installmentOptions);
+  const methods = paymentMethods
+    .filter(option => option.disabledReason === null)
+    .map(option => option.method);
+  // A plan with interest is never preselected, and a total of 0 shows no choice of method.
+  const defaultMethod = methods.find(method => method !== 'installment' || plan?.interestPct === 0);
+  const method =
+    selection && total > 0 ? methods.find(method => method === selection.method) : defaultMethod;
 
   return {
     method,
