@@ -8,6 +8,7 @@ import { Touchable } from '../design-system/components/Touchable';
 import { createThemedStyles } from '../design-system/theme';
 import { radius, shadows, sizes } from '../design-system/tokens/layout';
 import { useErrorToast } from '../hooks/useErrorToast';
+import { favoriteChanged } from '../store/favoritesSlice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 
 const { listFavoriteIds, addFavorite, removeFavorite } = favoritesApi.endpoints;
@@ -25,7 +26,8 @@ export function FavoriteButton({ product, size }: FavoriteButtonProps): ReactNod
   const dispatch = useAppDispatch();
   const showError = useErrorToast();
   const isFavorite = useAppSelector(
-    state => selectFavoriteIds(state).data?.includes(product.id) ?? false,
+    state =>
+      state.favorites[product.id] ?? selectFavoriteIds(state).data?.includes(product.id) ?? false,
   );
   const label = `${isFavorite ? 'Unfavorite' : 'Favorite'} ${product.name}`;
   const color = isFavorite ? 'error' : 'primary';
@@ -40,13 +42,13 @@ export function FavoriteButton({ product, size }: FavoriteButtonProps): ReactNod
   }
 
   async function toggleFavorite(): Promise<void> {
-    updateCachedIds(!isFavorite);
+    dispatch(favoriteChanged({ productId: product.id, isFavorite: !isFavorite }));
     const endpoint = isFavorite ? removeFavorite : addFavorite;
     const { error } = await dispatch(
       endpoint.initiate({ productId: product.id }, { track: false }),
     );
-    if (!error) return;
-    updateCachedIds(isFavorite);
+    if (!error) return updateCachedIds(!isFavorite);
+    dispatch(favoriteChanged({ productId: product.id, isFavorite }));
     showError(error);
   }
 

@@ -5,7 +5,9 @@ import type { KeyValueStorage, Services } from '../services/Services';
 import { cartSlice } from './cartSlice';
 import { connectionSlice } from './connectionSlice';
 import { dealsSlice } from './dealsSlice';
-import { keepOfflineEntries, selectPersistedQueries } from './persistedCache';
+import { favoritesSlice } from './favoritesSlice';
+import { keepOfflineEntries } from './keepOfflineEntries';
+import { selectPersistedQueries } from './persistedCache';
 import { searchSlice } from './searchSlice';
 import { createSessionListener } from './sessionListener';
 import { sessionSlice } from './sessionSlice';
@@ -45,6 +47,7 @@ export function createStore(services: Services) {
     cart: persistSlice(storage, cartSlice, { whitelist: ['unconfirmedOrder'] }),
     search: persistSlice(storage, searchSlice),
     deals: persistSlice(storage, dealsSlice),
+    favorites: favoritesSlice.reducer,
     api: persistSlice(storage, api, {
       version: CACHE_VERSION,
       whitelist: ['queries'],

@@ -40,3 +40,10 @@ it('keeps the last response of a query whose refetch failed', () => {
     data: 'cached',
   });
 });
+
+it.each(['searchCatalog', 'getParkingQuote', 'getInventoryItem'])(
+  'omits a response of %s',
+  endpointName => {
+    expect(selectPersistedQueries({ entry: createEntry({ endpointName }) })).toEqual({});
+  },
+);

@@ -1,6 +1,5 @@
-import { isAnyOf, type Middleware } from '@reduxjs/toolkit';
 import { QueryStatus } from '@reduxjs/toolkit/query/react';
-import { api } from '../api/api';
+import type { api } from '../api/api';
 
 /** Android cannot read one AsyncStorage value above about 2 MB, and escaping enlarges the JSON. */
 const MAX_CACHE_LENGTH = 800_000;
@@ -15,7 +14,10 @@ const PRIORITY_ENDPOINT_NAMES = [
   'listRegistrations',
 ];
 
-type CachedQueries = ReturnType<typeof api.reducer>['queries'];
+/** A search has a response for each typed letter, and an old parking fee or stock count misleads. */
+const TRANSIENT_ENDPOINT_NAMES = ['searchCatalog', 'getParkingQuote', 'getInventoryItem'];
+
+export type CachedQueries = ReturnType<typeof api.reducer>['queries'];
 type CacheEntry = NonNullable<CachedQueries[string]>;
 
 const lengthsByEntry = new WeakMap<CacheEntry, number>();
@@ -26,7 +28,7 @@ function getJsonLength(entry: CacheEntry): number {
   return length;
 }
 
-function getPriority({ endpointName = '' }: CacheEntry): number {
+export function getPriority({ endpointName = '' }: CacheEntry): number {
   return PRIORITY_ENDPOINT_NAMES.includes(endpointName) ? 1 : 0;
 }
 
@@ -41,8 +43,7 @@ function compareEntries(first: CacheEntry, second: CacheEntry): number {
 export function selectPersistedQueries(queries: CachedQueries): CachedQueries {
   const entries = Object.entries(queries)
     .filter((pair): pair is [string, CacheEntry] => pair[1]?.data !== undefined)
-    // Each typed letter has its own response, and together they would displace visited pages.
-    .filter(([, entry]) => entry.endpointName !== 'searchCatalog')
+    .filter(([, { endpointName = '' }]) => !TRANSIENT_ENDPOINT_NAMES.includes(endpointName))
     .sort(([, first], [, second]) => compareEntries(first, second));
 
   const persistedQueries: CachedQueries = {};
@@ -60,27 +61,3 @@ export function selectPersistedQueries(queries: CachedQueries): CachedQueries {
   }
   return persistedQueries;
 }
-
-const isGlobalRefetch = isAnyOf(api.internalActions.onFocus, api.internalActions.onOnline);
-
-/**
- * RTK Query deletes an entry that no screen shows when it is invalidated, and all such entries on
- * each return to the foreground or reconnection. This keeps a priority entry in the first case and
- * every entry in the second, for offline use. A kept entry is refetched when its screen next mounts.
- */
-export const keepOfflineEntries: Middleware<object, { api: { queries: CachedQueries } }> =
-  store => next => {
-    let isInGlobalRefetch = false;
-    return action => {
-      if (api.internalActions.removeQueryResult.match(action)) {
-        const entry = store.getState().api.queries[action.payload.queryCacheKey];
-        return entry && (isInGlobalRefetch || getPriority(entry) > 0) ? action : next(action);
-      }
-      if (!isGlobalRefetch(action)) return next(action);
-
-      isInGlobalRefetch = true;
-      const result = next(action);
-      isInGlobalRefetch = false;
-      return result;
-    };
-  };

@@ -156,6 +156,15 @@ describe('the favorite button', () => {
     expect(await screen.findByRole('button', { name: 'Unfavorite Banig tote' })).toBeOnTheScreen();
   });
 
+  it('changes before the favorite IDs have loaded', async () => {
+    deferResponses(({ url }) => url === '/home' || url === '/favorites/ids');
+    await openProduct(await createTote());
+
+    await pressButton('Favorite Banig tote');
+
+    expect(await screen.findByRole('button', { name: 'Unfavorite Banig tote' })).toBeOnTheScreen();
+  });
+
   it('reverts when the request fails', async () => {
     const services = await openProduct(await createTote());
     services.network.setConnected(false);
