@@ -128,8 +128,8 @@ export const activeOrderSchema = orderSchema
 export type ActiveOrder = z.infer<typeof activeOrderSchema>;
 
 /** `cancelled` includes rejected orders. */
-const orderFilterSchema = z.enum(['all', 'active', 'completed', 'cancelled']);
-export type OrderFilter = z.infer<typeof orderFilterSchema>;
+export const ORDER_FILTERS = ['all', 'active', 'completed', 'cancelled'] as const;
+export type OrderFilter = (typeof ORDER_FILTERS)[number];
 
 const orderRequestSchema = z.object({ orderId: idSchema });
 
@@ -155,7 +155,7 @@ export const orderEndpoints = {
     path: '/orders',
     access: 'signedIn',
     summary: "List the user's orders, newest first",
-    request: z.object({ ...pageRequestFields, filter: orderFilterSchema.default('all') }),
+    request: z.object({ ...pageRequestFields, filter: z.enum(ORDER_FILTERS).default('all') }),
     response: createPageSchema(orderSchema).extend({ activeCount: z.int() }),
   }),
   getOrder: defineEndpoint({

@@ -1,4 +1,5 @@
-import type { OrderStatus, Role } from '../contracts/enums';
+import { ORDER_STATUSES, type OrderStatus, type Role } from '../contracts/enums';
+import type { OrderFilter } from '../contracts/orders';
 
 export type ActorRole = Role | 'job';
 
@@ -45,3 +46,10 @@ export function getRemainingSubOrders<SubOrder extends { status: OrderStatus }>(
 export function deriveOrderStatus(subOrderStatuses: OrderStatus[]): OrderStatus {
   return STATUS_PRECEDENCE.find(status => subOrderStatuses.includes(status)) ?? 'rejected';
 }
+
+export const STATUSES_BY_FILTER: Record<OrderFilter, readonly OrderStatus[]> = {
+  all: ORDER_STATUSES,
+  active: ORDER_STATUSES.filter(isActiveStatus),
+  completed: ['completed'],
+  cancelled: ORDER_STATUSES.filter(isVoidedStatus),
+};

@@ -1,7 +1,6 @@
-import type { Order, OrderFilter } from '@pasyal/core/contracts/orders';
+import { ORDER_FILTERS, type Order, type OrderFilter } from '@pasyal/core/contracts/orders';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useListOrdersInfiniteQuery } from '../../api/orders';
 import { CardSkeleton } from '../../components/CardSkeleton';
 import { Header } from '../../components/Header';
 import { PagedList } from '../../components/PagedList';
@@ -11,7 +10,7 @@ import { EmptyState } from '../../design-system/components/EmptyState';
 import { HorizontalScroll } from '../../design-system/components/HorizontalScroll';
 import { useMall } from '../../store/hooks';
 import { OrderCard } from './OrderCard';
-import { ORDER_FILTERS } from './useOrder';
+import { useOrderList } from './useOrderList';
 
 const FILTER_TEXTS: Record<OrderFilter, { label: string; title: string; message: string }> = {
   all: {
@@ -44,8 +43,8 @@ export function OrdersScreen(): ReactNode {
   const navigation = useNavigation();
   const mall = useMall();
   const [selectedFilter, setSelectedFilter] = useState<OrderFilter>('all');
-  const query = useListOrdersInfiniteQuery({ filter: selectedFilter });
-  const activeCount = query.data?.pages[0]?.activeCount ?? 0;
+  const query = useOrderList(selectedFilter);
+  const { activeCount } = query;
   const emptyAction = mall.fullService
     ? { label: 'Browse stores', onPress: () => navigation.navigate('StoreList') }
     : { label: 'Find a mall that delivers', onPress: () => navigation.navigate('MallPicker') };

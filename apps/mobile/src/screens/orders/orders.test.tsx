@@ -32,6 +32,20 @@ it('filters the list by status', async () => {
   expect(screen.queryByText('Delivered')).toBeNull();
 });
 
+it('filters the list by status offline', async () => {
+  const { shopper } = await createTwoStoreOrder({ status: 'completed' });
+  await addCartItem(shopper);
+  await orderCart(shopper, { status: 'accepted' });
+  const services = await renderSignedInApp({ user: shopper, link: 'orders' });
+  await screen.findByText('Delivered');
+  services.network.setConnected(false);
+
+  await pressControl('radio', 'Active 1');
+
+  await screen.findByText('Preparing');
+  expect(screen.queryByText('Delivered')).toBeNull();
+});
+
 it('shows the pickup code of a never-opened order offline', async () => {
   const shopper = await createShopper();
   await addCartItem(shopper);

@@ -1,10 +1,8 @@
-import type { Order, OrderFilter } from '@pasyal/core/contracts/orders';
+import { ORDER_FILTERS, type Order } from '@pasyal/core/contracts/orders';
 import { ordersApi, useGetOrderQuery } from '../../api/orders';
 import type { QueryResult } from '../../components/QueryView';
 import type { RootState } from '../../store/createStore';
 import { useAppSelector } from '../../store/hooks';
-
-export const ORDER_FILTERS: OrderFilter[] = ['all', 'active', 'completed', 'cancelled'];
 
 const listSelectors = ORDER_FILTERS.map(filter =>
   ordersApi.endpoints.listOrders.select({ filter }),

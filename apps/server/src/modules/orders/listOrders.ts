@@ -1,8 +1,7 @@
 import type { InputOf, ResponseOf } from '@pasyal/core/contracts/endpoint';
-import { ORDER_STATUSES, type OrderStatus } from '@pasyal/core/contracts/enums';
 import { idSchema, timestampSchema } from '@pasyal/core/contracts/fields';
-import type { Order, orderEndpoints, OrderFilter } from '@pasyal/core/contracts/orders';
-import { isActiveStatus, isVoidedStatus } from '@pasyal/core/rules/orderStatus';
+import type { Order, orderEndpoints } from '@pasyal/core/contracts/orders';
+import { STATUSES_BY_FILTER } from '@pasyal/core/rules/orderStatus';
 import { and, count, desc, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import {
@@ -19,13 +18,6 @@ import { orders } from '../../db/schema/orders';
 import { activeOrdersCondition } from './activeOrders';
 import { loadOrder, orderJson, parseOrderRecord, requireOwner } from './orderRecords';
 import { serializeOrder } from './serializeOrder';
-
-const STATUSES_BY_FILTER: Record<OrderFilter, readonly OrderStatus[]> = {
-  all: ORDER_STATUSES,
-  active: ORDER_STATUSES.filter(isActiveStatus),
-  completed: ['completed'],
-  cancelled: ORDER_STATUSES.filter(isVoidedStatus),
-};
 
 const sortKeySchema = z.tuple([timestampSchema.pipe(z.coerce.date()), idSchema]);
 /** Sorts after every order, so that one prepared query serves the first page too. */
