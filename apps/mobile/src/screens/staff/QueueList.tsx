@@ -13,6 +13,7 @@ import { OutOfStockSheet } from './OutOfStockSheet';
 import { QueueNotice } from './QueueNotice';
 import { RejectSheet } from './RejectSheet';
 import { StaffOrderCard } from './StaffOrderCard';
+import { useAdvanceOrder } from './useAdvanceOrder';
 
 export type QueueStatus = keyof StaffQueue['counts'];
 
@@ -45,6 +46,7 @@ interface QueueListProps {
 
 export function QueueList({ queue, status, store, onRefresh }: QueueListProps): ReactNode {
   const scrollProps = useScrollProps({ onRefresh });
+  const advanceOrder = useAdvanceOrder();
   const orders = queue.subOrders.filter(order => order.status === status);
   const firstNextDayOrder = orders.find(order => order.isNextDay);
   const notice = store && <QueueNotice store={store} />;
@@ -76,6 +78,7 @@ export function QueueList({ queue, status, store, onRefresh }: QueueListProps): 
               {order === firstNextDayOrder && <SectionHeader title="For tomorrow" />}
               <StaffOrderCard
                 order={order}
+                onAdvance={() => advanceOrder(order)}
                 onOutOfStock={() => showSheet('outOfStock', order)}
                 onReject={() => showSheet('reject', order)}
               />

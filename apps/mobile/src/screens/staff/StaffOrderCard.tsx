@@ -7,7 +7,6 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAcceptSubOrderMutation, useMarkReadyMutation } from '../../api/staffOrders';
 import { Badge } from '../../design-system/components/Badge';
 import { Button } from '../../design-system/components/Button';
 import { Card } from '../../design-system/components/Card';
@@ -17,7 +16,6 @@ import { Notice } from '../../design-system/components/Notice';
 import { Column, Row } from '../../design-system/components/Stack';
 import { Text } from '../../design-system/components/Text';
 import { radius } from '../../design-system/tokens/layout';
-import { useErrorToast } from '../../hooks/useErrorToast';
 import { useNow } from '../../hooks/useNow';
 import { useIsOffline } from '../../store/hooks';
 import { StaffOrderLine } from './StaffOrderLine';
@@ -25,6 +23,7 @@ import { getWaitingBadge, isAcceptDeadlineNear } from './waitingTime';
 
 interface StaffOrderCardProps {
   order: StaffOrder;
+  onAdvance: () => Promise<void>;
   onOutOfStock: () => void;
   onReject: () => void;
 }
@@ -38,16 +37,15 @@ function describeOrder({ mode, isNextDay, subtotal, isCashOnDelivery }: StaffOrd
   ].join(' · ');
 }
 
-function OrderActions({ order, onOutOfStock, onReject }: StaffOrderCardProps): ReactNode {
+function OrderActions({
+  order,
+  onAdvance,
+  onOutOfStock,
+  onReject,
+}: StaffOrderCardProps): ReactNode {
   const isOffline = useIsOffline();
-  const showError = useErrorToast();
-  const [acceptSubOrder] = useAcceptSubOrderMutation();
-  const [markReady] = useMarkReadyMutation();
   const orderName = `order ${formatOrderNumber(order.orderNumber)}`;
-  const { label, advanceOrder } =
-    order.status === 'pending'
-      ? { label: 'Accept', advanceOrder: acceptSubOrder }
-      : { label: 'Mark ready', advanceOrder: markReady };
+  const label = order.status === 'pending' ? 'Accept' : 'Mark ready';
 
   return (
     <Row wrap>
@@ -73,7 +71,7 @@ function OrderActions({ order, onOutOfStock, onReject }: StaffOrderCardProps): R
         label={label}
         accessibilityLabel={`${label}, ${orderName}`}
         disabled={isOffline}
-        onPress={() => advanceOrder({ subOrderId: order.id }).unwrap().catch(showError)}
+        onPress={onAdvance}
         style={styles.primaryButton}
       />
     </Row>

@@ -1,8 +1,9 @@
 import { formatOrderNumber } from '@pasyal/core/rules/orderLabels';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Vibration } from 'react-native';
 import { pressButton, pressControl } from '../../../test/actions';
 import { server, useAppServer } from '../../../test/appServer';
+import { recordRequestPaths } from '../../../test/interceptRequests';
 import { createTestServices, renderSignedInApp } from '../../../test/renderApp';
 
 useAppServer();
@@ -105,6 +106,19 @@ describe('order actions', () => {
     await pressButton(/^Accept/);
 
     expect(await screen.findByText('Preparing 1')).toBeOnTheScreen();
+  });
+
+  it("ignores a double tap that lands on the next order's Accept", async () => {
+    await server.createOrder({ lines: [adobo] });
+    await server.createOrder({ lines: [sisig] });
+    await renderSignedInApp({ user });
+    const acceptButtons = await screen.findAllByRole('button', { name: /^Accept/ });
+    const paths = recordRequestPaths();
+
+    act(() => acceptButtons.forEach(button => fireEvent.press(button)));
+
+    await screen.findByRole('radio', { name: 'Preparing 1' });
+    expect(paths.filter(path => path.includes('/sub-orders/'))).toHaveLength(1);
   });
 
   it('moves a prepared order to Ready', async () => {

@@ -14,7 +14,7 @@ import { EmptyState } from '../../design-system/components/EmptyState';
 import { SegmentedControl } from '../../design-system/components/SegmentedControl';
 import { useServices } from '../../services/Services';
 import { QueueList, type QueueStatus } from './QueueList';
-import { StoreHeader } from './StoreHeader';
+import { QueueHeader } from './QueueHeader';
 import { useNewOrderAlert } from './useNewOrderAlert';
 
 /** Changes are pushed. Polling covers a network that blocks WebSockets, and the change of date. */
@@ -67,7 +67,7 @@ export function StaffOrdersScreen(): ReactNode {
   return (
     <Screen>
       <HeaderFrame>
-        <StoreHeader store={storeQuery.currentData} />
+        <QueueHeader store={storeQuery.currentData} />
         {!isCouponsOnly && <SegmentedControl options={tabs} value={status} onChange={setStatus} />}
       </HeaderFrame>
       <QueryView

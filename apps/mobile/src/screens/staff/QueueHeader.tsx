@@ -57,7 +57,7 @@ function StoreStatusButton({ store }: { store: StaffStore }): ReactNode {
   );
 }
 
-export function StoreHeader({ store }: { store: StaffStore | undefined }): ReactNode {
+export function QueueHeader({ store }: { store: StaffStore | undefined }): ReactNode {
   const navigation = useNavigation();
   return (
     <Row>
