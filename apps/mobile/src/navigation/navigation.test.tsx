@@ -121,6 +121,14 @@ describe('an expired token', () => {
 
     expect(await findHeading('Download my data')).toBeOnTheScreen();
   });
+
+  it('does not open its screen for another user', async () => {
+    await server.createUser({ authId: '+639181234567', preferredMallId: user.mall.id });
+
+    await signIn('+639181234567');
+
+    expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+  });
 });
 
 describe('a double tap', () => {
