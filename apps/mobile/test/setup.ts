@@ -23,9 +23,11 @@ globalThis.WebSocket = class extends WebSocket {
   }
 };
 
-// RTK Query's eviction timers outlive the app by a minute, and would keep the worker from exiting.
-const startTimer = globalThis.setTimeout;
-globalThis.setTimeout = (...args) => startTimer(...args).unref();
+// The timers of RTK Query and redux-persist outlive the app, and would keep the worker from exiting.
+for (const name of ['setTimeout', 'setInterval']) {
+  const startTimer = globalThis[name];
+  globalThis[name] = (...args) => startTimer(...args).unref();
+}
 
 let consoleMessages = [];
 

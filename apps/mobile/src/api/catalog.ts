@@ -17,3 +17,6 @@ export const {
     listInstallmentPlans: buildQuery(builder, catalogEndpoints.listInstallmentPlans),
   }),
 });
+
+/** For a list that can grow long: opening or refreshing it reloads its first page, not every page. */
+export const LONG_LIST_OPTIONS = { refetchCachedPages: false };

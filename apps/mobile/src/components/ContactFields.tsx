@@ -24,7 +24,7 @@ export function ContactFields({
         control={form.control}
         name="phone"
         label="Mobile number"
-        hint="Stores and riders call this number about your orders."
+        hint="The mall and your rider call this number about your orders."
         placeholder="0917 123 4567"
         keyboardType="phone-pad"
         autoComplete="tel"

@@ -5,6 +5,7 @@ import { Column, Row } from '../design-system/components/Stack';
 import { Text } from '../design-system/components/Text';
 import { createThemedStyles } from '../design-system/theme';
 import { sizes, spacing } from '../design-system/tokens/layout';
+import { ScrollTopInsetContext } from '../hooks/useScrollProps';
 import { BackButton } from './Header';
 import { Screen, useCoverInset } from './Screen';
 
@@ -80,7 +81,7 @@ export function CoverScreen({
           </Row>
           {isToolbarPinned && toolbar?.controls}
         </Column>
-        {children(handleScroll)}
+        <ScrollTopInsetContext value={coverInset}>{children(handleScroll)}</ScrollTopInsetContext>
       </View>
     </Screen>
   );

@@ -18,6 +18,7 @@ import { CouponCard } from './CouponCard';
 import { CouponTerms } from './CouponTerms';
 import { ErrorNotice } from './ErrorNotice';
 import { SubmitButton } from './SubmitButton';
+import { getDiscountStatus } from './userDiscounts';
 
 function ClaimStatus({ coupon }: { coupon: UserCoupon }): ReactNode {
   const now = useNow();
@@ -27,7 +28,7 @@ function ClaimStatus({ coupon }: { coupon: UserCoupon }): ReactNode {
       <Notice tone="neutral" icon={CircleCheck} title="You’ve used this coupon" message={message} />
     );
   }
-  if (coupon.status === 'expired' || new Date(coupon.deal.validTo) < now)
+  if (getDiscountStatus(coupon, now) === 'expired')
     return <Notice tone="neutral" title="This coupon has expired" />;
   return (
     <Column align="center">

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { promotionEndpoints, type UserVoucher } from '@pasyal/core/contracts/promotions';
+import { useIsFocused } from '@react-navigation/native';
 import TicketPlus from 'lucide-react-native/icons/ticket-plus';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -10,6 +11,7 @@ import { FormTextField } from '../design-system/components/FormTextField';
 import { LinkButton } from '../design-system/components/LinkButton';
 import { createThemedStyles, useColors } from '../design-system/theme';
 import { useIsOffline } from '../store/hooks';
+import { DiscardChangesGuard } from './DiscardChangesGuard';
 
 export function VoucherCodeForm({
   onAdded,
@@ -18,6 +20,7 @@ export function VoucherCodeForm({
 }): ReactNode {
   const colors = useColors();
   const styles = useStyles();
+  const isFocused = useIsFocused();
   const isOffline = useIsOffline();
   const [addVoucher] = useAddVoucherMutation();
   const { control, handleSubmit, setError, reset, formState } = useForm({
@@ -37,28 +40,35 @@ export function VoucherCodeForm({
   });
 
   return (
-    <FormTextField
-      control={control}
-      name="code"
-      label="Voucher code"
-      isLabelHidden
-      placeholder="Enter a voucher code"
-      hint={isOffline ? 'Reconnect to add a voucher.' : undefined}
-      icon={TicketPlus}
-      autoCapitalize="characters"
-      autoComplete="off"
-      autoCorrect={false}
-      returnKeyType="done"
-      onSubmitEditing={() => submitForm()}
-      boxStyle={styles.box}
-      trailing={
-        formState.isSubmitting ? (
-          <ActivityIndicator aria-label="Adding voucher" color={colors.accent} />
-        ) : (
-          <LinkButton label="Add" disabled={isOffline} onPress={() => submitForm()} />
-        )
-      }
-    />
+    <>
+      <FormTextField
+        control={control}
+        name="code"
+        label="Voucher code"
+        isLabelHidden
+        placeholder="Enter a voucher code"
+        hint={isOffline ? 'Reconnect to add a voucher.' : undefined}
+        icon={TicketPlus}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="done"
+        onSubmitEditing={() => submitForm()}
+        boxStyle={styles.box}
+        trailing={
+          formState.isSubmitting ? (
+            <ActivityIndicator aria-label="Adding voucher" color={colors.accent} />
+          ) : (
+            <LinkButton label="Add" disabled={isOffline} onPress={() => submitForm()} />
+          )
+        }
+      />
+      {/* A placed order closes the cart behind Checkout, which must not ask. */}
+      <DiscardChangesGuard
+        hasChanges={isFocused && formState.isDirty}
+        isSaving={formState.isSubmitting}
+      />
+    </>
   );
 }
 

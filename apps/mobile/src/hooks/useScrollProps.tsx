@@ -1,9 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, useState } from 'react';
+import { createContext, use, useState } from 'react';
 import { Platform, RefreshControl, type ScrollViewProps, type ViewStyle } from 'react-native';
 import { useColors } from '../design-system/theme';
 import { sizes, spacing } from '../design-system/tokens/layout';
 import { useBottomOffset } from '../design-system/useBottomOffset';
+
+/** How far the status bar overlaps the top of a screen's scroll view. */
+export const ScrollTopInsetContext = createContext(0);
 
 export interface ScrollOptions {
   /** Enables pull to refresh. The spinner shows until the returned promise settles. */
@@ -24,6 +27,7 @@ export function useScrollProps({ onRefresh, hasFloatingBar = false }: ScrollOpti
   const colors = useColors();
   const bottomOffset = useBottomOffset();
   const isInTab = use(BottomTabBarHeightContext) !== undefined;
+  const topInset = use(ScrollTopInsetContext);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const barHeight = isInTab || hasFloatingBar ? sizes.tabBar + spacing.md : 0;
 
@@ -46,6 +50,7 @@ export function useScrollProps({ onRefresh, hasFloatingBar = false }: ScrollOpti
       <RefreshControl
         refreshing={isRefreshing}
         onRefresh={handleRefresh}
+        progressViewOffset={topInset}
         tintColor={colors.accent}
         colors={[colors.accent]}
         progressBackgroundColor={colors.card}

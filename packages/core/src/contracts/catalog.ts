@@ -74,7 +74,7 @@ export const productSummarySchema = z.object({
   brandName: z.string(),
   category: categorySchema,
   name: z.string(),
-  /** In a summary, only the first 120 characters. */
+  /** A store's own list has the first 120 characters. In other summaries it is empty. */
   description: z.string(),
   imageUrl: imageUrlSchema.nullable(),
   /** The regular price of the cheapest variant. `salePriceCentavos` replaces it when set. */

@@ -2,8 +2,8 @@ import type { SameDayResult } from '../contracts/carts';
 import type { StoreCategory } from '../contracts/enums';
 import { addLocalDays, getInstant, getLocalDate } from './manilaTime';
 
-const CUTOFF_TIME = '19:00';
-const MAX_DISTANCE_KM = 10;
+export const SAME_DAY_CUTOFF_TIME = '19:00';
+export const SAME_DAY_MAX_DISTANCE_KM = 10;
 
 interface SameDayLine {
   productName: string;
@@ -17,12 +17,12 @@ export function evaluateSameDay(
   distanceKm: number,
   now: Date,
 ): SameDayResult {
-  const cutoffAt = getInstant(getLocalDate(now), CUTOFF_TIME);
+  const cutoffAt = getInstant(getLocalDate(now), SAME_DAY_CUTOFF_TIME);
   const ineligibleLines = lines.filter(line => !line.sameDayEligible);
 
   const failedConditions: SameDayResult['failedConditions'] = [];
   if (now >= cutoffAt) failedConditions.push('cutoff');
-  if (distanceKm > MAX_DISTANCE_KM) failedConditions.push('distance');
+  if (distanceKm > SAME_DAY_MAX_DISTANCE_KM) failedConditions.push('distance');
   if (ineligibleLines.length > 0) failedConditions.push('items');
 
   const isSameDay = failedConditions.length === 0;
@@ -31,7 +31,7 @@ export function evaluateSameDay(
     failedConditions,
     ineligibleItemNames: [...new Set(ineligibleLines.map(line => line.productName))],
     cutoffAt: cutoffAt.toISOString(),
-    maxDistanceKm: MAX_DISTANCE_KM,
+    maxDistanceKm: SAME_DAY_MAX_DISTANCE_KM,
     suggestsPickup: !isSameDay && lines.some(line => line.category === 'food'),
   };
 }

@@ -7,14 +7,13 @@ import TicketPercent from 'lucide-react-native/icons/ticket-percent';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactNode } from 'react';
 import { useRequestDeletionMutation } from '../../api/account';
-import { ErrorNotice } from '../../components/ErrorNotice';
+import { ConfirmRequestSheet } from '../../components/ConfirmRequestSheet';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SubmitButton } from '../../components/SubmitButton';
 import { BottomBar } from '../../design-system/components/BottomBar';
 import { Card } from '../../design-system/components/Card';
-import { ConfirmSheet } from '../../design-system/components/ConfirmSheet';
 import { IconTile } from '../../design-system/components/IconTile';
 import { ListRow } from '../../design-system/components/ListRow';
 import { Notice } from '../../design-system/components/Notice';
@@ -35,7 +34,7 @@ const DELETED_ITEMS = [
 ];
 
 export function DeleteAccountScreen(): ReactNode {
-  const [requestDeletion, { error }] = useRequestDeletionMutation();
+  const [requestDeletion] = useRequestDeletionMutation();
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
@@ -75,17 +74,15 @@ export function DeleteAccountScreen(): ReactNode {
           onPress={() => setIsConfirming(true)}
         />
       </BottomBar>
-      <ConfirmSheet
+      <ConfirmRequestSheet
         isOpen={isConfirming}
         title="Delete your account?"
         message="You’ll be signed out on every device now, and your details, coupons and activity will be removed."
         confirmLabel="Yes, delete my account"
         cancelLabel="Keep my account"
-        onConfirm={() => requestDeletion({})}
+        onConfirm={() => requestDeletion({}).unwrap()}
         onClose={() => setIsConfirming(false)}
-      >
-        <ErrorNotice error={error} />
-      </ConfirmSheet>
+      />
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
+import { api } from '../../api/api';
 import { Header } from '../../components/Header';
 import { LegalRows } from '../../components/LegalRows';
 import { Screen } from '../../components/Screen';
@@ -17,15 +18,23 @@ import { Button } from '../../design-system/components/Button';
 import { Card } from '../../design-system/components/Card';
 import { ListRow } from '../../design-system/components/ListRow';
 import { SectionHeader } from '../../design-system/components/SectionHeader';
+import { useAppDispatch } from '../../store/hooks';
 import { IdentityCard } from './IdentityCard';
 import { ProfileSummary } from './ProfileSummary';
 
 export function ProfileScreen(): ReactNode {
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+
+  function refetchSummary(): Promise<unknown> {
+    dispatch(api.util.invalidateTags(['Loyalty', 'Coupons', 'Events']));
+    return Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+  }
+
   return (
     <Screen>
       <Header kind="root" title="Profile" />
-      <ScreenScrollView>
+      <ScreenScrollView onRefresh={refetchSummary}>
         <IdentityCard />
         <ProfileSummary />
         <Card>

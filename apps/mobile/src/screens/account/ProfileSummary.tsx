@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useListRegistrationsQuery } from '../../api/events';
 import { useGetLoyaltyCardQuery } from '../../api/loyalty';
 import { useListMyCouponsQuery } from '../../api/promotions';
+import { listUserDiscounts } from '../../components/userDiscounts';
 import { Card } from '../../design-system/components/Card';
 import { Illustration } from '../../design-system/components/Illustration';
 import { Row } from '../../design-system/components/Stack';
@@ -47,7 +48,7 @@ export function ProfileSummary(): ReactNode {
   const { data: loyalty } = useGetLoyaltyCardQuery({});
   const { data: myCoupons } = useListMyCouponsQuery({});
   const { data: registrations } = useListRegistrationsQuery({});
-  const discounts = myCoupons && [...myCoupons.coupons, ...myCoupons.vouchers];
+  const discounts = myCoupons && listUserDiscounts(myCoupons, now);
 
   return (
     <Row wrap align="stretch">

@@ -28,7 +28,7 @@ export const LEGAL_DOCUMENTS = {
       'Location and camera':
         'If you allow it, we use your location to sort malls and to place an address pin. We keep only the pins you save. The camera reads codes on your phone, and no picture is sent to us.',
       'Who sees it':
-        'Stores see your name, contact number, items and notes for their part of an order. Mall dispatch and your rider also see your address. Our payment, SMS and email providers get what they need to do their job. Google draws the maps and receives the area you view. On Android, Google’s code scanner sends it performance statistics.',
+        'Stores see your name, items and notes for their part of an order. The mall’s team and your rider also see your contact number and address. Our payment, SMS and email providers get what they need to do their job. Google draws the maps and receives the area you view. On Android, Google’s code scanner sends it performance statistics.',
       'How long we keep it':
         'Until you delete your account. We then remove your personal data within 30 days, and keep order and payment records without anything that identifies you.',
       'Your rights':

@@ -7,9 +7,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useDeleteAddressMutation, useUpdateAddressMutation } from '../../api/addresses';
+import { ConfirmRequestSheet } from '../../components/ConfirmRequestSheet';
 import { Badge } from '../../design-system/components/Badge';
 import { Card } from '../../design-system/components/Card';
-import { ConfirmSheet } from '../../design-system/components/ConfirmSheet';
 import { Divider } from '../../design-system/components/Divider';
 import { IconButton } from '../../design-system/components/IconButton';
 import { IconTile } from '../../design-system/components/IconTile';
@@ -31,14 +31,9 @@ export function AddressCard({ address }: { address: ListedAddress }): ReactNode 
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function makeDefault(): Promise<void> {
-    const { error } = await updateAddress({ ...fields, addressId, isDefault: true });
-    if (error) showError(error);
-  }
-
-  async function confirmDeletion(): Promise<void> {
-    const { error } = await deleteAddress({ addressId });
-    setIsConfirming(false);
-    if (error) showError(error);
+    await updateAddress({ ...fields, addressId, isDefault: true })
+      .unwrap()
+      .catch(showError);
   }
 
   return (
@@ -89,13 +84,13 @@ export function AddressCard({ address }: { address: ListedAddress }): ReactNode 
           onPress={() => setIsConfirming(true)}
         />
       </Row>
-      <ConfirmSheet
+      <ConfirmRequestSheet
         isOpen={isConfirming}
         title={`Delete ${address.label}?`}
         message={`${formatAddress(address)} will be removed. Orders you’ve already placed still go there.`}
         confirmLabel="Delete address"
         cancelLabel="Keep it"
-        onConfirm={confirmDeletion}
+        onConfirm={() => deleteAddress({ addressId }).unwrap()}
         onClose={() => setIsConfirming(false)}
       />
     </Card>

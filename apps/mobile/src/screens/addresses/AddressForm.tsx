@@ -23,17 +23,20 @@ import { PinMap } from './PinMap';
 
 const formSchema = addressFieldsSchema.omit({ lat: true, lng: true });
 
+// On Android, React Native maps `address-line1` to the province and `address-line2` to the city.
 const TEXT_FIELDS = [
   {
     name: 'line',
     label: 'House number and street',
-    autoComplete: 'address-line1',
+    autoComplete: 'street-address',
+    textContentType: 'streetAddressLine1',
     autoCapitalize: 'words',
   },
   {
     name: 'unit',
     label: 'Unit, floor or building (optional)',
-    autoComplete: 'address-line2',
+    autoComplete: 'postal-address-extended',
+    textContentType: 'streetAddressLine2',
     autoCapitalize: 'words',
   },
   { name: 'barangay', label: 'Barangay', textContentType: 'sublocality', autoCapitalize: 'words' },
@@ -78,6 +81,7 @@ export function AddressForm({ initialValues, error, onSubmit }: AddressFormProps
           name="label"
           render={({ field, fieldState }) => (
             <LabelField
+              ref={field.ref}
               value={field.value}
               error={fieldState.error?.message}
               onChange={field.onChange}

@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
+import type { TextInput } from 'react-native';
 import { Chip } from '../../design-system/components/Chip';
 import { HorizontalScroll } from '../../design-system/components/HorizontalScroll';
 import { Column } from '../../design-system/components/Stack';
@@ -7,12 +8,13 @@ import { TextField } from '../../design-system/components/TextField';
 import { ICONS_BY_LABEL } from './addressLabels';
 
 interface LabelFieldProps {
+  ref: Ref<TextInput>;
   value: string;
   error: string | undefined;
   onChange: (label: string) => void;
 }
 
-export function LabelField({ value, error, onChange }: LabelFieldProps): ReactNode {
+export function LabelField({ ref, value, error, onChange }: LabelFieldProps): ReactNode {
   const [isCustom, setIsCustom] = useState(!ICONS_BY_LABEL.has(value));
 
   function selectLabel(label: string): void {
@@ -33,10 +35,11 @@ export function LabelField({ value, error, onChange }: LabelFieldProps): ReactNo
             onPress={() => selectLabel(label)}
           />
         ))}
-        <Chip label="Other" isSelected={isCustom} onPress={() => selectLabel('')} />
+        <Chip label="Other" isSelected={isCustom} onPress={() => !isCustom && selectLabel('')} />
       </HorizontalScroll>
       {isCustom && (
         <TextField
+          ref={ref}
           label="Address name"
           placeholder="Lola’s house"
           autoCapitalize="words"

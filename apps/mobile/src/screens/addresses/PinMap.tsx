@@ -26,10 +26,11 @@ export function PinMap({ pin, onChange }: PinMapProps): ReactNode {
   const mall = useMall();
   const { MapView } = useServices();
   const isKeyboardVisible = useIsKeyboardVisible();
-  if (!MapView) return null;
+  // With `display: 'none'`, iOS would recreate the map at its first center instead of at `pin`.
+  if (!MapView || isKeyboardVisible) return null;
 
   return (
-    <View style={[styles.map, isKeyboardVisible && styles.hidden]}>
+    <View style={styles.map}>
       <MapView center={pin ?? mall} spanKm={MAP_SPAN_KM} onCenterChange={onChange} />
       <View style={[StyleSheet.absoluteFill, styles.overlay]}>
         <Row style={styles.hint}>
@@ -60,7 +61,6 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.track,
     overflow: 'hidden',
   },
-  hidden: { display: 'none' },
   overlay: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   hint: { position: 'absolute', bottom: spacing.sm, maxWidth: '94%' },
   // Puts the tip of the pin, not its middle, at the center of the map.

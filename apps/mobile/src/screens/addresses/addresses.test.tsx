@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { fillField, pressButton } from '../../../test/actions';
+import { fillField, pressButton, pressControl } from '../../../test/actions';
 import { server, useAppServer } from '../../../test/appServer';
+import { emitDeviceEvent } from '../../../test/nativeEvents';
 import { createTestServices, renderSignedInApp } from '../../../test/renderApp';
 import { createShopper, fillAddressFields } from '../../../test/shopping';
 
@@ -41,6 +42,24 @@ it('saves typed coordinates in a build without a map', async () => {
   await pressButton('Save address');
 
   expect(await screen.findByText('1.3 km from Pasyal Bay City')).toBeOnTheScreen();
+});
+
+it('unmounts the map while the keyboard is open', async () => {
+  await fillNewAddress();
+
+  emitDeviceEvent('keyboardWillShow', { endCoordinates: { screenY: 544, height: 300 } });
+
+  expect(screen.queryByLabelText('Map', { includeHiddenElements: true })).toBeNull();
+});
+
+it('keeps a typed name when Other is pressed again', async () => {
+  await fillNewAddress();
+  await pressControl('radio', 'Other');
+  await fillField('Address name', 'Dorm');
+
+  await pressControl('radio', 'Other');
+
+  expect(screen.getByLabelText('Address name')).toHaveDisplayValue('Dorm');
 });
 
 it('refuses to save the initial pin', async () => {

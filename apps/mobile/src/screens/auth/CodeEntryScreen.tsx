@@ -1,3 +1,4 @@
+import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from '@pasyal/core/contracts/auth';
 import { formatMobileNumber } from '@pasyal/core/rules/mobileNumber';
 import type { ReactNode } from 'react';
 import { useRequestCodeMutation, useVerifyCodeMutation } from '../../api/auth';
@@ -14,11 +15,11 @@ export function CodeEntryScreen({ navigation, route }: ScreenProps<'CodeEntry'>)
 
   return (
     <Screen>
-      <Header title="Enter your code" subtitle="It expires in 10 minutes" />
+      <Header title="Enter your code" subtitle={`It expires in ${CODE_LIFETIME_MINUTES} minutes`} />
       <ScreenScrollView>
         <OneTimeCodeForm
           recipient={formatMobileNumber(recipient)}
-          description="We sent a 6-digit code here"
+          description={`We sent a ${CODE_LENGTH}-digit code here`}
           onEdit={() => navigation.goBack()}
           onSubmit={code => verifyCode({ recipient, code })}
           onResend={() => requestCode({ recipient })}

@@ -1,10 +1,11 @@
 import type { CartGroup, CartLine } from '@pasyal/core/contracts/carts';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { BrandLogo } from '../../components/BrandLogo';
 import { describeGroupIssue } from '../../components/cartIssues';
 import { Card } from '../../design-system/components/Card';
+import { ConfirmSheet } from '../../design-system/components/ConfirmSheet';
 import { LinkButton } from '../../design-system/components/LinkButton';
 import { Notice } from '../../design-system/components/Notice';
 import { Row } from '../../design-system/components/Stack';
@@ -20,10 +21,16 @@ export function CartGroupCard({ group }: { group: CartGroup }): ReactNode {
   const dispatch = useAppDispatch();
   const showError = useErrorToast();
   const isOffline = useIsOffline();
+  const [isConfirming, setIsConfirming] = useState(false);
   const issue = describeGroupIssue(group);
 
   function changeQty(line: CartLine, qty: number): void {
     dispatch(changeLineQty(line.variantId, qty)).catch(showError);
+  }
+
+  function removeLines(): void {
+    setIsConfirming(false);
+    lines.forEach(line => changeQty(line, 0));
   }
 
   return (
@@ -38,7 +45,7 @@ export function CartGroupCard({ group }: { group: CartGroup }): ReactNode {
             label="Remove all"
             aria-label={`Remove all from ${store.brand.name}`}
             disabled={isOffline}
-            onPress={() => lines.forEach(line => changeQty(line, 0))}
+            onPress={() => setIsConfirming(true)}
             style={styles.link}
           />
         ) : (
@@ -54,6 +61,15 @@ export function CartGroupCard({ group }: { group: CartGroup }): ReactNode {
       {lines.map(line => (
         <CartLineRow key={line.variantId} line={line} onQtyChange={qty => changeQty(line, qty)} />
       ))}
+      <ConfirmSheet
+        isOpen={isConfirming}
+        title="Remove these items?"
+        message={`Everything from ${store.brand.name} leaves your cart, with any notes.`}
+        confirmLabel="Remove items"
+        cancelLabel="Keep them"
+        onConfirm={removeLines}
+        onClose={() => setIsConfirming(false)}
+      />
     </Card>
   );
 }

@@ -105,7 +105,7 @@ export function CartLineRow({ line, onQtyChange }: CartLineRowProps): ReactNode 
     <Row gap="md" align="flex-start" style={qty === 0 && styles.dimmed}>
       <Touchable
         aria-label={`View ${line.productName}`}
-        onPress={() => navigation.navigate('Product', { productId: line.productId })}
+        onPress={() => navigation.navigate('Product', { productId: line.productId }, { pop: true })}
       >
         {image}
       </Touchable>

@@ -2,21 +2,14 @@ import { formatCount } from '@pasyal/core/rules/text';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useClearCartMutation } from '../../api/carts';
-import { ConfirmSheet } from '../../design-system/components/ConfirmSheet';
+import { ConfirmRequestSheet } from '../../components/ConfirmRequestSheet';
 import { IconButton } from '../../design-system/components/IconButton';
-import { useErrorToast } from '../../hooks/useErrorToast';
 import { useIsOffline } from '../../store/hooks';
 
 export function ClearCartButton({ itemCount }: { itemCount: number }): ReactNode {
-  const showError = useErrorToast();
   const isOffline = useIsOffline();
   const [clearCart] = useClearCartMutation();
   const [isConfirming, setIsConfirming] = useState(false);
-
-  async function confirmClearing(): Promise<void> {
-    await clearCart({}).unwrap().catch(showError);
-    setIsConfirming(false);
-  }
 
   return (
     <>
@@ -26,13 +19,13 @@ export function ClearCartButton({ itemCount }: { itemCount: number }): ReactNode
         disabled={isOffline}
         onPress={() => setIsConfirming(true)}
       />
-      <ConfirmSheet
+      <ConfirmRequestSheet
         isOpen={isConfirming}
         title="Clear your cart?"
         message={`This removes ${formatCount(itemCount, 'item')} and any notes. You keep your coupons and vouchers.`}
         confirmLabel="Remove everything"
         cancelLabel="Keep my cart"
-        onConfirm={confirmClearing}
+        onConfirm={() => clearCart({}).unwrap()}
         onClose={() => setIsConfirming(false)}
       />
     </>

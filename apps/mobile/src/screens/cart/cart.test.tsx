@@ -30,6 +30,19 @@ it('rolls back a quantity that the server refuses', async () => {
   expect(screen.getByText('₱100')).toBeOnTheScreen();
 });
 
+it("removes a paused store's lines after confirmation", async () => {
+  const shopper = await createShopper();
+  const { storeId } = await addCartItem(shopper, { brandName: 'Hurno' });
+  await addCartItem(shopper);
+  await server.updateStore(storeId, { paused: true });
+  await openCart(shopper);
+
+  await pressButton('Remove all from Hurno');
+  await pressButton('Remove items');
+
+  expect(await screen.findByLabelText('Subtotal: ₱100.00')).toBeOnTheScreen();
+});
+
 it('saves a note on a line', async () => {
   const shopper = await createShopper();
   await addCartItem(shopper);

@@ -1,6 +1,6 @@
 import type { StoreCategory } from '@pasyal/core/contracts/enums';
 import { useState, type ReactNode } from 'react';
-import { useListProductsInfiniteQuery } from '../../api/catalog';
+import { LONG_LIST_OPTIONS, useListProductsInfiniteQuery } from '../../api/catalog';
 import type { ScrollHandler } from '../../components/CoverScreen';
 import { ProductFilterChips } from '../../components/ProductFilterChips';
 import { countActiveFilters, type ProductFilters } from '../../components/productFilters';
@@ -25,7 +25,10 @@ export function FilteredProductList({
   onRefresh,
 }: FilteredProductListProps): ReactNode {
   const [filters, setFilters] = useState<ProductFilters>({});
-  const query = useListProductsInfiniteQuery({ mallId: useMall().id, category, ...filters });
+  const query = useListProductsInfiniteQuery(
+    { mallId: useMall().id, category, ...filters },
+    LONG_LIST_OPTIONS,
+  );
   const noMatchState = (
     <EmptyState
       illustration="magnifier"

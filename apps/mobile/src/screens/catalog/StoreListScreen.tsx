@@ -1,7 +1,7 @@
 import type { StoreSummary } from '@pasyal/core/contracts/catalog';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
-import { useListStoresInfiniteQuery } from '../../api/catalog';
+import { LONG_LIST_OPTIONS, useListStoresInfiniteQuery } from '../../api/catalog';
 import { CardSkeleton } from '../../components/CardSkeleton';
 import { CartBar } from '../../components/CartBar';
 import { CategoryChips } from '../../components/CategoryChips';
@@ -27,7 +27,7 @@ export function StoreListScreen({ route }: ScreenProps<'StoreList'>): ReactNode 
   const [category, setCategory] = useState(route.params?.category);
   const [isOpenOnly, setIsOpenOnly] = useState(false);
   const request = { mallId: mall.id, category, openNow: isOpenOnly || undefined };
-  const query = useListStoresInfiniteQuery(request);
+  const query = useListStoresInfiniteQuery(request, LONG_LIST_OPTIONS);
 
   function clearFilters(): void {
     setCategory(undefined);

@@ -1,7 +1,11 @@
 import type { StoreDetail } from '@pasyal/core/contracts/catalog';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useGetStoreQuery, useListProductsInfiniteQuery } from '../../api/catalog';
+import {
+  LONG_LIST_OPTIONS,
+  useGetStoreQuery,
+  useListProductsInfiniteQuery,
+} from '../../api/catalog';
 import { CardSkeleton } from '../../components/CardSkeleton';
 import { CartBar } from '../../components/CartBar';
 import { CoverHeaderSkeleton } from '../../components/CoverHeader';
@@ -57,7 +61,10 @@ function StoreContent({ navigation, route }: ScreenProps<'Store'>): ReactNode {
   const { storeId } = route.params;
   const [selectedSection, setSelectedSection] = useState<string>();
   const storeQuery = useGetStoreQuery({ storeId });
-  const productsQuery = useListProductsInfiniteQuery({ storeId, section: selectedSection });
+  const productsQuery = useListProductsInfiniteQuery(
+    { storeId, section: selectedSection },
+    LONG_LIST_OPTIONS,
+  );
   const [chipsOffset, setChipsOffset] = useState(Infinity);
   const sectionOptions = getSectionOptions(storeQuery.currentData?.sections ?? []);
   const sectionChips = sectionOptions.length > 0 && (

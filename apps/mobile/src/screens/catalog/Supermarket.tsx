@@ -1,6 +1,7 @@
 import type { StoreSummary } from '@pasyal/core/contracts/catalog';
 import { useState, type ReactNode } from 'react';
 import {
+  LONG_LIST_OPTIONS,
   useGetStoreQuery,
   useListProductsInfiniteQuery,
   useListStoresInfiniteQuery,
@@ -32,7 +33,10 @@ function AisleList({ store, header, onScroll }: AisleListProps): ReactNode {
   const { currentData: storeDetail, refetch: refetchStore } = useGetStoreQuery({
     storeId: store.id,
   });
-  const productsQuery = useListProductsInfiniteQuery({ storeId: store.id, section });
+  const productsQuery = useListProductsInfiniteQuery(
+    { storeId: store.id, section },
+    LONG_LIST_OPTIONS,
+  );
   return (
     <ProductList
       query={productsQuery}
@@ -77,7 +81,7 @@ export function Supermarket({ onScroll }: { onScroll: ScrollHandler }): ReactNod
       </>
     );
     return (
-      <ScreenScrollView onScroll={onScroll}>
+      <ScreenScrollView onScroll={onScroll} onRefresh={query.refetch}>
         <CategoryHeader category="grocery" />
         {stores ? <NoProductsState /> : <QueryFallback query={query} skeleton={skeleton} />}
       </ScreenScrollView>

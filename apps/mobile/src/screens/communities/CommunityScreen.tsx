@@ -84,9 +84,11 @@ function EmptyTab({ tab }: { tab: Tab }): ReactNode {
 function CommunityContent({
   community,
   onScroll,
+  onRefresh,
 }: {
   community: Community;
   onScroll: ScrollHandler;
+  onRefresh: () => unknown;
 }): ReactNode {
   const { id: communityId, isMember } = community;
   const [tab, setTab] = useState<Tab>('posts');
@@ -95,6 +97,7 @@ function CommunityContent({
     { communityId },
     { skip: tab !== 'events' },
   );
+  const tabQuery = tab === 'posts' ? postsQuery : eventsQuery;
   const [markCommunityRead] = useMarkCommunityReadMutation();
   const latestPostId = postsQuery.currentData?.pages[0]?.items[0]?.id;
 
@@ -104,7 +107,8 @@ function CommunityContent({
 
   return (
     <PagedList<Post | EventSummary>
-      query={tab === 'posts' ? postsQuery : eventsQuery}
+      query={tabQuery}
+      onRefresh={() => Promise.all([onRefresh(), tabQuery.refetch()])}
       renderItem={renderItem}
       onScroll={onScroll}
       header={
@@ -132,7 +136,9 @@ export function CommunityScreen({ route }: ScreenProps<'Community'>): ReactNode 
     <CoverScreen title={query.currentData?.name}>
       {onScroll => (
         <QueryView query={query} skeleton={skeleton}>
-          {community => <CommunityContent community={community} onScroll={onScroll} />}
+          {community => (
+            <CommunityContent community={community} onScroll={onScroll} onRefresh={query.refetch} />
+          )}
         </QueryView>
       )}
     </CoverScreen>

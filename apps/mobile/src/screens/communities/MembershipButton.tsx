@@ -3,9 +3,8 @@ import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useJoinCommunityMutation, useLeaveCommunityMutation } from '../../api/communities';
-import { ErrorNotice } from '../../components/ErrorNotice';
+import { ConfirmRequestSheet } from '../../components/ConfirmRequestSheet';
 import { Button } from '../../design-system/components/Button';
-import { ConfirmSheet } from '../../design-system/components/ConfirmSheet';
 import { useToast } from '../../design-system/components/Toast';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useIsOffline } from '../../store/hooks';
@@ -32,13 +31,8 @@ export function JoinButton({ community, ...labels }: JoinButtonProps): ReactNode
 }
 
 function JoinedButton({ community }: { community: Community }): ReactNode {
-  const [leaveCommunity, { error }] = useLeaveCommunityMutation();
+  const [leaveCommunity] = useLeaveCommunityMutation();
   const [isConfirming, setIsConfirming] = useState(false);
-
-  async function confirmLeave(): Promise<void> {
-    const result = await leaveCommunity({ communityId: community.id });
-    if (!result.error) setIsConfirming(false);
-  }
 
   return (
     <>
@@ -50,17 +44,15 @@ function JoinedButton({ community }: { community: Community }): ReactNode {
         accessibilityLabel={`Joined, leave ${community.name}`}
         onPress={() => setIsConfirming(true)}
       />
-      <ConfirmSheet
+      <ConfirmRequestSheet
         isOpen={isConfirming}
         title={`Leave ${community.name}?`}
         message="You’ll lose its members-only posts, and it will leave your feed. You can join again any time."
         confirmLabel="Leave community"
         cancelLabel="Stay"
-        onConfirm={confirmLeave}
+        onConfirm={() => leaveCommunity({ communityId: community.id }).unwrap()}
         onClose={() => setIsConfirming(false)}
-      >
-        <ErrorNotice error={error} />
-      </ConfirmSheet>
+      />
     </>
   );
 }

@@ -34,8 +34,7 @@ export function CartDiscountsScreen({ navigation }: ScreenProps<'CartDiscounts'>
   async function saveSelection(
     selection: RequestOf<typeof cartEndpoints.updateCart>,
   ): Promise<void> {
-    const { error } = await updateCart(selection);
-    if (error) showError(error);
+    await updateCart(selection).unwrap().catch(showError);
   }
 
   function renderSection(title: string, options: (CouponOption | VoucherOption)[]): ReactNode {

@@ -1,5 +1,5 @@
 import type { UserCouponStatus } from '@pasyal/core/contracts/enums';
-import type { MyCoupons, UserCoupon, UserVoucher } from '@pasyal/core/contracts/promotions';
+import type { UserVoucher } from '@pasyal/core/contracts/promotions';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +9,7 @@ import { Header } from '../../components/Header';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { listUserDiscounts, type UserDiscount } from '../../components/userDiscounts';
 import { VoucherCodeForm } from '../../components/VoucherCodeForm';
 import { EmptyState, type EmptyStateProps } from '../../design-system/components/EmptyState';
 import { SegmentedControl } from '../../design-system/components/SegmentedControl';
@@ -19,8 +20,6 @@ import { useScrollProps } from '../../hooks/useScrollProps';
 import type { ScreenProps } from '../../navigation/params';
 import { MyCouponCard, MyVoucherCard } from './MyCouponCards';
 import { useDealSheet } from './useDealSheet';
-
-type ListItem = UserCoupon | UserVoucher;
 
 const EMPTY_STATES: Record<UserCouponStatus, EmptyStateProps> = {
   claimed: {
@@ -42,21 +41,6 @@ const EMPTY_STATES: Record<UserCouponStatus, EmptyStateProps> = {
   },
 };
 
-function getValidTo(item: ListItem): number {
-  return Date.parse('deal' in item ? item.deal.validTo : item.validTo);
-}
-
-/** Returns the coupons and vouchers by expiry. A cached one may have expired since it was fetched. */
-function listItems({ coupons, vouchers }: MyCoupons, now: Date): ListItem[] {
-  return [...coupons, ...vouchers]
-    .map((item): ListItem =>
-      item.status === 'claimed' && getValidTo(item) < now.getTime()
-        ? { ...item, status: 'expired' }
-        : item,
-    )
-    .sort((first, second) => getValidTo(first) - getValidTo(second));
-}
-
 export function MyCouponsScreen({ navigation }: ScreenProps<'MyCoupons'>): ReactNode {
   const now = useNow();
   const showToast = useToast();
@@ -65,7 +49,7 @@ export function MyCouponsScreen({ navigation }: ScreenProps<'MyCoupons'>): React
   const [status, setStatus] = useState<UserCouponStatus>('claimed');
   const { openDealSheet, dealSheet } = useDealSheet();
 
-  const allItems = query.currentData ? listItems(query.currentData, now) : [];
+  const allItems = query.currentData ? listUserDiscounts(query.currentData, now) : [];
   const items = allItems.filter(item => item.status === status);
   const claimedCount = allItems.filter(item => item.status === 'claimed').length;
   const tabs = [
@@ -79,7 +63,7 @@ export function MyCouponsScreen({ navigation }: ScreenProps<'MyCoupons'>): React
     showToast(`${voucher.title} added`);
   }
 
-  function renderItem({ item }: { item: ListItem }): ReactElement {
+  function renderItem({ item }: { item: UserDiscount }): ReactElement {
     return (
       <View style={styles.item}>
         {'deal' in item ? (

@@ -91,6 +91,15 @@ describe('My coupons & vouchers', () => {
     expect(await screen.findByRole('button', { name: 'Copy code HELLO50' })).toBeOnTheScreen();
   });
 
+  it('asks before Back discards a typed code', async () => {
+    await renderSignedInApp({ user, link: 'coupons' });
+    await fillField('Voucher code', 'PAYDAY');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   it('keeps an unknown code in the field', async () => {
     await renderSignedInApp({ user, link: 'coupons' });
 

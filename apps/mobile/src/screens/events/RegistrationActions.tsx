@@ -3,10 +3,9 @@ import { formatCount } from '@pasyal/core/rules/text';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useCancelRegistrationMutation } from '../../api/events';
-import { ErrorNotice } from '../../components/ErrorNotice';
+import { ConfirmRequestSheet } from '../../components/ConfirmRequestSheet';
 import { SubmitButton } from '../../components/SubmitButton';
 import { Button } from '../../design-system/components/Button';
-import { ConfirmSheet } from '../../design-system/components/ConfirmSheet';
 import { useToast } from '../../design-system/components/Toast';
 import { useIsOffline } from '../../store/hooks';
 
@@ -18,14 +17,12 @@ export function RegistrationActions({
   const navigation = useNavigation();
   const showToast = useToast();
   const isOffline = useIsOffline();
-  const [cancelRegistration, { error }] = useCancelRegistrationMutation();
+  const [cancelRegistration] = useCancelRegistrationMutation();
   const [isConfirming, setIsConfirming] = useState(false);
   const { event, headcount } = registration;
 
   async function confirmCancellation(): Promise<void> {
-    const result = await cancelRegistration({ eventId: event.id });
-    if (result.error) return;
-    setIsConfirming(false);
+    await cancelRegistration({ eventId: event.id }).unwrap();
     showToast('Registration cancelled');
     navigation.goBack();
   }
@@ -43,7 +40,7 @@ export function RegistrationActions({
         disabled={isOffline}
         onPress={() => setIsConfirming(true)}
       />
-      <ConfirmSheet
+      <ConfirmRequestSheet
         isOpen={isConfirming}
         title="Cancel your registration?"
         message={`You’ll give up ${formatCount(headcount, 'spot')} at ${event.title}, and this ticket will stop working.`}
@@ -51,9 +48,7 @@ export function RegistrationActions({
         cancelLabel="Keep my ticket"
         onConfirm={confirmCancellation}
         onClose={() => setIsConfirming(false)}
-      >
-        <ErrorNotice error={error} />
-      </ConfirmSheet>
+      />
     </>
   );
 }

@@ -9,6 +9,8 @@ import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { getErrorMessage } from '../../api/getErrorMessage';
 import { useLinkLoyaltyCardMutation } from '../../api/loyalty';
+import { getRequestError } from '../../api/RequestError';
+import { DiscardChangesGuard } from '../../components/DiscardChangesGuard';
 import { LoyaltyCardFace } from '../../components/LoyaltyCard';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SubmitButton } from '../../components/SubmitButton';
@@ -38,13 +40,16 @@ export function LinkCardForm({ offerCount }: { offerCount: number }): ReactNode 
 
   const submitForm = handleSubmit(async ({ cardNumber }) => {
     const { data: result, error } = await linkCard({ cardNumber });
-    if (!result) setError('cardNumber', { message: getErrorMessage(error) });
+    // A refusal to resend has the recipient too, because the earlier code is still valid.
+    const maskedRecipient = getRequestError(error)?.details?.maskedRecipient;
+    if (typeof maskedRecipient === 'string') setPendingLink({ cardNumber, maskedRecipient });
+    else if (!result) setError('cardNumber', { message: getErrorMessage(error) });
     else if (result.status === 'linked') showToast('Your card is linked');
     else setPendingLink({ cardNumber, maskedRecipient: result.maskedRecipient });
   });
 
   function handleChangeText(text: string): void {
-    setValue('cardNumber', formatCardNumberInput(text));
+    setValue('cardNumber', formatCardNumberInput(text), { shouldDirty: true });
     clearErrors();
   }
 
@@ -89,6 +94,7 @@ export function LinkCardForm({ offerCount }: { offerCount: number }): ReactNode 
       <BottomBar>
         <SubmitButton label="Link card" isLoading={formState.isSubmitting} onPress={submitForm} />
       </BottomBar>
+      <DiscardChangesGuard hasChanges={formState.isDirty} isSaving={formState.isSubmitting} />
     </>
   );
 }

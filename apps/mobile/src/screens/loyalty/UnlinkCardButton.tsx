@@ -1,19 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useUnlinkLoyaltyCardMutation } from '../../api/loyalty';
+import { ConfirmRequestSheet } from '../../components/ConfirmRequestSheet';
 import { SubmitButton } from '../../components/SubmitButton';
-import { ConfirmSheet } from '../../design-system/components/ConfirmSheet';
-import { useErrorToast } from '../../hooks/useErrorToast';
 
 export function UnlinkCardButton(): ReactNode {
-  const showError = useErrorToast();
   const [unlinkCard] = useUnlinkLoyaltyCardMutation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  async function confirmUnlink(): Promise<void> {
-    const { error } = await unlinkCard({});
-    setIsSheetOpen(false);
-    if (error) showError(error);
-  }
 
   return (
     <>
@@ -23,13 +15,13 @@ export function UnlinkCardButton(): ReactNode {
         label="Unlink card"
         onPress={() => setIsSheetOpen(true)}
       />
-      <ConfirmSheet
+      <ConfirmRequestSheet
         isOpen={isSheetOpen}
         title="Unlink your card?"
         message="Your orders will stop earning points, and you won’t see member offers. The points you have stay on the card."
         confirmLabel="Yes, unlink it"
         cancelLabel="Keep my card"
-        onConfirm={confirmUnlink}
+        onConfirm={() => unlinkCard({}).unwrap()}
         onClose={() => setIsSheetOpen(false)}
       />
     </>

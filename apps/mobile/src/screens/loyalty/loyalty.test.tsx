@@ -49,6 +49,25 @@ it('links the card of another holder with their one-time code', async () => {
   ).toBeOnTheScreen();
 });
 
+it('asks for the sent code when the same card is submitted again at once', async () => {
+  await server.createLoyaltyCard({ cardNumber, holderPhone: '+639181234567' });
+  await submitCardNumber(cardNumber);
+  await pressButton(/^Edit/);
+
+  await pressButton('Link card');
+
+  expect(await screen.findByText('•••• ••• ••67')).toBeOnTheScreen();
+});
+
+it('asks before Back discards a typed card number', async () => {
+  await renderSignedInApp({ user, link: 'loyalty' });
+  await fillField('Card number', '4539 5787');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 it('returns to the link form after an unlink is confirmed', async () => {
   await server.createLoyaltyCard({ userId: user.id });
   await renderSignedInApp({ user, link: 'loyalty' });

@@ -14,7 +14,7 @@ import { Column } from '../../design-system/components/Stack';
 import { Text } from '../../design-system/components/Text';
 import { useNow } from '../../hooks/useNow';
 import { useAppDispatch, useMall } from '../../store/hooks';
-import { CommunitySection, EventSection } from './MallSections';
+import { CommunitySection, MallEventSection } from './MallSections';
 import { ParkingReminder } from './ParkingReminder';
 import { ServiceTiles } from './ServiceTiles';
 import { VisitSection } from './VisitSection';
@@ -51,7 +51,7 @@ export function MallScreen(): ReactNode {
         <ParkingReminder />
         <LoyaltyCard />
         <ServiceTiles hasCommunities={Boolean(communitiesQuery.currentData?.length)} />
-        <EventSection query={eventsQuery} />
+        <MallEventSection query={eventsQuery} />
         <CommunitySection query={communitiesQuery} />
         <VisitSection mall={mall} />
       </ScreenScrollView>

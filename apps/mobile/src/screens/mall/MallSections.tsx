@@ -39,7 +39,7 @@ function SectionFallback({
   );
 }
 
-export function EventSection({ query }: { query: PagedQueryResult<EventSummary> }): ReactNode {
+export function MallEventSection({ query }: { query: PagedQueryResult<EventSummary> }): ReactNode {
   const navigation = useNavigation();
   const events = query.currentData?.pages[0]?.items.slice(0, EVENT_COUNT);
   const openEvents = (): void => navigation.navigate('Events');

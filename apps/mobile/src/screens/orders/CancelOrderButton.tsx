@@ -3,11 +3,10 @@ import { formatPesos } from '@pasyal/core/rules/money';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCancelOrderMutation } from '../../api/orders';
+import { ConfirmRequestSheet } from '../../components/ConfirmRequestSheet';
 import { Button } from '../../design-system/components/Button';
-import { ConfirmSheet } from '../../design-system/components/ConfirmSheet';
 import { LinkButton } from '../../design-system/components/LinkButton';
 import { spacing } from '../../design-system/tokens/layout';
-import { useErrorToast } from '../../hooks/useErrorToast';
 import { useIsOffline } from '../../store/hooks';
 import { wasCharged } from './orderState';
 
@@ -29,16 +28,10 @@ function describeConsequence({ order, subOrder }: CancelOrderButtonProps): strin
 }
 
 export function CancelOrderButton({ order, subOrder }: CancelOrderButtonProps): ReactNode {
-  const showError = useErrorToast();
   const isOffline = useIsOffline();
   const [cancelOrder] = useCancelOrderMutation();
   const [isConfirming, setIsConfirming] = useState(false);
   const buttonProps = { disabled: isOffline, onPress: () => setIsConfirming(true) };
-
-  async function confirmCancellation(): Promise<void> {
-    await cancelOrder({ orderId: order.id, subOrderId: subOrder?.id }).unwrap().catch(showError);
-    setIsConfirming(false);
-  }
 
   return (
     <>
@@ -52,13 +45,13 @@ export function CancelOrderButton({ order, subOrder }: CancelOrderButtonProps): 
       ) : (
         <Button variant="secondary" size="small" label="Cancel order" {...buttonProps} />
       )}
-      <ConfirmSheet
+      <ConfirmRequestSheet
         isOpen={isConfirming}
         title={subOrder ? 'Cancel these items?' : 'Cancel this order?'}
         message={describeConsequence({ order, subOrder })}
         confirmLabel="Yes, cancel"
         cancelLabel="Keep my order"
-        onConfirm={confirmCancellation}
+        onConfirm={() => cancelOrder({ orderId: order.id, subOrderId: subOrder?.id }).unwrap()}
         onClose={() => setIsConfirming(false)}
       />
     </>

@@ -44,7 +44,8 @@ function TariffRows(): ReactNode {
 /** What the Parking screen shows until a ticket is entered. */
 export function ParkingIntro(): ReactNode {
   const navigation = useNavigation();
-  const receipts = useListParkingReceiptsInfiniteQuery({}).data?.pages[0]?.items ?? [];
+  const receiptsQuery = useListParkingReceiptsInfiniteQuery({});
+  const receipts = receiptsQuery.data?.pages[0]?.items ?? [];
   const heading = (
     <>
       <Text variant="heading" role="heading" align="center">
@@ -57,7 +58,7 @@ export function ParkingIntro(): ReactNode {
   );
 
   return (
-    <ScreenScrollView>
+    <ScreenScrollView onRefresh={receiptsQuery.refetch}>
       <ParkingCard tint="amber" heading={heading}>
         <TariffRows />
       </ParkingCard>

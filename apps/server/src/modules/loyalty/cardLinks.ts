@@ -79,6 +79,18 @@ async function insertLink(
   if (rowCount === 0) await assertNoOtherLink(db, userId, cardId);
 }
 
+/** CODE_RESEND_TOO_SOON has `details.maskedRecipient`, so that a client can ask for the sent code. */
+async function sendHolderCode(context: AppContext, codeTarget: CodeTarget): Promise<LinkResult> {
+  const maskedRecipient = maskRecipient(codeTarget.recipient);
+  try {
+    await sendOneTimeCode(context, codeTarget);
+  } catch (error) {
+    if (!(error instanceof ApiError && error.code === 'CODE_RESEND_TOO_SOON')) throw error;
+    throw new ApiError(error.code, error.message, { ...error.details, maskedRecipient });
+  }
+  return { status: 'codeSent', maskedRecipient };
+}
+
 export async function linkCard(
   context: AppContext,
   userId: string,
@@ -86,10 +98,7 @@ export async function linkCard(
 ): Promise<LinkResult> {
   const card = await getLinkableCard(context.db, userId, cardNumber);
   const codeTarget = await getCodeTarget(context, userId, card);
-  if (codeTarget) {
-    await sendOneTimeCode(context, codeTarget);
-    return { status: 'codeSent', maskedRecipient: maskRecipient(codeTarget.recipient) };
-  }
+  if (codeTarget) return sendHolderCode(context, codeTarget);
   await insertLink(context, userId, card.id);
   return { status: 'linked' };
 }
