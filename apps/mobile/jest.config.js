@@ -27,4 +27,6 @@ module.exports = {
   testTimeout: 120_000,
   // Each worker also runs a server process.
   maxWorkers: 2,
+  // A worker's heap grows with each file, and a large one takes longer to exit than Jest allows.
+  workerIdleMemoryLimit: '400MB',
 };
