@@ -1,4 +1,5 @@
 import type { ListedOrder } from '@pasyal/core/contracts/admin/orders';
+import { getListedTotal } from '@pasyal/core/rules/orderAmounts';
 import { formatOrderNumber } from '@pasyal/core/rules/orderLabels';
 import { Amount } from '../components/Amount';
 import { Badge } from '../components/Badge';
@@ -19,5 +20,5 @@ export const STATUS_COLUMN: Column<ListedOrder> = {
 export const TOTAL_COLUMN: Column<ListedOrder> = {
   label: 'Total',
   align: 'right',
-  render: order => <Amount centavos={order.total} />,
+  render: order => <Amount centavos={getListedTotal(order)} />,
 };

@@ -16,7 +16,7 @@ import { settingsSlice } from './settingsSlice';
 /** The format of the stored slices. A change needs a new version and a `migrate` function. */
 const STATE_VERSION = 1;
 /** The format of the cached responses. Increase it when a response changes: the old cache is dropped. */
-const CACHE_VERSION = 1;
+const CACHE_VERSION = 2;
 const CACHE_WRITE_INTERVAL_MS = 500;
 
 function persistSlice<State>(

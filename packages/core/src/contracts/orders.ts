@@ -127,6 +127,30 @@ export const activeOrderSchema = orderSchema
   .extend({ brandNames: z.array(z.string()) });
 export type ActiveOrder = z.infer<typeof activeOrderSchema>;
 
+export const ORDER_DETAILS_DAYS = 30;
+export const MAX_ORDER_IMAGE_COUNT = 3;
+
+const orderSummarySchema = orderSchema
+  .pick({
+    id: true,
+    number: true,
+    status: true,
+    mode: true,
+    total: true,
+    netTotal: true,
+    paymentStatus: true,
+    paymentDueAt: true,
+    createdAt: true,
+  })
+  .extend({
+    brandNames: z.array(z.string()),
+    /** One for each of the first MAX_ORDER_IMAGE_COUNT lines. */
+    imageUrls: z.array(imageUrlSchema.nullable()),
+    /** For offline use: set if the order is active or up to ORDER_DETAILS_DAYS old. */
+    details: orderSchema.nullable(),
+  });
+export type OrderSummary = z.infer<typeof orderSummarySchema>;
+
 /** `cancelled` includes rejected orders. */
 export const ORDER_FILTERS = ['all', 'active', 'completed', 'cancelled'] as const;
 export type OrderFilter = (typeof ORDER_FILTERS)[number];
@@ -156,7 +180,7 @@ export const orderEndpoints = {
     access: 'signedIn',
     summary: "List the user's orders, newest first",
     request: z.object({ ...pageRequestFields, filter: z.enum(ORDER_FILTERS).default('all') }),
-    response: createPageSchema(orderSchema).extend({ activeCount: z.int() }),
+    response: createPageSchema(orderSummarySchema).extend({ activeCount: z.int() }),
   }),
   getOrder: defineEndpoint({
     method: 'get',

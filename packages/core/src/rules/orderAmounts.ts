@@ -1,7 +1,7 @@
 import type { OrderStatus, PaymentMethod } from '../contracts/enums';
-import type { OrderLine } from '../contracts/orders';
+import type { Order, OrderLine } from '../contracts/orders';
 import { sumCentavos } from './money';
-import { getRemainingSubOrders } from './orderStatus';
+import { getRemainingSubOrders, isVoidedStatus } from './orderStatus';
 
 type PricedLine = Pick<
   OrderLine,
@@ -52,4 +52,9 @@ export function calculateAmountOwed(order: PricedOrder): number {
   const isFeeKept = order.dispatchedAt !== null && order.paymentMethod !== 'cod';
   const fee = remainingSubOrders.length > 0 || isFeeKept ? order.deliveryFee : 0;
   return sumLines(getInStockLines(remainingSubOrders)).netAmount + fee;
+}
+
+/** Returns the amount that a list shows: what is owed, or the original total of a voided order. */
+export function getListedTotal(order: Pick<Order, 'status' | 'total' | 'netTotal'>): number {
+  return isVoidedStatus(order.status) ? order.total : order.netTotal;
 }

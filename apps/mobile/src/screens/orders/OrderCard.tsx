@@ -1,6 +1,7 @@
-import type { Order } from '@pasyal/core/contracts/orders';
+import type { OrderSummary } from '@pasyal/core/contracts/orders';
 import { formatDayAndTime } from '@pasyal/core/rules/manilaTime';
 import { formatPesos } from '@pasyal/core/rules/money';
+import { getListedTotal } from '@pasyal/core/rules/orderAmounts';
 import {
   formatOrderNumber,
   formatOrderStatus,
@@ -21,19 +22,16 @@ import { Column, Row } from '../../design-system/components/Stack';
 import { Text } from '../../design-system/components/Text';
 import { useNow } from '../../hooks/useNow';
 
-const MAX_THUMBNAIL_COUNT = 3;
-
-function getActionLabel(order: Order): string {
+function getActionLabel(order: OrderSummary): string {
   if (order.paymentDueAt) return order.paymentStatus === 'failed' ? 'Retry payment' : 'Pay now';
   if (!isActiveStatus(order.status)) return 'View order';
   return order.mode === 'pickup' ? 'Show pickup code' : 'Track order';
 }
 
-export function OrderCard({ order }: { order: Order }): ReactNode {
+export function OrderCard({ order }: { order: OrderSummary }): ReactNode {
   const navigation = useNavigation();
   const now = useNow();
-  const lines = order.subOrders.flatMap(subOrder => subOrder.lines);
-  const otherStoreCount = order.subOrders.length - 1;
+  const otherStoreCount = order.brandNames.length - 1;
 
   return (
     <Card onPress={() => navigation.navigate('OrderStatus', { orderId: order.id })}>
@@ -47,18 +45,18 @@ export function OrderCard({ order }: { order: Order }): ReactNode {
         </Text>
       </Column>
       <Row>
-        {lines.slice(0, MAX_THUMBNAIL_COUNT).map(line => (
-          <LineImage key={line.id} url={line.imageUrl} size={44} />
+        {order.imageUrls.map((url, index) => (
+          <LineImage key={index} url={url} size={44} />
         ))}
         <Text variant="small" color="secondary" numberOfLines={2} style={styles.brandNames}>
-          {order.subOrders[0]?.store.brand.name}
+          {order.brandNames[0]}
           {otherStoreCount > 0 && ` and ${otherStoreCount} more`}
         </Text>
       </Row>
       <NotchedDivider />
       <Row wrap justify="space-between">
         <Text variant="price" color={isVoidedStatus(order.status) ? 'tertiary' : 'primary'}>
-          {formatPesos(isVoidedStatus(order.status) ? order.total : order.netTotal)}
+          {formatPesos(getListedTotal(order))}
         </Text>
         <Row gap="xs">
           <Text variant="label" color="accent">

@@ -1,4 +1,4 @@
-import { ORDER_FILTERS, type Order, type OrderFilter } from '@pasyal/core/contracts/orders';
+import { ORDER_FILTERS, type OrderSummary, type OrderFilter } from '@pasyal/core/contracts/orders';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { CardSkeleton } from '../../components/CardSkeleton';
@@ -35,7 +35,7 @@ const FILTER_TEXTS: Record<OrderFilter, { label: string; title: string; message:
   },
 };
 
-function renderOrder(order: Order): ReactNode {
+function renderOrder(order: OrderSummary): ReactNode {
   return <OrderCard order={order} />;
 }
 

@@ -10,16 +10,18 @@ const listSelectors = ORDER_FILTERS.map(filter =>
 
 /** Returns the order from the newest cached list that has it and was fetched after `minTime`. */
 function selectListedOrder(state: RootState, orderId: string, minTime: number): Order | undefined {
-  return listSelectors
-    .map(selectList => selectList(state))
-    .map(({ data, fulfilledTimeStamp = 0 }) => ({ pages: data?.pages ?? [], fulfilledTimeStamp }))
-    .filter(list => list.fulfilledTimeStamp > minTime)
-    .sort((first, second) => second.fulfilledTimeStamp - first.fulfilledTimeStamp)
-    .flatMap(list => list.pages.flatMap(page => page.items))
-    .find(order => order.id === orderId);
+  return (
+    listSelectors
+      .map(selectList => selectList(state))
+      .map(({ data, fulfilledTimeStamp = 0 }) => ({ pages: data?.pages ?? [], fulfilledTimeStamp }))
+      .filter(list => list.fulfilledTimeStamp > minTime)
+      .sort((first, second) => second.fulfilledTimeStamp - first.fulfilledTimeStamp)
+      .flatMap(list => list.pages.flatMap(page => page.items))
+      .find(order => order.id === orderId)?.details ?? undefined
+  );
 }
 
-/** Lists hold whole orders, so an order that was never opened still shows at once, and offline. */
+/** Lists hold recent orders whole, so one that was never opened still shows at once, and offline. */
 export function useOrder(orderId: string): QueryResult<Order> {
   const query = useGetOrderQuery({ orderId });
   const isUpToDate = query.isSuccess && !query.isFetching;

@@ -1,10 +1,10 @@
-import type { Order, OrderFilter } from '@pasyal/core/contracts/orders';
+import type { OrderSummary, OrderFilter } from '@pasyal/core/contracts/orders';
 import { STATUSES_BY_FILTER } from '@pasyal/core/rules/orderStatus';
 import { useListOrdersInfiniteQuery } from '../../api/orders';
 import type { PagedQueryResult } from '../../components/PagedList';
 import { useIsOffline } from '../../store/hooks';
 
-type OrderList = PagedQueryResult<Order> & { activeCount: number };
+type OrderList = PagedQueryResult<OrderSummary> & { activeCount: number };
 
 /** Offline, it filters the list of all orders, which is the only one that the app keeps current. */
 export function useOrderList(filter: OrderFilter): OrderList {

@@ -107,6 +107,8 @@ export const orders = pgTable(
 );
 export type OrderRow = typeof orders.$inferSelect;
 
+export const orderNetTotal = sql<number>`${orders.total} - ${orders.cancelledAmount}`;
+
 export const subOrders = pgTable(
   'sub_orders',
   {

@@ -12,7 +12,7 @@ import type { Queryable } from '../../db/database';
 import { formatTimestampColumn } from '../../db/dateColumns';
 import { brands, stores } from '../../db/schema/catalog';
 import { malls } from '../../db/schema/malls';
-import { orders, subOrders } from '../../db/schema/orders';
+import { orderNetTotal, orders, subOrders } from '../../db/schema/orders';
 import {
   IS_CONFIRMED_ORDER,
   matchOrderDates,
@@ -66,6 +66,7 @@ export async function listOrders(
       paymentMethod: orders.paymentMethod,
       paymentStatus: orders.paymentStatus,
       total: orders.total,
+      netTotal: orderNetTotal,
       createdAt: formatTimestampColumn(orders.createdAt),
       mallName: malls.name,
     })

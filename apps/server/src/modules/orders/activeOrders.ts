@@ -1,10 +1,9 @@
 import type { ActiveOrder } from '@pasyal/core/contracts/orders';
 import { getPaymentDueAt } from '@pasyal/core/rules/orderDeadlines';
 import { and, desc, eq, sql } from 'drizzle-orm';
-import { queryBuilder } from '../../db/database';
 import { buildJsonArray, selectJson, type JsonObject } from '../../db/json';
-import { brands, stores } from '../../db/schema/catalog';
 import { ACTIVE_STATUSES_SQL, orders, subOrders } from '../../db/schema/orders';
+import { buildBrandNamesJson } from './buildBrandNamesJson';
 
 /** Matches the active orders of the placeholder `userId`. */
 export const activeOrdersCondition = and(
@@ -21,17 +20,7 @@ const activeOrderColumns = {
   paymentMethod: orders.paymentMethod,
   paymentStatus: orders.paymentStatus,
   createdAt: orders.createdAt,
-  brandNames: buildJsonArray(
-    queryBuilder
-      .select({ item: brands.name })
-      .from(subOrders)
-      .innerJoin(stores, eq(stores.id, subOrders.storeId))
-      .innerJoin(brands, eq(brands.id, stores.brandId))
-      .where(
-        and(eq(subOrders.orderId, orders.id), sql`${subOrders.status} in ${ACTIVE_STATUSES_SQL}`),
-      )
-      .orderBy(brands.name),
-  ),
+  brandNames: buildBrandNamesJson(sql`${subOrders.status} in ${ACTIVE_STATUSES_SQL}`),
 };
 
 /** The newest active order of the placeholder `userId`, as a list of one or none. */

@@ -108,7 +108,9 @@ it('uses a single-use voucher once in simultaneous checkouts', async () => {
 
   await Promise.all(requests.map(request => client.post('/orders').send(request)));
 
-  expect((await client.get('/orders')).body.items).toMatchObject([{ voucherDiscount: 5_000 }]);
+  expect((await client.get('/orders')).body.items).toMatchObject([
+    { details: { voucherDiscount: 5_000 } },
+  ]);
 });
 
 async function createCouponRace() {

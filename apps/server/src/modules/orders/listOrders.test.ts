@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createShopperClient } from '../../../test/clients';
+import { updateBrand } from '../../../test/helpers/catalog';
 import { advanceClock } from '../../../test/helpers/controls';
 import { createOrder, placeOrder } from '../../../test/helpers/orders';
 import { createOrderFixture, createOrderingFixture } from '../../../test/orderFixtures';
@@ -45,9 +46,37 @@ describe('listOrders', () => {
   it('includes the pickup code of a paid order', async () => {
     const { client } = await createOrderFixture({ mode: 'pickup' });
 
-    expect((await client.get('/orders')).body.items[0].subOrders[0].pickupCode).toMatch(
+    expect((await client.get('/orders')).body.items[0].details.subOrders[0].pickupCode).toMatch(
       /^[2-9A-Z]{6}$/,
     );
+  });
+
+  it.each([
+    ['completed', 30, true],
+    ['completed', 31, false],
+    ['ready', 31, true],
+  ] as const)(
+    'for a %s order of %i days ago includes the details: %s',
+    async (status, dayCount, expected) => {
+      const { client, userId, lineA } = await createOrderingFixture();
+      await createOrder({ userId, lines: [lineA], status });
+      advanceClock({ minutes: dayCount * 24 * 60 });
+
+      const { items } = (await client.get('/orders')).body;
+
+      expect(items[0].details !== null).toBe(expected);
+    },
+  );
+
+  it('summarizes the stores of an order', async () => {
+    const { client, userId, lines, storeA, storeB } = await createOrderingFixture();
+    await updateBrand(storeA.brandId, { name: 'Tala' });
+    await updateBrand(storeB.brandId, { name: 'Araw' });
+    await createOrder({ userId, lines });
+
+    expect((await client.get('/orders')).body.items).toMatchObject([
+      { brandNames: ['Tala', 'Araw'], imageUrls: [null, null] },
+    ]);
   });
 
   it("omits other users' orders", async () => {

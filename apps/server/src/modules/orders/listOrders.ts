@@ -1,22 +1,19 @@
 import type { InputOf, ResponseOf } from '@pasyal/core/contracts/endpoint';
 import { idSchema, timestampSchema } from '@pasyal/core/contracts/fields';
-import type { Order, orderEndpoints } from '@pasyal/core/contracts/orders';
+import { ORDER_DETAILS_DAYS, type Order, type orderEndpoints } from '@pasyal/core/contracts/orders';
 import { STATUSES_BY_FILTER } from '@pasyal/core/rules/orderStatus';
+import { subDays } from 'date-fns/subDays';
 import { and, count, desc, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import {
-  definePreparedQuery,
-  getOnlyRow,
-  queryBuilder,
-  type Database,
-  type Queryable,
-} from '../../db/database';
-import { buildJsonArray } from '../../db/json';
+import type { AppContext } from '../../context';
+import { definePreparedQuery, getOnlyRow, type Queryable } from '../../db/database';
+import { buildJsonArray, selectJson } from '../../db/json';
 import { createPage, decodeCursor } from '../../db/pagination';
 import { malls } from '../../db/schema/malls';
 import { orders } from '../../db/schema/orders';
 import { activeOrdersCondition } from './activeOrders';
-import { loadOrder, orderJson, parseOrderRecord, requireOwner } from './orderRecords';
+import { loadOrder, requireOwner } from './orderRecords';
+import { orderSummaryColumns, serializeOrderSummary } from './orderSummaries';
 import { serializeOrder } from './serializeOrder';
 
 const sortKeySchema = z.tuple([timestampSchema.pipe(z.coerce.date()), idSchema]);
@@ -24,8 +21,7 @@ const sortKeySchema = z.tuple([timestampSchema.pipe(z.coerce.date()), idSchema])
 const FIRST_PAGE_SORT_KEY = ['infinity', '00000000-0000-0000-0000-000000000000'];
 
 const orderPageJson = buildJsonArray(
-  queryBuilder
-    .select({ item: orderJson })
+  selectJson(orderSummaryColumns)
     .from(orders)
     .innerJoin(malls, eq(malls.id, orders.mallId))
     .where(
@@ -48,18 +44,25 @@ const selectOrderPage = definePreparedQuery(db =>
 );
 
 export async function listOrders(
-  db: Database,
+  { db, clock }: AppContext,
   userId: string,
   { filter, cursor, limit }: InputOf<typeof orderEndpoints.listOrders>,
 ): Promise<ResponseOf<typeof orderEndpoints.listOrders>> {
   const [createdAt, id] = decodeCursor(cursor, sortKeySchema) ?? FIRST_PAGE_SORT_KEY;
   const statuses = STATUSES_BY_FILTER[filter];
+  const detailsFrom = subDays(clock.now(), ORDER_DETAILS_DAYS);
   const { activeCount, rows } = getOnlyRow(
-    await selectOrderPage(db).execute({ userId, statuses, createdAt, id, rowCount: limit + 1 }),
+    await selectOrderPage(db).execute({
+      userId,
+      statuses,
+      createdAt,
+      id,
+      detailsFrom,
+      rowCount: limit + 1,
+    }),
   );
-  const records = rows.map(parseOrderRecord);
-  const { items, nextCursor } = createPage(records, limit, order => [order.createdAt, order.id]);
-  return { items: items.map(serializeOrder), nextCursor, activeCount };
+  const { items, nextCursor } = createPage(rows, limit, order => [order.createdAt, order.id]);
+  return { items: items.map(serializeOrderSummary), nextCursor, activeCount };
 }
 
 export async function getOrder(db: Queryable, userId: string, orderId: string): Promise<Order> {

@@ -109,7 +109,9 @@ const orderColumns = {
   ),
 };
 
-export function parseOrderRecord(order: JsonObject<typeof orderColumns>): OrderRecord {
+export type OrderJson = JsonObject<typeof orderColumns>;
+
+export function parseOrderRecord(order: OrderJson): OrderRecord {
   const { createdAt, dispatchedAt } = order;
   return {
     ...order,

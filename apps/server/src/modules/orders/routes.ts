@@ -11,7 +11,7 @@ export const orderRoutes: Route[] = [
     placeOrder(context, user.id, input),
   ),
   defineRoute(orderEndpoints.listOrders, ({ context, user, input }) =>
-    listOrders(context.db, user.id, input),
+    listOrders(context, user.id, input),
   ),
   defineRoute(orderEndpoints.getOrder, ({ context, user, input }) =>
     getOrder(context.db, user.id, input.orderId),

@@ -3,7 +3,7 @@ import { getLocalDate } from '@pasyal/core/rules/manilaTime';
 import { and, between, count, eq, sql, type SQL } from 'drizzle-orm';
 import { matchFilter } from '../../db/adminLists';
 import { getOnlyRow, type Queryable } from '../../db/database';
-import { orders, subOrders } from '../../db/schema/orders';
+import { orderNetTotal, orders, subOrders } from '../../db/schema/orders';
 import { IS_CONFIRMED_ORDER } from '../adminOrders/conditions';
 
 // These queries use only the columns of orders_created_idx and sub_orders_queued_idx.
@@ -17,10 +17,7 @@ export interface Period {
 
 const salesColumns = {
   orderCount: count().as('order_count'),
-  netSalesCentavos:
-    sql<number>`coalesce(sum(${orders.total} - ${orders.cancelledAmount}), 0)::bigint`.as(
-      'net_sales',
-    ),
+  netSalesCentavos: sql<number>`coalesce(sum(${orderNetTotal}), 0)::bigint`.as('net_sales'),
 };
 
 function matchSales(mallId: string | undefined, timeCondition: SQL): SQL | undefined {

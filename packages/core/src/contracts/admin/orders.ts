@@ -26,6 +26,7 @@ export const listedOrderSchema = orderSchema
     paymentMethod: true,
     paymentStatus: true,
     total: true,
+    netTotal: true,
     createdAt: true,
   })
   .extend({ mallName: z.string(), brandNames: z.array(z.string()) });
