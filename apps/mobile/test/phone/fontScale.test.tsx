@@ -17,3 +17,13 @@ it('keeps the line height of text that follows the font scale', () => {
 
   expect(screen.getByText('Pasyal')).toHaveStyle({ lineHeight: 22 });
 });
+
+it('keeps the line height of text that does not scale', () => {
+  render(
+    <Text variant="title" allowFontScaling={false}>
+      Pasyal
+    </Text>,
+  );
+
+  expect(screen.getByText('Pasyal')).toHaveStyle({ lineHeight: 30 });
+});

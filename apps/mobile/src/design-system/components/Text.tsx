@@ -51,6 +51,7 @@ export function Text({
   color = 'primary',
   align,
   style,
+  allowFontScaling = true,
   maxFontSizeMultiplier = Math.min(2, MAX_SCALED_FONT_SIZE / typography[variant].fontSize),
   children,
   ...props
@@ -63,8 +64,9 @@ export function Text({
   ]);
   return (
     <NativeText
+      allowFontScaling={allowFontScaling}
       maxFontSizeMultiplier={maxFontSizeMultiplier}
-      style={[textStyle, limitLineHeight(textStyle, maxFontSizeMultiplier)]}
+      style={[textStyle, allowFontScaling && limitLineHeight(textStyle, maxFontSizeMultiplier)]}
       {...props}
     >
       {Children.map(children, child => applyPesoFont(child, variant))}
