@@ -65,6 +65,7 @@ export function CodeForm({ recipient, onBack }: Props): ReactElement {
             disabled={remainingSeconds > 0}
             loading={resend.isPending}
             onClick={() => resend.mutate()}
+            sx={{ '&.Mui-disabled:not(.MuiButton-loading)': { color: 'text.secondary' } }}
           >
             {remainingSeconds > 0 ? `Resend in ${remainingSeconds} s` : 'Resend code'}
           </Button>

@@ -56,7 +56,7 @@ export function OpeningHoursInputs(): ReactElement {
         type="time"
         source="closeTime"
         label="Closes"
-        helperText="Use the opening time for 24 hours"
+        helperText="For 24 hours, repeat the opening time"
       />
     </>
   );

@@ -1,4 +1,5 @@
 import type { AdminParkingTicket } from '@pasyal/core/contracts/admin/parkingTickets';
+import { formatTicketNo } from '@pasyal/core/rules/parkingText';
 import { SquareParking } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { Amount } from '../components/Amount';
@@ -9,7 +10,7 @@ import type { Column } from '../lists/RecordTable';
 import { TicketBadge } from './TicketBadge';
 
 const COLUMNS: Column<AdminParkingTicket>[] = [
-  { label: 'Ticket', sortField: 'ticketNo', render: ticket => ticket.ticketNo },
+  { label: 'Ticket', sortField: 'ticketNo', render: ticket => formatTicketNo(ticket.ticketNo) },
   { label: 'Mall', render: ticket => ticket.mallName },
   { label: 'Entered', sortField: 'entryAt', render: ticket => formatDateTime(ticket.entryAt) },
   {

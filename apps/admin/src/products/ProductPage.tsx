@@ -75,7 +75,7 @@ export function ProductPage(): ReactElement {
           component={RouterLink}
           to={`/stores/${product.storeId}`}
         >
-          Open store
+          View store
         </Button>
       )}
     />

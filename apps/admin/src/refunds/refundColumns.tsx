@@ -45,7 +45,10 @@ function RetryButton({ refund }: { refund: AdminRefund }): ReactElement {
       onSubmit={retry.mutateAsync}
     >
       <Alert role="note" severity="warning" sx={{ overflowWrap: 'anywhere' }}>
-        Failed {formatCount(refund.failedAttemptCount, 'time')}. Last error: {refund.lastError}
+        The gateway hasn’t confirmed it after {formatCount(refund.failedAttemptCount, 'attempt')}.
+        <Typography variant="caption" component="p">
+          For technical support: {refund.lastError}
+        </Typography>
       </Alert>
     </FormDialogButton>
   );
