@@ -28,7 +28,7 @@ test('store list', async ({ phone, shopper }) => {
   await phone.captureStates('stores', { user: shopper, link: 'stores', text: '24 hours' });
   await phone.setDeviceOption('Network', 'Airplane mode');
   await phone.pressButton(/Ayos Repair/);
-  await phone.waitForText('This page isn’t saved yet');
+  await phone.waitForText('This page needs a connection');
   await phone.captureScreen('store-unsaved');
 });
 

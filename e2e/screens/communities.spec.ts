@@ -31,7 +31,7 @@ test('community of a member', async ({ phone, server, mall }) => {
   await phone.pressButton('Joined, leave Pet Parents');
   await phone.captureScreen('community-leave');
   await phone.pressButton('Leave community');
-  await phone.waitForText('No upcoming events');
+  await phone.waitForText('No public events');
   await phone.captureScreen('community-empty');
   await phone.pressControl('radio', 'Posts');
   await phone.waitForText('Join to read');

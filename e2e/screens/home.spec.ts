@@ -22,7 +22,7 @@ test('home at a deals-only mall', async ({ phone, server }) => {
   await phone.captureScreen('home-deals-only');
   await phone.captureAtSize('home-deals-only-full', { height: 3_000 });
   await phone.pressButton('See all: Popular in this mall');
-  await phone.waitForText('Same-day');
+  await phone.waitForText('On sale');
   await phone.captureAtSize('popular-deals-only', NARROW_SIZE);
 });
 

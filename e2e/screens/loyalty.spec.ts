@@ -33,10 +33,8 @@ test('linking a card', async ({ phone, server, mall }) => {
     holderName: 'Bea Santos',
     holderPhone: '+639181234567',
   });
-  await phone.openApp({
-    user: await server.createUser({ preferredMallId: mall.id }),
-    link: 'loyalty/offers',
-  });
+  const user = await server.createUser({ preferredMallId: mall.id });
+  await phone.openApp({ user, link: 'loyalty/offers' });
   await phone.waitForText('For Pasyal Rewards members');
   await phone.captureScreen('member-offers-unlinked');
   await phone.pressButton('Link your card');
@@ -52,7 +50,7 @@ test('linking a card', async ({ phone, server, mall }) => {
   await phone.fillField('6-digit code', await server.getLatestCode());
   await phone.waitForText('Bea Santos');
   await phone.captureScreen('loyalty-empty');
-  await phone.pressButton('See all: Points history');
+  await phone.openApp({ user, link: 'loyalty/history' });
   await phone.waitForText('No points yet');
   await phone.captureScreen('loyalty-history-empty');
 });

@@ -24,6 +24,7 @@ export function AddToCartControl({ product }: { product: ProductSummary }): Reac
     return (
       <AddButton
         label={`Choose an option for ${product.name}`}
+        disabled={isOffline}
         onPress={() => navigation.navigate('Product', { productId: product.id })}
       />
     );

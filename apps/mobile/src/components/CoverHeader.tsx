@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card } from '../design-system/components/Card';
 import { Illustration } from '../design-system/components/Illustration';
 import { SkeletonBlock } from '../design-system/components/Skeleton';
@@ -11,7 +12,7 @@ import { RemoteImage } from './RemoteImage';
 import { useCoverInset } from './Screen';
 import { Scrim } from './Scrim';
 
-/** Below the status bar. */
+/** Plus the height of the status bar, also below the Offline banner. */
 const COVER_HEIGHT = 164;
 const CARD_OVERLAP = 32;
 
@@ -35,13 +36,14 @@ export function CoverHeader({
   children,
 }: CoverHeaderProps): ReactNode {
   const coverInset = useCoverInset();
+  const topInset = useSafeAreaInsets().top;
   const fallback = (
     <>
       <Halo innerSize={190} />
       <RemoteImage
         url={emblemUrl}
         fallback={<Illustration name={illustration} size={104} />}
-        style={[styles.emblem, { marginTop: coverInset - CARD_OVERLAP }]}
+        style={[styles.emblem, { marginTop: topInset - CARD_OVERLAP }]}
       />
     </>
   );
@@ -52,7 +54,7 @@ export function CoverHeader({
           url={imageUrl}
           rendition="detail"
           fallback={fallback}
-          style={{ height: coverInset + COVER_HEIGHT, backgroundColor: color }}
+          style={{ height: topInset + COVER_HEIGHT, backgroundColor: color }}
         />
         <Scrim height={coverInset * 2} color={palette.ink} opacity={0.45} />
       </View>
@@ -66,7 +68,7 @@ export function CoverHeaderSkeleton({ cardHeight }: { cardHeight: number }): Rea
   return (
     <View>
       <View style={styles.cover}>
-        <SkeletonBlock height={useCoverInset() + COVER_HEIGHT} borderRadius={0} />
+        <SkeletonBlock height={useSafeAreaInsets().top + COVER_HEIGHT} borderRadius={0} />
       </View>
       <Card style={{ height: cardHeight }}>
         <SkeletonBlock width="60%" height={20} />

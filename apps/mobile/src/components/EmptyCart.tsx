@@ -21,7 +21,7 @@ export function EmptyCart(): ReactNode {
           illustration="receipt"
           tint="amber"
           title="Your order may have gone through"
-          message="The connection dropped before we could confirm it. Checking never orders or charges twice."
+          message="The connection dropped before we could confirm it. You won’t order or pay twice."
         >
           <SubmitButton label="Find my order" onPress={() => placeOrder(unconfirmedOrder)} />
         </EmptyState>

@@ -20,7 +20,7 @@ export function ErrorState({
     return (
       <EmptyState
         illustration="antenna"
-        title="This page isn’t saved yet"
+        title="This page needs a connection"
         message="It will load as soon as you’re back online."
         action={retryAction}
       />

@@ -22,6 +22,9 @@ import { formatMonthlyPrice } from './installmentText';
 import { Price } from './Price';
 import { RemoteImage } from './RemoteImage';
 
+/** At a larger scale, a long word breaks in a grid card. */
+const GRID_MAX_FONT_SCALE = 1.5;
+
 const GRID_IMAGE_ASPECT_RATIO = 1.15;
 const ROW_PADDING = 10;
 const STEPPER_WIDTH = 108;
@@ -72,7 +75,13 @@ function ProductPerk({ perk }: { perk: string }): ReactNode {
   return (
     <Row gap="xs" align="flex-start" style={styles.perk}>
       <Icon icon={Gift} color="warning" size={14} />
-      <Text variant="footnote" color="warning" numberOfLines={2} style={styles.perkText}>
+      <Text
+        variant="footnote"
+        color="warning"
+        numberOfLines={2}
+        maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
+        style={styles.perkText}
+      >
         {perk}
       </Text>
     </Row>
@@ -86,10 +95,15 @@ function GridContent({ product, blocker }: ContentProps): ReactNode {
     <>
       <Column gap="xs" justify="space-between" style={styles.gridText}>
         <View>
-          <Text variant="label" numberOfLines={2}>
+          <Text variant="label" numberOfLines={2} maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}>
             {product.name}
           </Text>
-          <Text variant="footnote" color="tertiary" numberOfLines={1}>
+          <Text
+            variant="footnote"
+            color="tertiary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
+          >
             {product.brandName}
           </Text>
           {product.perk ? <ProductPerk perk={product.perk} /> : null}
@@ -99,12 +113,13 @@ function GridContent({ product, blocker }: ContentProps): ReactNode {
             <Text
               variant="footnoteBold"
               color="accent"
+              maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
             >{`${formatMonthlyPrice(installment.monthlyCentavos)} × ${installment.months}`}</Text>
           )}
-          <ProductPrice product={product} />
           {blocker && (
             <Badge tone="neutral" label={BLOCKER_LABELS[blocker]} style={styles.gridBlocker} />
           )}
+          <ProductPrice product={product} />
         </View>
       </Column>
       <View>
@@ -197,7 +212,7 @@ const styles = StyleSheet.create({
   gridImage: { width: '100%', aspectRatio: GRID_IMAGE_ASPECT_RATIO },
   gridText: { flexGrow: 1, paddingHorizontal: 11, paddingTop: 10, paddingBottom: spacing.md },
   gridControl: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
-  gridBlocker: { alignSelf: 'flex-start', marginTop: spacing.xs },
+  gridBlocker: { alignSelf: 'flex-start', marginVertical: spacing.xs },
   imageOverlay: {
     position: 'absolute',
     width: '100%',

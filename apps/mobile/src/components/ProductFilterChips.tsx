@@ -4,10 +4,11 @@ import { Chip } from '../design-system/components/Chip';
 import { HorizontalScroll } from '../design-system/components/HorizontalScroll';
 import { ChoiceRow } from '../design-system/components/ListRow';
 import { Sheet } from '../design-system/components/Sheet';
-import { FLAG_OPTIONS, SORT_OPTIONS, toggleFlag, type ProductFilters } from './productFilters';
+import { listFlagOptions, SORT_OPTIONS, toggleFlag, type ProductFilters } from './productFilters';
 
 interface ProductFilterChipsProps<Filters> {
   filters: Filters;
+  hasDelivery: boolean;
   onChange: (filters: Filters) => void;
   /** Further chips, shown first. */
   children?: ReactNode;
@@ -15,6 +16,7 @@ interface ProductFilterChipsProps<Filters> {
 
 export function ProductFilterChips<Filters extends ProductFilters>({
   filters,
+  hasDelivery,
   onChange,
   children,
 }: ProductFilterChipsProps<Filters>): ReactNode {
@@ -30,7 +32,7 @@ export function ProductFilterChips<Filters extends ProductFilters>({
     <HorizontalScroll>
       {children}
       <Chip icon={ArrowUpDown} label={sortOption.label} onPress={() => setIsSortOpen(true)} />
-      {FLAG_OPTIONS.map(({ flag, label }) => (
+      {listFlagOptions(filters, hasDelivery).map(({ flag, label }) => (
         <Chip
           key={flag}
           role="checkbox"

@@ -42,5 +42,5 @@ it('pays for parking at a deals-only mall', async () => {
   await pressButton('Check fee');
   await pressButton('Pay ₱70.00');
 
-  expect(await screen.findByText('You’re paid. Exit by 12:15 PM')).toBeOnTheScreen();
+  expect(await screen.findByText('Parking paid. Exit by 12:15 PM')).toBeOnTheScreen();
 });

@@ -55,6 +55,7 @@ button {
   cursor: pointer;
 }
 button.danger {
+  color: #fff;
   background: #b91c1c;
 }
 button:disabled {
@@ -88,11 +89,11 @@ p:empty {
   body {
     color-scheme: dark;
     color: #cbd5e1;
-    background: #0b1220;
+    background: #040814;
   }
   main {
     border-color: #ffffff1a;
-    background: #162033;
+    background: #0d1730;
   }
   h1,
   strong,
@@ -103,9 +104,10 @@ p:empty {
     background: transparent;
   }
   button {
-    background: #2563eb;
+    color: #040814;
+    background: #f5c451;
   }
   a {
-    color: #93c5fd;
+    color: #f5c451;
   }
 }

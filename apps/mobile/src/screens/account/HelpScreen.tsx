@@ -13,6 +13,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Phone from 'lucide-react-native/icons/phone';
 import { Fragment, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
@@ -23,6 +24,7 @@ import { ListRow } from '../../design-system/components/ListRow';
 import { SectionHeader } from '../../design-system/components/SectionHeader';
 import { Column } from '../../design-system/components/Stack';
 import { Text } from '../../design-system/components/Text';
+import { spacing } from '../../design-system/tokens/layout';
 import { usePhoneCall } from '../../hooks/usePhoneCall';
 import { useMall } from '../../store/hooks';
 
@@ -76,7 +78,7 @@ export function HelpScreen(): ReactNode {
                     onPress={() => setOpenQuestion(isOpen ? undefined : question)}
                   />
                   {isOpen && (
-                    <Text variant="small" color="secondary">
+                    <Text variant="small" color="secondary" style={styles.answer}>
                       {answer}
                     </Text>
                   )}
@@ -89,3 +91,5 @@ export function HelpScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ answer: { marginTop: -spacing.sm, marginBottom: spacing.sm } });

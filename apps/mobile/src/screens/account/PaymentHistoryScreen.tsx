@@ -18,8 +18,8 @@ import { useNow } from '../../hooks/useNow';
 import type { ScreenProps } from '../../navigation/params';
 
 const BADGES = {
-  payment: { label: 'Paid', tone: 'neutral' },
-  refund: { label: 'Refunded', tone: 'success' },
+  payment: { label: 'Paid', tone: 'success' },
+  refund: { label: 'Refunded', tone: 'info' },
   pendingRefund: { label: 'Refund pending', tone: 'warning' },
 } as const;
 

@@ -75,11 +75,14 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
             <Text variant="footnote" color="tertiary" align="center">
               By continuing you agree to our
             </Text>
-            <Row wrap justify="center" gap="lg" style={styles.legalLinks}>
+            <Row wrap justify="center" style={styles.legalLinks}>
               <LinkButton
                 label="Terms"
                 onPress={() => navigation.navigate('Legal', { document: 'terms' })}
               />
+              <Text variant="footnote" color="tertiary">
+                and
+              </Text>
               <LinkButton
                 label="Privacy Notice"
                 onPress={() => navigation.navigate('Legal', { document: 'privacy' })}

@@ -25,8 +25,9 @@ export function FilteredProductList({
   onRefresh,
 }: FilteredProductListProps): ReactNode {
   const [filters, setFilters] = useState<ProductFilters>({});
+  const mall = useMall();
   const query = useListProductsInfiniteQuery(
-    { mallId: useMall().id, category, ...filters },
+    { mallId: mall.id, category, ...filters },
     LONG_LIST_OPTIONS,
   );
   const noMatchState = (
@@ -44,7 +45,11 @@ export function FilteredProductList({
       header={
         <>
           {header}
-          <ProductFilterChips filters={filters} onChange={setFilters} />
+          <ProductFilterChips
+            filters={filters}
+            hasDelivery={mall.fullService}
+            onChange={setFilters}
+          />
         </>
       }
       emptyState={countActiveFilters(filters) > 0 ? noMatchState : <NoProductsState />}

@@ -31,7 +31,9 @@ export function InstallmentPlans(): ReactNode {
             <Text variant="bodyBold" color="white">{`${months} months`}</Text>
             <Text variant="footnoteBold" color="gold">{`${interestPct}% interest`}</Text>
             <Text variant="footnote" color="white">
-              {minAmountCentavos > 0 ? `From ${formatPrice(minAmountCentavos)}` : 'No minimum'}
+              {minAmountCentavos > 0
+                ? `Spend at least\n${formatPrice(minAmountCentavos)}`
+                : 'No minimum'}
             </Text>
           </View>
         ))}

@@ -34,6 +34,6 @@ export function describeCartChanges(previousCart: Cart, cart: Cart): string[] {
     describeAmountChange('Delivery fee', previousCart.deliveryFee, cart.deliveryFee),
     describeAmountChange('Coupon', previousCart.couponDiscount, cart.couponDiscount),
     describeAmountChange('Voucher', previousCart.voucherDiscount, cart.voucherDiscount),
-    describeAmountChange('Total', previousCart.total, cart.total),
+    cart.blockers.length > 0 ? null : describeAmountChange('Total', previousCart.total, cart.total),
   ].filter(change => change !== null);
 }

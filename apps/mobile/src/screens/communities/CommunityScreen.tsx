@@ -58,7 +58,7 @@ function CommunityHeader({ community }: { community: Community }): ReactNode {
   );
 }
 
-function EmptyTab({ tab }: { tab: Tab }): ReactNode {
+function EmptyTab({ tab, isMember }: { tab: Tab; isMember: boolean }): ReactNode {
   const navigation = useNavigation();
   if (tab === 'posts') {
     return (
@@ -74,8 +74,12 @@ function EmptyTab({ tab }: { tab: Tab }): ReactNode {
     <EmptyState
       illustration="calendar"
       tint="purple"
-      title="No upcoming events"
-      message="Events that this community shares will show up here."
+      title={isMember ? 'No upcoming events' : 'No public events'}
+      message={
+        isMember
+          ? 'Events that this community shares will show up here.'
+          : 'Join to see any members-only events.'
+      }
       action={{ label: 'Browse mall events', onPress: () => navigation.navigate('Events') }}
     />
   );
@@ -118,7 +122,7 @@ function CommunityContent({
         </>
       }
       skeleton={<SkeletonBlock height={tab === 'posts' ? 220 : 94} count={2} />}
-      emptyState={<EmptyTab tab={tab} />}
+      emptyState={<EmptyTab tab={tab} isMember={isMember} />}
     />
   );
 }

@@ -47,7 +47,7 @@ export function PostCard({ post, hasCommunityLink = false }: PostCardProps): Rea
       <ListRow
         leading={<CommunityIcon url={community.iconUrl} size={40} />}
         title={community.name}
-        maxTitleLines={1}
+        maxTitleLines={2}
         subtitle={formatPostAge(post.createdAt, now)}
         trailing={
           post.exclusive && (

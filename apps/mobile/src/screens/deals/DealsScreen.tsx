@@ -101,6 +101,7 @@ function MallDeals({ initialMall }: { initialMall: Mall }): ReactNode {
       >
         <Column style={styles.filters}>
           <HorizontalScroll>
+            <MallFilterChip mall={mall} onChange={setMall} />
             <Chip
               label="All"
               isSelected={category === undefined}
@@ -114,7 +115,6 @@ function MallDeals({ initialMall }: { initialMall: Mall }): ReactNode {
                 onPress={() => setCategory(option)}
               />
             ))}
-            <MallFilterChip mall={mall} onChange={setMall} />
           </HorizontalScroll>
         </Column>
       </Header>

@@ -79,14 +79,14 @@ it('says that a page never visited is not saved while offline', async () => {
 
   await pressButton(/^Sisig/);
 
-  expect(await screen.findByText('This page isn’t saved yet')).toBeOnTheScreen();
+  expect(await screen.findByText('This page needs a connection')).toBeOnTheScreen();
 });
 
 it('loads an unsaved page when the connection returns', async () => {
   const services = await openHome(await createShopperWithCatalog());
   services.network.setConnected(false);
   await pressButton(/^Sisig/);
-  await screen.findByText('This page isn’t saved yet');
+  await screen.findByText('This page needs a connection');
 
   services.network.setConnected(true);
 

@@ -37,6 +37,7 @@ export function LinkedCardView({
   const offersQuery = useListMemberOffersInfiniteQuery({});
   const entries = entriesQuery.currentData?.pages[0]?.items.slice(0, ENTRY_PREVIEW_COUNT) ?? [];
   const offers = offersQuery.currentData?.pages[0]?.items.slice(0, OFFER_PREVIEW_COUNT) ?? [];
+  const historyAction = { label: 'See all', onPress: () => navigation.navigate('LoyaltyHistory') };
 
   return (
     <ScreenScrollView
@@ -62,7 +63,7 @@ export function LinkedCardView({
 
       <SectionHeader
         title="Points history"
-        action={{ label: 'See all', onPress: () => navigation.navigate('LoyaltyHistory') }}
+        action={entries.length > 0 ? historyAction : undefined}
       />
       {!entriesQuery.currentData && (
         <QueryFallback query={entriesQuery} skeleton={<CardSkeleton height={186} rowCount={3} />} />

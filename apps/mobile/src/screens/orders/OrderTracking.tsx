@@ -52,7 +52,7 @@ export function OrderTracking({ order, onRefresh }: OrderTrackingProps): ReactNo
             <ListRow
               icon={Bike}
               title={riderName}
-              subtitle={`Your rider · ${formatMobileNumber(riderPhone)}`}
+              subtitle={`Your rider\n${formatMobileNumber(riderPhone)}`}
               trailing={
                 <IconButton
                   icon={Phone}

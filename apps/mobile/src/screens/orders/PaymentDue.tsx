@@ -80,17 +80,17 @@ export function PaymentDue({ order, dueAt, onRefresh }: PaymentDueProps): ReactN
               left
             </Text>
           </Row>
-          {!order.installment && (
-            <LinkButton
-              label={`Pay with: ${PAYMENT_METHOD_LABELS[selectedMethod]}`}
-              trailingIcon={ChevronDown}
-              onPress={() => setIsSheetOpen(true)}
-            />
-          )}
         </EmptyState>
       </ScreenScrollView>
       <BottomBar>
         <ErrorNotice error={error} />
+        {!order.installment && (
+          <LinkButton
+            label={`Pay with: ${PAYMENT_METHOD_LABELS[selectedMethod]}`}
+            trailingIcon={ChevronDown}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        )}
         <SubmitButton
           label={`${actionLabel} · ${formatPesos(order.total)}`}
           disabledReason={

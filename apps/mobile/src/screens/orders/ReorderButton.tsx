@@ -55,9 +55,6 @@ export function ReorderButton({ order }: { order: Order }): ReactNode {
         title={hasAddedLines ? 'Some items have changed' : 'These aren’t available right now'}
         onClose={() => setIsSheetOpen(false)}
       >
-        <Text color="secondary">
-          {hasAddedLines ? 'Everything else is in your cart.' : 'Nothing was added to your cart.'}
-        </Text>
         {result?.changedItems.map(({ productName, reason }, index) => (
           <ListRow
             key={index}
@@ -65,6 +62,9 @@ export function ReorderButton({ order }: { order: Order }): ReactNode {
             trailing={<Badge {...CHANGE_BADGES[reason]} />}
           />
         ))}
+        <Text color="secondary">
+          {hasAddedLines ? 'Everything else is in your cart.' : 'Nothing was added to your cart.'}
+        </Text>
         {hasAddedLines && <Button label="View cart" onPress={openCart} />}
       </Sheet>
     </>

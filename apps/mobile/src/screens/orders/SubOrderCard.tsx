@@ -1,7 +1,11 @@
 import type { Order, OrderLine, SubOrder } from '@pasyal/core/contracts/orders';
 import { formatLocalTime } from '@pasyal/core/rules/manilaTime';
 import { formatPesos } from '@pasyal/core/rules/money';
-import { ORDER_STATUS_LABELS, STATUS_REASON_LABELS } from '@pasyal/core/rules/orderLabels';
+import {
+  formatOrderStatus,
+  ORDER_STATUS_LABELS,
+  STATUS_REASON_LABELS,
+} from '@pasyal/core/rules/orderLabels';
 import { isVoidedStatus } from '@pasyal/core/rules/orderStatus';
 import { formatCode } from '@pasyal/core/rules/text';
 import type { ReactNode } from 'react';
@@ -73,7 +77,14 @@ export function SubOrderCard({ order, subOrder }: { order: Order; subOrder: SubO
         title={store.brand.name}
         subtitle={getSubtitle(subOrder)}
         trailing={
-          <Badge label={ORDER_STATUS_LABELS[status]} tone={getOrderAppearance(subOrder).tone} />
+          <Badge
+            label={
+              status === 'completed'
+                ? formatOrderStatus({ status, mode: order.mode })
+                : ORDER_STATUS_LABELS[status]
+            }
+            tone={getOrderAppearance(subOrder).tone}
+          />
         }
       />
       {pickupCode && (

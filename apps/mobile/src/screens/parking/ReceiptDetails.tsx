@@ -79,7 +79,7 @@ export function ReceiptDetails({
           <Notice
             tone="success"
             icon={CircleCheck}
-            title={`You’re paid. Exit by ${formatTime(exitBy)}`}
+            title={`Parking paid. Exit by ${formatTime(exitBy)}`}
             message="Use your parking ticket at the exit gate as usual."
           />
         )}

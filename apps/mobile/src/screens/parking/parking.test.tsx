@@ -156,7 +156,7 @@ describe('the return link', () => {
   it('opens the receipt with its exit time on a cold start', async () => {
     await openReceipt(await server.payParkingTicket(ticket, { userId: user.id }));
 
-    expect(await screen.findByText('You’re paid. Exit by 12:15 PM')).toBeOnTheScreen();
+    expect(await screen.findByText('Parking paid. Exit by 12:15 PM')).toBeOnTheScreen();
   });
 
   it('waits for the gateway before it shows a receipt', async () => {

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type PressableProps } from 'react-native';
 import { CATEGORIES } from '../../components/categories';
 import { PageCarousel } from '../../components/PageCarousel';
+import { RemoteImage } from '../../components/RemoteImage';
 import { useCoverInset } from '../../components/Screen';
 import { Scrim } from '../../components/Scrim';
 import { Badge } from '../../design-system/components/Badge';
@@ -26,13 +27,14 @@ interface SlideProps {
   onPress: PressableProps['onPress'];
 }
 
-/** A photo that is nearly square fills the slide. A portrait or landscape one is never cropped. */
+/** A photo that is nearly square fills the slide. Any other is shown whole, over a blurred copy. */
 function Slide({ url, label, onPress }: SlideProps): ReactNode {
   const aspectRatio = useAspectRatio(url);
   const isCropped = Math.max(aspectRatio, 1 / aspectRatio) <= MAX_CROPPED_ASPECT_RATIO;
 
   return (
     <Pressable role="button" aria-label={label} onPress={onPress} style={styles.slide}>
+      {!isCropped && <RemoteImage url={url} blurRadius={60} style={StyleSheet.absoluteFill} />}
       <ProductPhoto url={url} resizeMode={isCropped ? 'cover' : 'contain'} />
     </Pressable>
   );

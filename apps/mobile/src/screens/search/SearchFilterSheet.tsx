@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { CategoryChips } from '../../components/CategoryChips';
 import {
   countActiveFilters,
-  FLAG_OPTIONS,
+  listFlagOptions,
   SORT_OPTIONS,
   toggleFlag,
   type ProductFilters,
@@ -25,6 +25,7 @@ interface SearchFilterSheetProps {
   filters: SearchFilters;
   /** False in a search within one store. */
   hasCategories: boolean;
+  hasDelivery: boolean;
   onChange: (filters: SearchFilters) => void;
   onClose: () => void;
 }
@@ -46,6 +47,7 @@ export function SearchFilterSheet({
   isOpen,
   filters,
   hasCategories,
+  hasDelivery,
   onChange,
   onClose,
 }: SearchFilterSheetProps): ReactNode {
@@ -71,7 +73,7 @@ export function SearchFilterSheet({
         </ChipGroup>
       )}
       <ChipGroup title="Show only">
-        {FLAG_OPTIONS.map(({ flag, label, icon }) => (
+        {listFlagOptions(filters, hasDelivery).map(({ flag, label, icon }) => (
           <Chip
             key={flag}
             role="checkbox"

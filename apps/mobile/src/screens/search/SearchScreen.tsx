@@ -83,7 +83,11 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
               onPress={() => setIsSheetOpen(true)}
             />
           </Row>
-          <ProductFilterChips filters={filters} onChange={setFilters}>
+          <ProductFilterChips
+            filters={filters}
+            hasDelivery={mall.fullService}
+            onChange={setFilters}
+          >
             {filters.category && (
               <Chip
                 role="checkbox"
@@ -109,6 +113,7 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
         isOpen={isSheetOpen}
         filters={filters}
         hasCategories={!storeId}
+        hasDelivery={mall.fullService}
         onChange={setFilters}
         onClose={() => setIsSheetOpen(false)}
       />

@@ -28,7 +28,9 @@ function CategoryTile({ category }: { category: StoreCategory }): ReactNode {
       onPress={() => navigation.navigate('Category', { category })}
       style={[styles.tile, { backgroundColor }]}
     >
-      <Text variant="bodyBold">{label}</Text>
+      <Text variant="bodyBold" maxFontSizeMultiplier={1.5}>
+        {label}
+      </Text>
       <Illustration name={illustration} size={52} style={styles.artwork} />
     </Touchable>
   );
