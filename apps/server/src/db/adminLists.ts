@@ -54,6 +54,14 @@ export function matchIndexedWords(q: string, column: Column): SQL {
 }
 
 /**
+ * Returns the sort keys of a list that uses `matchIndexedWords`. In a search no index serves them,
+ * or the planner would read rows in their order and split the text of each, which is far slower.
+ */
+export function getSearchSortKeys(q: string, columns: Column[]): SQLWrapper[] {
+  return q === '' ? columns : columns.map(column => sql`coalesce(${column}, ${column})`);
+}
+
+/**
  * Matches rows in which `columns` contain every word of `q`, ignoring case and accents. It uses no
  * index, so it suits tables of up to some thousands of rows.
  */

@@ -3,9 +3,20 @@ import {
   adminProductEndpoints,
   type ListedAdminProduct,
 } from '@pasyal/core/contracts/admin/products';
-import { and, count, eq, exists, inArray, isNull, notExists, or, sql, type SQL } from 'drizzle-orm';
-import { matchFilter, matchIndexedWords, selectList } from '../../db/adminLists';
-import type { Queryable } from '../../db/database';
+import {
+  and,
+  count,
+  eq,
+  inArray,
+  isNull,
+  notExists,
+  or,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
+import { getSearchSortKeys, matchFilter, matchIndexedWords, selectList } from '../../db/adminLists';
+import { queryBuilder, type Queryable } from '../../db/database';
 import { brands, products, stores, variants } from '../../db/schema/catalog';
 import { malls } from '../../db/schema/malls';
 import type { AdminRequest } from './runAuditedChange';
@@ -33,6 +44,19 @@ async function matchNameOrSku(db: Queryable, q: string): Promise<SQL | undefined
   return or(inArray(products.id, productIds), matchIndexedWords(q, products.name));
 }
 
+function selectSoldOutIds(condition?: SQL): SQLWrapper {
+  return queryBuilder
+    .select({ productId: variants.productId })
+    .from(variants)
+    .where(and(variants.soldOut, isNull(variants.archivedAt), condition));
+}
+
+function matchSoldOut(soldOut: boolean): SQL {
+  // With `exists`, the planner would test each product in name order until a page is full.
+  if (soldOut) return sql`${products.id} = any(array${selectSoldOutIds()})`;
+  return notExists(selectSoldOutIds(eq(variants.productId, products.id)));
+}
+
 async function buildCondition(
   db: Queryable,
   { q, mallId, storeId, soldOut }: Filters,
@@ -43,19 +67,7 @@ async function buildCondition(
     matchFilter(products.storeId, storeId),
   ];
   if (q !== '') conditions.push(await matchNameOrSku(db, q));
-  if (soldOut !== undefined) {
-    const soldOutVariants = db
-      .select({ id: variants.id })
-      .from(variants)
-      .where(
-        and(
-          eq(variants.productId, products.id),
-          eq(variants.soldOut, true),
-          isNull(variants.archivedAt),
-        ),
-      );
-    conditions.push(soldOut ? exists(soldOutVariants) : notExists(soldOutVariants));
-  }
+  if (soldOut !== undefined) conditions.push(matchSoldOut(soldOut));
   return and(...conditions);
 }
 
@@ -90,7 +102,11 @@ export async function listProducts({
     .innerJoin(brands, eq(brands.id, stores.brandId))
     .innerJoin(malls, eq(malls.id, products.mallId))
     .where(and(await buildCondition(db, input), matchFilter(stores.mallId, input.mallId)));
-  const { items, hasNextPage } = await selectList(query, input, [name, id]);
+  const { items, hasNextPage } = await selectList(
+    query,
+    input,
+    getSearchSortKeys(input.q, [name, id]),
+  );
   const totalsById = await getVariantTotals(
     db,
     items.map(item => item.id),

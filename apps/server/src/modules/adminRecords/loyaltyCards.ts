@@ -9,7 +9,13 @@ import type { RecordId } from '@pasyal/core/contracts/admin/records';
 import { normalizeMobileNumber } from '@pasyal/core/rules/mobileNumber';
 import { formatCount, normalizeCode } from '@pasyal/core/rules/text';
 import { and, between, eq, getTableColumns, inArray, or, sql, type SQL } from 'drizzle-orm';
-import { matchIndexedWords, matchPresence, selectList, type RowQuery } from '../../db/adminLists';
+import {
+  getSearchSortKeys,
+  matchIndexedWords,
+  matchPresence,
+  selectList,
+  type RowQuery,
+} from '../../db/adminLists';
 import type { Queryable } from '../../db/database';
 import { formatTimestampColumn } from '../../db/dateColumns';
 import { loyaltyCards, loyaltyEntries, loyaltyLinks } from '../../db/schema/loyalty';
@@ -67,7 +73,7 @@ async function listCards({
   input,
 }: AdminRequest<Endpoints['list']>): Promise<List<AdminLoyaltyCard>> {
   const condition = and(matchCard(input.q), matchPresence(loyaltyLinks.cardId, input.linked));
-  const sortKeys = [loyaltyCards.cardNumber];
+  const sortKeys = getSearchSortKeys(input.q, [loyaltyCards.cardNumber]);
   // In one query, PostgreSQL would also sum the ledger of each card that the offset skips.
   const idQuery = db
     .select({ id: loyaltyCards.id })

@@ -2,7 +2,13 @@ import { adminPostEndpoints, type AdminPost } from '@pasyal/core/contracts/admin
 import type { List } from '@pasyal/core/contracts/admin/lists';
 import type { RecordId } from '@pasyal/core/contracts/admin/records';
 import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
-import { matchFilter, matchIndexedWords, selectList, type RowQuery } from '../../db/adminLists';
+import {
+  getSearchSortKeys,
+  matchFilter,
+  matchIndexedWords,
+  selectList,
+  type RowQuery,
+} from '../../db/adminLists';
 import type { Queryable } from '../../db/database';
 import { formatTimestampColumn } from '../../db/dateColumns';
 import { communities, posts } from '../../db/schema/communities';
@@ -39,7 +45,11 @@ function listPosts({ context, input }: AdminRequest<Endpoints['list']>): Promise
     matchFilter(posts.communityId, input.communityId),
     matchFilter(posts.exclusive, input.exclusive),
   );
-  return selectList(selectPosts(context.db, condition), input, [posts.createdAt, posts.id]);
+  return selectList(
+    selectPosts(context.db, condition),
+    input,
+    getSearchSortKeys(input.q, [posts.createdAt, posts.id]),
+  );
 }
 
 async function getPost({ context, input }: AdminRequest<Endpoints['get']>): Promise<AdminPost> {

@@ -3,7 +3,13 @@ import type { List } from '@pasyal/core/contracts/admin/lists';
 import type { InputOf } from '@pasyal/core/contracts/endpoint';
 import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { matchFilter, matchIndexedWords, matchWords, selectList } from '../../db/adminLists';
+import {
+  getSearchSortKeys,
+  matchFilter,
+  matchIndexedWords,
+  matchWords,
+  selectList,
+} from '../../db/adminLists';
 import type { Queryable } from '../../db/database';
 import { formatTimestampColumn } from '../../db/dateColumns';
 import { auditEntries } from '../../db/schema/audit';
@@ -54,5 +60,9 @@ export async function listAuditEntries(
         matchFilter(auditEntries.recordId, request.recordId),
       ),
     );
-  return selectList(query, request, [auditEntries.createdAt, auditEntries.sequenceNumber]);
+  return selectList(
+    query,
+    request,
+    getSearchSortKeys(request.q, [auditEntries.createdAt, auditEntries.sequenceNumber]),
+  );
 }
