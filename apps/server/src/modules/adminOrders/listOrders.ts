@@ -5,14 +5,14 @@ import type {
   OrderStatusFilter,
 } from '@pasyal/core/contracts/admin/orders';
 import type { InputOf } from '@pasyal/core/contracts/endpoint';
-import { and, eq, exists, inArray, not, sql, type SQL } from 'drizzle-orm';
+import { and, eq, exists, inArray, not, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { matchFilter, selectList } from '../../db/adminLists';
 import type { Queryable } from '../../db/database';
 import { formatTimestampColumn } from '../../db/dateColumns';
-import { brands, stores } from '../../db/schema/catalog';
 import { malls } from '../../db/schema/malls';
 import { orderNetTotal, orders, subOrders } from '../../db/schema/orders';
+import { buildBrandNamesJson } from '../orders/buildBrandNamesJson';
 import {
   IS_CONFIRMED_ORDER,
   matchOrderDates,
@@ -37,15 +37,9 @@ function matchStatus({ db, clock }: AppContext, status?: OrderStatusFilter): SQL
 
 async function getBrandNames(db: Queryable, orderIds: string[]): Promise<Map<string, string[]>> {
   const rows = await db
-    .select({
-      orderId: subOrders.orderId,
-      brandNames: sql<string[]>`array_agg(${brands.name} order by ${subOrders.sortIndex})`,
-    })
-    .from(subOrders)
-    .innerJoin(stores, eq(stores.id, subOrders.storeId))
-    .innerJoin(brands, eq(brands.id, stores.brandId))
-    .where(inArray(subOrders.orderId, orderIds))
-    .groupBy(subOrders.orderId);
+    .select({ orderId: orders.id, brandNames: buildBrandNamesJson() })
+    .from(orders)
+    .where(inArray(orders.id, orderIds));
   return new Map(rows.map(row => [row.orderId, row.brandNames]));
 }
 

@@ -1,9 +1,9 @@
 import type { ActiveOrder } from '@pasyal/core/contracts/orders';
-import { getPaymentDueAt } from '@pasyal/core/rules/orderDeadlines';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { buildJsonArray, selectJson, type JsonObject } from '../../db/json';
 import { ACTIVE_STATUSES_SQL, orders, subOrders } from '../../db/schema/orders';
 import { buildBrandNamesJson } from './buildBrandNamesJson';
+import { serializePaymentDueAt } from './serializeOrder';
 
 /** Matches the active orders of the placeholder `userId`. */
 export const activeOrdersCondition = and(
@@ -37,6 +37,5 @@ export function serializeActiveOrder({
   createdAt,
   ...order
 }: JsonObject<typeof activeOrderColumns>): ActiveOrder {
-  const paymentDueAt = getPaymentDueAt({ ...order, paymentMethod, createdAt: new Date(createdAt) });
-  return { ...order, paymentDueAt: paymentDueAt?.toISOString() ?? null };
+  return { ...order, paymentDueAt: serializePaymentDueAt({ ...order, paymentMethod, createdAt }) };
 }

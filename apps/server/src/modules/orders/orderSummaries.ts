@@ -1,5 +1,4 @@
 import { MAX_ORDER_IMAGE_COUNT, type OrderSummary } from '@pasyal/core/contracts/orders';
-import { getPaymentDueAt } from '@pasyal/core/rules/orderDeadlines';
 import { eq, sql } from 'drizzle-orm';
 import { queryBuilder } from '../../db/database';
 import { buildJsonArray, type JsonObject } from '../../db/json';
@@ -12,7 +11,7 @@ import {
 } from '../../db/schema/orders';
 import { buildBrandNamesJson } from './buildBrandNamesJson';
 import { orderJson, parseOrderRecord, type OrderJson } from './orderRecords';
-import { serializeOrder } from './serializeOrder';
+import { serializeOrder, serializePaymentDueAt } from './serializeOrder';
 
 /** For a query on `orders` that joins `malls`. Placeholder: `detailsFrom`. */
 export const orderSummaryColumns = {
@@ -46,14 +45,9 @@ export function serializeOrderSummary({
   details,
   ...order
 }: JsonObject<typeof orderSummaryColumns>): OrderSummary {
-  const paymentDueAt = getPaymentDueAt({
-    ...order,
-    paymentMethod,
-    createdAt: new Date(order.createdAt),
-  });
   return {
     ...order,
-    paymentDueAt: paymentDueAt?.toISOString() ?? null,
+    paymentDueAt: serializePaymentDueAt({ ...order, paymentMethod }),
     details: details && serializeOrder(parseOrderRecord(details)),
   };
 }

@@ -1,6 +1,7 @@
 import type { Order, SubOrder } from '@pasyal/core/contracts/orders';
 import { canShopperCancelOrder, canShopperCancelSubOrder } from '@pasyal/core/rules/cancellation';
 import { calculateInstallment, type InstallmentTerms } from '@pasyal/core/rules/installments';
+import type { Instant } from '@pasyal/core/rules/manilaTime';
 import { sumLines } from '@pasyal/core/rules/orderAmounts';
 import { getPaymentDueAt, isAwaitingPayment } from '@pasyal/core/rules/orderDeadlines';
 import { isActiveStatus } from '@pasyal/core/rules/orderStatus';
@@ -9,6 +10,16 @@ import type { OrderRecord, SubOrderRecord } from './orderRecords';
 export function getInstallmentTerms(order: OrderRecord): InstallmentTerms | undefined {
   const { installmentMonths: months, installmentInterestPct: interestPct } = order;
   return months === null || interestPct === null ? undefined : { months, interestPct };
+}
+
+export function serializePaymentDueAt(
+  order: Pick<OrderRecord, 'status' | 'paymentMethod' | 'paymentStatus'> & { createdAt: Instant },
+): string | null {
+  const { status, paymentMethod, paymentStatus } = order;
+  const createdAt = new Date(order.createdAt);
+  return (
+    getPaymentDueAt({ status, paymentMethod, paymentStatus, createdAt })?.toISOString() ?? null
+  );
 }
 
 function serializeSubOrder(order: OrderRecord, subOrder: SubOrderRecord): SubOrder {
@@ -54,7 +65,7 @@ export function serializeOrder(order: OrderRecord): Order {
     netTotal: order.total - order.cancelledAmount,
     paymentMethod: order.paymentMethod,
     paymentStatus: order.paymentStatus,
-    paymentDueAt: getPaymentDueAt(order)?.toISOString() ?? null,
+    paymentDueAt: serializePaymentDueAt(order),
     installment: installmentTerms ? calculateInstallment(order.total, installmentTerms) : null,
     deliveryCode:
       isActiveStatus(order.status) && !isAwaitingPayment(order) ? order.deliveryCode : null,
