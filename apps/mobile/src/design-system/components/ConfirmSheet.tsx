@@ -3,7 +3,7 @@ import { Button } from './Button';
 import { Sheet, type SheetProps } from './Sheet';
 import { Text } from './Text';
 
-interface ConfirmSheetProps extends SheetProps {
+interface ConfirmSheetProps extends Omit<SheetProps, 'children'> {
   /** Names what will be lost. */
   message: string;
   confirmLabel: string;
@@ -17,13 +17,11 @@ export function ConfirmSheet({
   confirmLabel,
   cancelLabel,
   onConfirm,
-  children,
   ...sheetProps
 }: ConfirmSheetProps): ReactNode {
   return (
     <Sheet {...sheetProps}>
       <Text color="secondary">{message}</Text>
-      {children}
       <Button variant="danger" label={confirmLabel} onPress={onConfirm} />
       <Button label={cancelLabel} onPress={sheetProps.onClose} />
     </Sheet>
