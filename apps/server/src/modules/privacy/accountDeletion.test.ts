@@ -3,26 +3,22 @@ import {
   createAdminClient,
   createClient,
   createShopperClient,
-  createSignedOutClient,
   createStaffClient,
 } from '../../../test/clients';
-import {
-  createFavorite,
-  createMall,
-  createProduct,
-  createStore,
-} from '../../../test/helpers/catalog';
+import { createProduct, createStore } from '../../../test/helpers/catalog';
 import { createCommunity, createMembership } from '../../../test/helpers/communities';
 import { advanceClock, runJobs } from '../../../test/helpers/controls';
 import { createEvent, createRegistration } from '../../../test/helpers/events';
 import { createLoyaltyCard } from '../../../test/helpers/loyalty';
-import { createNotification } from '../../../test/helpers/notifications';
-import { createOrder, fillCart } from '../../../test/helpers/orders';
-import { createParkingTicket, payParkingTicket } from '../../../test/helpers/parking';
+import { createOrder } from '../../../test/helpers/orders';
 import { createCoupon, createUserCoupon } from '../../../test/helpers/promotions';
-import { createAddress } from '../../../test/helpers/users';
 import { createImportClient } from '../../../test/importFixtures';
 import { createAddedVoucher } from '../../../test/orderFixtures';
+import {
+  createShopperWithHistory,
+  EMAIL,
+  PERSONAL_DATA_PATTERN,
+} from '../../../test/privacyFixtures';
 import { getTestContext } from '../../../test/testServer';
 import { useTestServer } from '../../../test/useTestServer';
 import { auditEntries } from '../../db/schema/audit';
@@ -33,54 +29,6 @@ import { orders } from '../../db/schema/orders';
 import { userVouchers } from '../../db/schema/promotions';
 
 useTestServer();
-
-const EMAIL = 'personal@example.com';
-const PHONE = '+639998887777';
-const PERSONAL_DATA_PATTERN = 'personal|9998887777';
-
-/** Every value that identifies this shopper matches PERSONAL_DATA_PATTERN. */
-async function createShopperWithHistory() {
-  const client = await createShopperClient({
-    authId: EMAIL,
-    email: EMAIL,
-    name: 'Personal Name',
-    phone: PHONE,
-  });
-  const userId = client.user.id;
-  const mall = await createMall();
-  const product = await createProduct(await createStore({ mallId: mall.id }));
-  const lines = [{ variantId: product.variant.id, note: 'Personal note' }];
-  const admin = await createAdminClient();
-
-  await createAddress({
-    userId,
-    mall,
-    distanceKm: 5,
-    line: 'Personal St',
-    landmark: 'Personal gate',
-  });
-  const card = await createLoyaltyCard({ userId, holderName: 'Personal Holder' });
-  await admin
-    .post(`/admin/loyalty-cards/${card.id}/entries`)
-    .send({ points: 10, description: 'Goodwill for Personal Holder' })
-    .expect(200);
-  await createLoyaltyCard({ holderEmail: EMAIL, holderPhone: PHONE });
-  await createOrder({ userId, lines, mode: 'delivery', status: 'completed' });
-  const order = await createOrder({ userId, lines, status: 'ready' });
-  await admin
-    .post(`/admin/orders/${order.id}/cancel`)
-    .send({ reason: 'shopperRequest', note: 'Personal Name called' })
-    .expect(204);
-  await fillCart({ userId, lines });
-  await createFavorite(userId, product.id);
-  await createUserCoupon({ userId, couponId: (await createCoupon()).id });
-  await payParkingTicket(await createParkingTicket(), { userId });
-  await createRegistration({ userId, eventId: (await createEvent()).id, name: 'Personal Guest' });
-  await createMembership({ userId, communityId: (await createCommunity()).id });
-  await createNotification(userId, { body: 'Personal message' });
-  await client.post('/auth/code').send({ recipient: EMAIL });
-  return client;
-}
 
 /** Searches the text form of every row, which covers each text and JSON column. */
 async function findTablesWithPersonalData() {
@@ -287,40 +235,4 @@ describe('removal job', () => {
       expect(await findTablesWithPersonalData()).toEqual(expected);
     },
   );
-});
-
-describe('data export', () => {
-  async function createLink(client) {
-    return (await client.post('/me/data-export-links')).body.url;
-  }
-
-  it("downloads the user's data without a bearer token", async () => {
-    const url = await createLink(await createShopperWithHistory());
-
-    const { body } = await createSignedOutClient().get(url);
-
-    expect(body).toMatchObject({
-      account: { name: 'Personal Name' },
-      addresses: [{ line: 'Personal St' }],
-      orderLines: [{ note: 'Personal note' }, { note: 'Personal note' }],
-      loyaltyCards: expect.arrayContaining([
-        expect.objectContaining({ holderName: 'Personal Holder' }),
-      ]),
-      eventRegistrations: [{ name: 'Personal Guest' }],
-    });
-  });
-
-  it('refuses a link after 5 minutes', async () => {
-    const url = await createLink(await createShopperClient());
-    advanceClock({ minutes: 5.1 });
-
-    expect((await createSignedOutClient().get(url)).status).toBe(401);
-  });
-
-  it("refuses a link whose userId is replaced with another user's", async () => {
-    const [client, otherClient] = [await createShopperClient(), await createShopperClient()];
-    const url = (await createLink(client)).replace(client.user.id, otherClient.user.id);
-
-    expect((await createSignedOutClient().get(url)).status).toBe(401);
-  });
 });
